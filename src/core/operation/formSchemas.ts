@@ -1,0 +1,50 @@
+/** Whole-form rules for creating an operation, including those that span several fields. */
+
+import { z } from 'zod';
+
+import { createNameSchema, optionalPasswordSchema, passwordSchema } from './fieldSchemas';
+import { FORCE_NAME_LENGTH, OPERATION_NAME_LENGTH, UNIT_NAME_LENGTH } from './limits';
+import type { ForceDetails, UnitDraft } from './structure';
+import { includesName, normalizePassword } from './text';
+
+export const operationDetailsSchema = z
+  .object({
+    name: createNameSchema(OPERATION_NAME_LENGTH, 'Enter an operation name.'),
+    password: passwordSchema,
+    repeatedPassword: z.string().overwrite(normalizePassword).min(1, 'Repeat the password.'),
+  })
+  .refine(({ password, repeatedPassword }) => password === repeatedPassword, {
+    path: ['repeatedPassword'],
+    error: "The passwords don't match.",
+  });
+
+export type OperationDetails = z.output<typeof operationDetailsSchema>;
+
+export function createForceSchema(
+  otherForceNames: readonly string[]
+): z.ZodType<ForceDetails, ForceDetails> {
+  return z.object({
+    name: createNameSchema(FORCE_NAME_LENGTH, 'Enter a force name.').refine(
+      (name) => !includesName(otherForceNames, name),
+      'Another force has this name.'
+    ),
+    color: z.string(),
+  });
+}
+
+export interface UnitFormValues {
+  name: string;
+  password: string;
+}
+
+export function createUnitSchema(
+  otherUnitNames: readonly string[]
+): z.ZodType<UnitDraft, UnitFormValues> {
+  return z.object({
+    name: createNameSchema(UNIT_NAME_LENGTH, 'Enter a unit name.').refine(
+      (name) => !includesName(otherUnitNames, name),
+      'Another unit in this force has this name.'
+    ),
+    password: optionalPasswordSchema,
+  });
+}

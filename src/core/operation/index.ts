@@ -1,0 +1,37 @@
+export { callsignSchema, passwordSchema } from './fieldSchemas';
+export { FORCE_COLORS, type ForceColor } from './forceColors';
+export {
+  createForceSchema,
+  createUnitSchema,
+  operationDetailsSchema,
+  type OperationDetails,
+} from './formSchemas';
+export {
+  CALLSIGN_LENGTH,
+  FORCE_NAME_LENGTH,
+  MAX_FORCE_COUNT,
+  MAX_UNITS_PER_FORCE,
+  OPERATION_NAME_LENGTH,
+  PASSWORD_LENGTH,
+  UNIT_NAME_LENGTH,
+} from './limits';
+export {
+  addForce,
+  addUnit,
+  canAddForce,
+  canAddUnit,
+  canRemoveForce,
+  createDefaultStructure,
+  DEFAULT_UNIT_NAME,
+  fillEmptyForces,
+  getOtherNames,
+  removeForce,
+  removeUnit,
+  updateForce,
+  updateUnit,
+  type ForceDetails,
+  type ForceDraft,
+  type StructureDraft,
+  type UnitDraft,
+} from './structure';
+export { getNameLength, normalizeName, normalizePassword } from './text';
