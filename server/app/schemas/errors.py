@@ -1,0 +1,31 @@
+"""The error body shared by HTTP responses and socket acknowledgements."""
+
+from enum import StrEnum, auto
+
+from app.schemas.base import Schema
+
+
+class ErrorCode(StrEnum):
+    INVALID_TOKEN = auto()
+    WRONG_PASSWORD = auto()
+    NOT_MEMBER = auto()
+    NOT_COMMANDER = auto()
+    NOT_FOUND = auto()
+    UNIT_NOT_FOUND = auto()
+    METHOD_NOT_ALLOWED = auto()
+    OPERATION_ENDED = auto()
+    OPERATION_FULL = auto()
+    OPERATION_LIMIT_REACHED = auto()
+    ID_CONFLICT = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    VALIDATION_FAILED = auto()
+    LOCKED_OUT = auto()
+    RATE_LIMITED = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    detail: str
+    """Technical description. The app chooses the text that users see from `code`."""

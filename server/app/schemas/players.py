@@ -1,0 +1,44 @@
+"""Payloads that describe a player and a player's position."""
+
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from app.schemas.base import Schema
+from app.schemas.fields import Callsign, Latitude, Longitude, PasswordHash
+
+
+class PlayerState(StrEnum):
+    ACTIVE = auto()
+    STALE = auto()
+    LEFT = auto()
+
+
+class PlayerCreate(Schema):
+    unit_id: UUID
+    callsign: Callsign
+    password_hash: PasswordHash | None = None
+    """The commander omits it."""
+
+
+class Player(Schema):
+    player_number: int
+    """Identifies the player within one operation."""
+    display_callsign: str
+    force_id: UUID
+    unit_id: UUID
+    state: PlayerState
+    lat: float | None
+    lng: float | None
+    accuracy_m: int | None
+    last_seen: datetime
+
+
+class PositionReport(Schema):
+    """Payload of `pos`."""
+
+    lat: Latitude
+    lng: Longitude
+    accuracy_m: float = Field(strict=True, ge=0, le=1_000_000)
