@@ -1,0 +1,52 @@
+/** Native configuration. Addresses and keys come from the environment: see `.env.example`. */
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.squadgrid';
+const BRAND_NAVY = '#0D2137';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Squadgrid',
+  slug: 'squadgrid',
+  scheme: 'squadgrid',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  backgroundColor: BRAND_NAVY,
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_NAVY },
+  },
+  experiments: { reactCompiler: true },
+  plugins: [
+    // Its backup rules keep the device identity out of Android backups and device transfers.
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_NAVY },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Squadgrid shows your position to your team while you are in an operation.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+  ],
+  extra: {
+    apiUrl: process.env.API_URL,
+    apiPort: process.env.API_PORT,
+    hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+};
+
+export default config;
