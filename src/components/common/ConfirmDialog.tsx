@@ -1,0 +1,71 @@
+/** Asks before an action; the `danger` tone marks one that cannot be undone. */
+
+import type { JSX } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '../../styles';
+import { ActionButton } from './ActionButton';
+import type { IconName } from './Icon';
+import { ModalLayer } from './ModalLayer';
+import { StateMessage } from './StateMessage';
+
+export interface ConfirmDialogProps {
+  isVisible: boolean;
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  tone?: 'danger' | 'neutral';
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  confirmLabel,
+  cancelLabel,
+  tone = 'danger',
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  ...messageProps
+}: ConfirmDialogProps): JSX.Element {
+  return (
+    <ModalLayer isVisible={isVisible} justifyContent="center" onDismiss={onCancel}>
+      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+        <StateMessage tone={tone} {...messageProps}>
+          <View style={styles.buttons}>
+            <ActionButton
+              label={cancelLabel}
+              variant="secondary"
+              style={styles.button}
+              onPress={onCancel}
+            />
+            <ActionButton
+              label={confirmLabel}
+              variant={tone === 'danger' ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              style={styles.button}
+              onPress={onConfirm}
+            />
+          </View>
+        </StateMessage>
+      </ScrollView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexGrow: 0,
+    width: '88%',
+    maxWidth: 400,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: 20 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+/** The dimmed full-screen layer under sheets and dialogs. */
+
+import type { JSX, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../../styles';
+import { ToastHost } from './ToastHost';
+
+export interface ModalLayerProps {
+  isVisible: boolean;
+  justifyContent: 'center' | 'flex-end';
+  /** Called on Android Back and on a tap outside `children`. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+export function ModalLayer({
+  isVisible,
+  justifyContent,
+  onDismiss,
+  children,
+}: ModalLayerProps): JSX.Element {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onDismiss?.()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { justifyContent, paddingTop: insets.top }]}
+      >
+        {onDismiss && (
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            style={StyleSheet.absoluteFill}
+            onPress={() => onDismiss()}
+          />
+        )}
+        {children}
+      </KeyboardAvoidingView>
+      {/* A native modal covers the root toast host. */}
+      {isVisible && <ToastHost />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+});

@@ -1,0 +1,97 @@
+/** A labelled input with its hint or error below it. */
+
+import { useState, type JSX, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { colors, fonts, MAX_FONT_SCALE, radius, spacing } from '../../styles';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { SectionLabel } from './SectionLabel';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  /** Shown inside the field, for example "7/16". */
+  counter?: string;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  counter,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): JSX.Element {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
+      <View
+        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textPlaceholder}
+          style={[styles.input, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {counter !== undefined && (
+          <AppText variant="caption" color={colors.textSecondary} style={styles.counter}>
+            {counter}
+          </AppText>
+        )}
+        {trailing}
+      </View>
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="caption" color={colors.textSecondary}>
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 14,
+    fontFamily: fonts.medium,
+    fontSize: 17,
+    color: colors.text,
+  },
+  counter: { paddingRight: 14 },
+});

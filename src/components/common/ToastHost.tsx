@@ -1,0 +1,64 @@
+/** Draws toasts of the types `info` and `error`; `props.onRetry` adds a Retry button. */
+
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+type ToastParams = ToastConfigParams<{ onRetry?: () => void }>;
+
+function renderToast({ type, text1, isVisible, hide, props }: ToastParams): JSX.Element | null {
+  if (!isVisible) return null;
+  const isError = type === 'error';
+  const handleRetry = (): void => {
+    hide();
+    props.onRetry?.();
+  };
+  return (
+    <View style={styles.toast}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? colors.target : colors.successOnDark}
+      />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="bodyStrong"
+        color={colors.textOnDark}
+        style={styles.message}
+      >
+        {text1}
+      </AppText>
+      {props.onRetry && <ActionButton label="Retry" variant="raised" onPress={handleRetry} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { info: renderToast, error: renderToast };
+
+export function ToastHost(): JSX.Element {
+  const insets = useSafeAreaInsets();
+  return <Toast type="info" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...shadows.floating,
+    width: '93%',
+    maxWidth: 480,
+    minHeight: touchTarget.map,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.panel,
+    backgroundColor: colors.primary,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+/** The app's one stack. Its screens follow from state, so joining and leaving need no `navigate`. */
+
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { JSX } from 'react';
+
+import { useProfileStore } from '../state/profileStore';
+import { useSessionStore } from '../state/sessionStore';
+import { colors } from '../styles';
+import { RouteStatusBar } from './RouteStatusBar';
+import type { RouteParamsByName } from './types';
+import { CallsignWrapper } from './wrappers/CallsignWrapper';
+import { CreateOperationWrapper } from './wrappers/CreateOperationWrapper';
+import { EditCallsignWrapper } from './wrappers/EditCallsignWrapper';
+import { FieldMapWrapper } from './wrappers/FieldMapWrapper';
+import { JoinWrapper } from './wrappers/JoinWrapper';
+import { LobbyWrapper } from './wrappers/LobbyWrapper';
+import { PrivacyWrapper } from './wrappers/PrivacyWrapper';
+import { SettingsWrapper } from './wrappers/SettingsWrapper';
+import { StructureEditorWrapper } from './wrappers/StructureEditorWrapper';
+
+const Stack = createNativeStackNavigator<RouteParamsByName>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};
+
+function useAppStage(): 'onboarding' | 'lobby' | 'operation' {
+  const hasCallsign = useProfileStore((profile) => profile.callsign !== null);
+  const hasSession = useSessionStore((state) => state.session !== null);
+  if (!hasCallsign) return 'onboarding';
+  return hasSession ? 'operation' : 'lobby';
+}
+
+export function RootNavigator(): JSX.Element {
+  const stage = useAppStage();
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ route, children }) => (
+        <>
+          <RouteStatusBar routeName={route.name} />
+          {children}
+        </>
+      )}
+    >
+      {stage === 'onboarding' && <Stack.Screen name="Callsign" component={CallsignWrapper} />}
+      {stage === 'lobby' && (
+        <Stack.Group>
+          <Stack.Screen name="Lobby" component={LobbyWrapper} />
+          <Stack.Screen name="CreateOperation" component={CreateOperationWrapper} />
+          <Stack.Screen name="StructureEditor" component={StructureEditorWrapper} />
+          <Stack.Screen name="Join" component={JoinWrapper} />
+        </Stack.Group>
+      )}
+      {stage === 'operation' && (
+        <Stack.Group>
+          <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+        </Stack.Group>
+      )}
+      {stage !== 'onboarding' && (
+        // `navigationKey` closes these screens when the stage changes under them.
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="Settings" component={SettingsWrapper} />
+          <Stack.Screen name="EditCallsign" component={EditCallsignWrapper} />
+          <Stack.Screen name="Privacy" component={PrivacyWrapper} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,58 @@
+/** What only a phone has. Each entry point builds one `DeviceServices` and passes it to `App`. */
+
+import type { JSXElementConstructor, RefAttributes } from 'react';
+import type NativeMapView from 'react-native-maps';
+import type {
+  MapCircleProps,
+  MapMarker,
+  MapMarkerProps,
+  MapOverlayProps,
+  MapPolylineProps,
+  MapViewProps,
+} from 'react-native-maps';
+
+import type { LocationAccess, LocationFix } from '../../core/location';
+
+export type MapViewHandle = Pick<NativeMapView, 'animateCamera' | 'getCamera' | 'fitToCoordinates'>;
+export type MarkerHandle = Pick<MapMarker, 'redraw'>;
+
+export interface MapPrimitives {
+  MapView: JSXElementConstructor<MapViewProps & RefAttributes<MapViewHandle>>;
+  Marker: JSXElementConstructor<MapMarkerProps & RefAttributes<MarkerHandle>>;
+  Polyline: JSXElementConstructor<MapPolylineProps>;
+  Circle: JSXElementConstructor<MapCircleProps>;
+  Overlay: JSXElementConstructor<MapOverlayProps>;
+}
+
+export interface Subscription {
+  remove(): void;
+}
+
+export interface LocationService {
+  getAccess(): Promise<LocationAccess>;
+  /** Shows the system prompt if the system still allows it. */
+  requestAccess(): Promise<LocationAccess>;
+  openSettings(): Promise<void>;
+  getCurrentFix(): Promise<LocationFix>;
+  /** `onError` means that the watcher has ended and must be started again. */
+  watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): Promise<Subscription>;
+}
+
+export interface SecureStorage {
+  /** Resolves to null for a missing key; rejects when the value cannot be read. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface AppConfig {
+  apiUrl: string | null;
+  hasMapsKey: boolean;
+  version: string;
+}
+
+export interface DeviceServices {
+  config: AppConfig;
+  map: MapPrimitives;
+  location: LocationService;
+  secureStorage: SecureStorage;
+}
