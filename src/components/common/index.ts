@@ -15,6 +15,7 @@ export { PasswordField } from './PasswordField';
 export { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
 export { Section, type SectionProps } from './Section';
 export { SectionLabel, type SectionLabelProps } from './SectionLabel';
+export { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export { StateMessage, type StateMessageProps } from './StateMessage';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastHost } from './ToastHost';
