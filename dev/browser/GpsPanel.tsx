@@ -1,0 +1,76 @@
+import { useEffect, useState, type JSX } from 'react';
+
+import { DEFAULT_GPS_STATE, readGpsState, type GpsState } from './gpsState';
+import { toCoordinate, toLeafletPosition } from './map/conversions';
+import { LeafletMapView } from './map/LeafletMapView';
+import { LeafletMarker } from './map/LeafletMarker';
+
+export interface GpsPanelProps {
+  onChange: (changes: Partial<GpsState>) => void;
+}
+
+const CHOICE_GROUPS = [
+  {
+    field: 'signal',
+    title: 'Signal',
+    labels: { available: 'Available', lost: 'Lost', failed: 'Receiver error' },
+  },
+  {
+    field: 'access',
+    title: 'Location access',
+    labels: {
+      granted: 'Precise',
+      approximate: 'Approximate',
+      denied: 'Denied',
+      servicesOff: 'Switched off',
+    },
+  },
+] as const;
+
+export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
+  const [gpsState, setGpsState] = useState(readGpsState);
+
+  useEffect(() => {
+    // The app's frame writes the state, which raises this event in the outer window.
+    const handleStorage = () => setGpsState(readGpsState());
+    window.addEventListener('storage', handleStorage);
+    return () => window.removeEventListener('storage', handleStorage);
+  }, []);
+
+  return (
+    <aside className="gps-panel">
+      <h1>Simulated GPS</h1>
+      <p>Click the site to move there.</p>
+      <LeafletMapView
+        style={{ height: 260 }}
+        initialCamera={{
+          center: toCoordinate(DEFAULT_GPS_STATE),
+          zoom: 15.5,
+          heading: 0,
+          pitch: 0,
+        }}
+        onPress={({ nativeEvent }) => onChange(toLeafletPosition(nativeEvent.coordinate))}
+      >
+        <LeafletMarker coordinate={toCoordinate(gpsState)} anchor={{ x: 0.5, y: 0.5 }}>
+          <div className="gps-position" />
+        </LeafletMarker>
+      </LeafletMapView>
+      {CHOICE_GROUPS.map(({ field, title, labels }) => (
+        <fieldset key={field}>
+          <legend>{title}</legend>
+          {Object.entries(labels).map(([value, label]) => (
+            <label key={value}>
+              <input
+                type="radio"
+                name={field}
+                checked={gpsState[field] === value}
+                onChange={() => onChange({ [field]: value })}
+              />
+              {label}
+            </label>
+          ))}
+        </fieldset>
+      ))}
+    </aside>
+  );
+}

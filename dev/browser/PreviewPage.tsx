@@ -1,0 +1,17 @@
+/** Shows the app in an iframe, so that its modals and window dimensions are those of a phone. */
+import './PreviewPage.css';
+
+import { useRef, type JSX } from 'react';
+
+import { GpsPanel } from './GpsPanel';
+
+export function PreviewPage(): JSX.Element {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+
+  return (
+    <main className="preview-page">
+      <iframe ref={frameRef} title="Squadgrid" src={location.href} />
+      <GpsPanel onChange={(changes) => frameRef.current?.contentWindow?.updateGpsState(changes)} />
+    </main>
+  );
+}

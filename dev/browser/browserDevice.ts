@@ -1,0 +1,28 @@
+import packageJson from '../../package.json';
+import type { AppConfig, DeviceServices } from '../../src/services/device/types';
+import { LeafletMapView } from './map/LeafletMapView';
+import { LeafletMarker } from './map/LeafletMarker';
+import { LeafletOverlay } from './map/LeafletOverlay';
+import { LeafletCircle, LeafletPolyline } from './map/LeafletShapes';
+import { simulatedLocationService } from './simulatedLocationService';
+import { CONFIG_STORAGE_KEY, readStoredObject } from './storedObject';
+
+export const browserDevice: DeviceServices = {
+  config: readStoredObject<AppConfig>(CONFIG_STORAGE_KEY, {
+    apiUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? null,
+    hasMapsKey: true,
+    version: packageJson.version,
+  }),
+  map: {
+    MapView: LeafletMapView,
+    Marker: LeafletMarker,
+    Polyline: LeafletPolyline,
+    Circle: LeafletCircle,
+    Overlay: LeafletOverlay,
+  },
+  location: simulatedLocationService,
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(`secure.${key}`),
+    setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),
+  },
+};

@@ -1,0 +1,30 @@
+import type { JSX } from 'react';
+import type { ImageURISource } from 'react-native';
+import { SVGOverlay } from 'react-leaflet';
+import type { MapOverlayProps } from 'react-native-maps';
+
+export function LeafletOverlay({
+  image,
+  bounds,
+  opacity = 1,
+  bearing = 0,
+}: MapOverlayProps): JSX.Element {
+  const [[north], [south]] = bounds;
+  // Leaflet takes the corners in any order; Android throws unless the north-east one is first.
+  if (!bounds.flat().every(Number.isFinite) || north < south) {
+    throw new Error(`bounds must be [[north, east], [south, west]], got ${JSON.stringify(bounds)}`);
+  }
+
+  return (
+    <SVGOverlay bounds={bounds} pane="tilePane" attributes={{ overflow: 'visible' }}>
+      <image
+        data-testid="map-overlay"
+        href={(image as ImageURISource).uri}
+        width="100%"
+        height="100%"
+        preserveAspectRatio="none"
+        style={{ opacity, rotate: `${bearing}deg`, transformOrigin: 'center' }}
+      />
+    </SVGOverlay>
+  );
+}

@@ -1,0 +1,12 @@
+/** Browser entry point: the phone's `App` with stand-ins for what only a phone has. */
+import { registerRootComponent } from 'expo';
+
+import { App } from '../App';
+import { browserDevice } from './browser/browserDevice';
+import { PreviewPage } from './browser/PreviewPage';
+
+const MAX_PHONE_SHORT_SIDE = 500;
+
+const isPhoneSize = Math.min(window.innerWidth, window.innerHeight) <= MAX_PHONE_SHORT_SIDE;
+
+registerRootComponent(() => (isPhoneSize ? <App device={browserDevice} /> : <PreviewPage />));

@@ -1,0 +1,36 @@
+import getPort from 'get-port';
+import waitOn from 'wait-on';
+import which from 'which';
+
+import { settings } from './settings';
+import { SetupError } from './SetupError';
+
+export function requireUv(): void {
+  if (which.sync('uv', { nothrow: true }) === null) {
+    throw new SetupError(
+      'uv is not on PATH: install it (https://docs.astral.sh/uv/), then run "uv sync --project server".'
+    );
+  }
+}
+
+export function findChromiumPath(): string {
+  const chromiumPath = which.sync(settings.chromiumCommand, { nothrow: true });
+  if (chromiumPath === null) {
+    throw new SetupError(
+      `"${settings.chromiumCommand}" was not found: install Chromium, or set CHROMIUM_PATH in .env to a Chromium or Chrome executable.`
+    );
+  }
+  return chromiumPath;
+}
+
+export async function requireFreePort(port: number, settingName: string): Promise<void> {
+  if ((await getPort({ port })) !== port) {
+    throw new SetupError(
+      `Port ${port} is in use: stop the program that listens on it, or set ${settingName} in .env.`
+    );
+  }
+}
+
+export async function waitForUrl(url: string): Promise<void> {
+  await waitOn({ resources: [url], interval: 100, timeout: 60_000, proxy: false });
+}

@@ -1,0 +1,42 @@
+/** Fills the demo operation with players who replay fixtures/tracks.json in a loop. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Operation } from '../../src/services/api/schema.generated';
+import tracks from '../fixtures/tracks.json';
+import { DEMO_OPERATION } from './demoOperation';
+import { SimulatedPlayer } from './SimulatedPlayer';
+
+type TrackPoint = [lat: number, lng: number, accuracyM: number];
+
+/** Resolves once every player has joined. They keep moving until the process ends. */
+export async function runSimulator(apiUrl: string): Promise<void> {
+  let operation: Operation | undefined;
+  for (const [index, { callsign, track, ...unitPath }] of tracks.players.entries()) {
+    const player = await SimulatedPlayer.registerDevice(apiUrl, callsign, buildDeviceId(index));
+    operation ??= await findOrCreateDemoOperation(player);
+    await player.joinOperation(operation, unitPath, DEMO_OPERATION.password);
+    void replayTrack(player, track as TrackPoint[]);
+  }
+}
+
+/** The same index always gives the same account, so a restart adds no players. */
+function buildDeviceId(playerIndex: number): string {
+  return `00000000-0000-4000-8000-${String(playerIndex).padStart(12, '0')}`;
+}
+
+async function findOrCreateDemoOperation(commander: SimulatedPlayer): Promise<Operation> {
+  const operations = await commander.listOperations(DEMO_OPERATION.name);
+  const ownOperation = operations.find(({ isCommander }) => isCommander);
+  return ownOperation
+    ? commander.getOperation(ownOperation.id)
+    : commander.createOperation(DEMO_OPERATION);
+}
+
+async function replayTrack(player: SimulatedPlayer, track: TrackPoint[]): Promise<never> {
+  for (;;) {
+    for (const [lat, lng, accuracyM] of track) {
+      player.setPosition({ lat, lng, accuracyM });
+      await sleep(tracks.intervalSeconds * 1000);
+    }
+  }
+}

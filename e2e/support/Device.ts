@@ -1,0 +1,62 @@
+import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
+
+import type { GpsState } from '../../dev/browser/gpsState';
+import { CONFIG_STORAGE_KEY, GPS_STORAGE_KEY } from '../../dev/browser/storedObject';
+import type { AppConfig } from '../../src/services/device/types';
+
+/** One phone: a browser context with its own storage, GPS and network. */
+export interface Device {
+  page: Page;
+  /** Changes the simulated GPS. The state survives `page.reload()`, which restarts the app. */
+  setGps(changes: Partial<GpsState>): Promise<void>;
+  /** Switches airplane mode, which also closes the open WebSocket. */
+  setOffline(isOffline: boolean): Promise<void>;
+}
+
+export async function launchDevice(
+  context: BrowserContext,
+  config: Partial<AppConfig>,
+  gps: Partial<GpsState>
+): Promise<Device> {
+  const setOffline = await installNetworkSwitch(context);
+  await context.addInitScript(
+    (initialValues) => {
+      for (const [key, value] of Object.entries(initialValues)) {
+        // The script also runs on about:blank, which has no storage.
+        if (location.protocol === 'http:' && localStorage.getItem(key) === null) {
+          localStorage.setItem(key, JSON.stringify(value));
+        }
+      }
+    },
+    { [CONFIG_STORAGE_KEY]: config, [GPS_STORAGE_KEY]: gps }
+  );
+  const page = await context.newPage();
+  await page.goto('/');
+
+  return {
+    page,
+    setOffline,
+    setGps: (changes) => page.evaluate((gpsChanges) => window.updateGpsState(gpsChanges), changes),
+  };
+}
+
+async function installNetworkSwitch(context: BrowserContext): Promise<Device['setOffline']> {
+  const openSockets: WebSocketRoute[] = [];
+  let isNetworkDown = false;
+
+  await context.routeWebSocket(/socket\.io/, async (socket) => {
+    if (isNetworkDown) {
+      await socket.close();
+    } else {
+      openSockets.push(socket, socket.connectToServer());
+    }
+  });
+
+  return async (isOffline) => {
+    isNetworkDown = isOffline;
+    if (isOffline) {
+      await Promise.all(openSockets.splice(0).map((socket) => socket.close()));
+    }
+    await context.setOffline(isOffline);
+  };
+}

@@ -1,0 +1,50 @@
+import getPort from 'get-port';
+import { spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+
+import { buildServerEnvironment } from '../../dev/setup/database';
+import { waitForUrl } from '../../dev/setup/prerequisites';
+import { SERVER_DIRECTORY } from '../../dev/setup/settings';
+
+export function generateDatabaseName(): string {
+  return `squadgrid_e2e_${randomBytes(6).toString('hex')}`;
+}
+
+/** The production server as a child process. It keeps its port and database across restarts. */
+export class TestServer {
+  readonly url: string;
+  private childProcess: ChildProcess | undefined;
+  private exitPromise: Promise<unknown> | undefined;
+
+  private constructor(private readonly environment: NodeJS.ProcessEnv) {
+    this.url = `http://${environment.HOST}:${environment.PORT}`;
+  }
+
+  static async createOnFreePort(
+    databaseName: string,
+    serverSettings: Record<string, string>
+  ): Promise<TestServer> {
+    return new TestServer({
+      ...buildServerEnvironment(databaseName),
+      HOST: '127.0.0.1',
+      PORT: String(await getPort()),
+      ...serverSettings,
+    });
+  }
+
+  async startProcess(): Promise<void> {
+    this.childProcess = spawn('uv', ['run', '--no-sync', 'squadgrid-server'], {
+      cwd: SERVER_DIRECTORY,
+      env: this.environment,
+      stdio: 'inherit',
+    });
+    this.exitPromise = once(this.childProcess, 'exit');
+    await waitForUrl(`${this.url}/health`);
+  }
+
+  async stopProcess(): Promise<void> {
+    this.childProcess?.kill();
+    await this.exitPromise;
+  }
+}

@@ -1,0 +1,16 @@
+export { expect } from '@playwright/test';
+
+export { DEMO_OPERATION } from '../../dev/simulator/demoOperation';
+export { captureScreen, SMALL_PHONE, STANDARD_PHONE } from './captureScreen';
+export type { Device } from './Device';
+export { test } from './fixtures';
+export {
+  getOperationRow,
+  joinOperation,
+  saveCallsign,
+  selectUnit,
+  submitJoinForm,
+  waitForFieldMap,
+} from './flows';
+export { getPlayerMarkers, getScreenPoint, tapMap, zoomMapOut } from './map';
+export { BLUE_ALPHA, BLUE_BETA, offsetPosition, RED_ALPHA, RED_BETA } from './site';

@@ -1,0 +1,42 @@
+/** Reads and operates the map by geographic position. */
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import site from '../../dev/fixtures/site.json';
+import type { Position } from '../../src/core/geo';
+
+export function getPlayerMarkers(page: Page): Locator {
+  return page.getByTestId('player-marker');
+}
+
+/** Returns the screen point of `position`, interpolated from where the aerial image is drawn. */
+export async function getScreenPoint(
+  page: Page,
+  position: Position
+): Promise<{ x: number; y: number }> {
+  const { north, east, south, west } = site.aerial.bounds;
+  const { x, y, width, height } = await getAerialRectangle(page);
+  return {
+    x: x + (width * (position.lng - west)) / (east - west),
+    y: y + (height * (north - position.lat)) / (north - south),
+  };
+}
+
+export async function tapMap(page: Page, position: Position): Promise<void> {
+  const { x, y } = await getScreenPoint(page, position);
+  await page.mouse.click(x, y);
+}
+
+/** Each level halves the scale. */
+export async function zoomMapOut(page: Page, levelCount: number): Promise<void> {
+  for (let levelIndex = 0; levelIndex < levelCount; levelIndex += 1) {
+    const { width } = await getAerialRectangle(page);
+    await page.locator('.leaflet-container:visible').press('-');
+    await expect.poll(async () => (await getAerialRectangle(page)).width).toBeLessThan(width);
+  }
+}
+
+function getAerialRectangle(page: Page): Promise<DOMRect> {
+  return page
+    .locator('.map-aerial:visible')
+    .evaluate((image) => image.getBoundingClientRect().toJSON());
+}
