@@ -1,4 +1,4 @@
-/** Whole-form rules for creating an operation, including those that span several fields. */
+/** Whole-form rules for creating and joining an operation, including those that span several fields. */
 
 import { z } from 'zod';
 
@@ -19,6 +19,11 @@ export const operationDetailsSchema = z
   });
 
 export type OperationDetails = z.output<typeof operationDetailsSchema>;
+
+/** Checks no length: an entered password of any other length is simply a wrong one. */
+export const passwordEntrySchema = z.object({
+  password: z.string().overwrite(normalizePassword).min(1, 'Enter the password.'),
+});
 
 export function createForceSchema(
   otherForceNames: readonly string[]

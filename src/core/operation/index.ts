@@ -4,6 +4,7 @@ export {
   createForceSchema,
   createUnitSchema,
   operationDetailsSchema,
+  passwordEntrySchema,
   type OperationDetails,
 } from './formSchemas';
 export {
@@ -21,10 +22,10 @@ export {
   canAddForce,
   canAddUnit,
   canRemoveForce,
+  changeForceColor,
   createDefaultStructure,
   DEFAULT_UNIT_NAME,
   fillEmptyForces,
-  getOtherNames,
   removeForce,
   removeUnit,
   updateForce,

@@ -1,6 +1,6 @@
 /** Immutable edits of the forces and units in the Structure Editor. */
 
-import { FORCE_COLORS } from './forceColors';
+import { FORCE_COLORS, type ForceColor } from './forceColors';
 import { MAX_FORCE_COUNT, MAX_UNITS_PER_FORCE } from './limits';
 import { includesName } from './text';
 
@@ -27,16 +27,10 @@ export const DEFAULT_UNIT_NAME = 'Alpha';
 const UNIT_NAMES = [DEFAULT_UNIT_NAME, 'Beta', 'Gamma', 'Delta', 'Epsilon', 'Zeta', 'Eta', 'Theta'];
 const FALLBACK_FORCE_NAMES = ['FORCE 1', 'FORCE 2', 'FORCE 3', 'FORCE 4'];
 
-interface Named {
-  name: string;
-}
-
-/** Returns the names that the force or unit at `index` must differ from. */
-export function getOtherNames(items: readonly Named[], index: number): string[] {
-  return removeItem(items, index).map((item) => item.name);
-}
-
-function findUnusedName(candidates: string[], items: readonly Named[]): string | undefined {
+function findUnusedName(
+  candidates: string[],
+  items: readonly { name: string }[]
+): string | undefined {
   const usedNames = items.map((item) => item.name);
   return candidates.find((name) => !includesName(usedNames, name));
 }
@@ -75,6 +69,14 @@ export function addForce(forces: StructureDraft): StructureDraft {
   const color = FORCE_COLORS.find(({ hex }) => forces.every((force) => force.color !== hex));
   const name = color && findUnusedName([color.defaultForceName, ...FALLBACK_FORCE_NAMES], forces);
   return canAddForce(forces) && name ? [...forces, { name, color: color.hex, units: [] }] : forces;
+}
+
+/** A force still named after its color is renamed too, so that BLUE FORCE is never green. */
+export function changeForceColor(force: ForceDetails, color: ForceColor): ForceDetails {
+  const hasDefaultName = FORCE_COLORS.some(
+    ({ hex, defaultForceName }) => hex === force.color && defaultForceName === force.name
+  );
+  return { name: hasDefaultName ? color.defaultForceName : force.name, color: color.hex };
 }
 
 export function updateForce(

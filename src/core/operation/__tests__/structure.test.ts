@@ -1,9 +1,9 @@
 import {
   addForce,
   addUnit,
+  changeForceColor,
   createDefaultStructure,
   fillEmptyForces,
-  getOtherNames,
   removeForce,
   removeUnit,
   updateForce,
@@ -107,8 +107,14 @@ describe('fillEmptyForces', () => {
   });
 });
 
-describe('getOtherNames', () => {
-  it('should omit the name at the index', () => {
-    expect(getOtherNames([BLUE, RED], 0)).toEqual(['RED FORCE']);
+describe('changeForceColor', () => {
+  const green = { hex: '#1E7F45', label: 'Green', defaultForceName: 'GREEN FORCE' };
+
+  it('should rename a force that is named after its color', () => {
+    expect(changeForceColor(BLUE, green)).toEqual({ name: 'GREEN FORCE', color: '#1E7F45' });
+  });
+
+  it('should keep a custom name', () => {
+    expect(changeForceColor({ ...BLUE, name: 'NATO' }, green).name).toBe('NATO');
   });
 });

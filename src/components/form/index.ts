@@ -1,0 +1,4 @@
+export { DiscardDialog, type DiscardDialogProps } from './DiscardDialog';
+export { FormField, type FormFieldProps } from './FormField';
+export { FormSheet, type FormSheetProps } from './FormSheet';
+export { PickerField, type PickerFieldProps } from './PickerField';

@@ -1,0 +1,2 @@
+export { JoinForm, type JoinFormProps, type JoinFormValues } from './JoinForm';
+export { JoinSkeleton } from './JoinSkeleton';

@@ -1,0 +1,1 @@
+export { StructureEditor, type StructureEditorProps } from './StructureEditor';

@@ -1,0 +1,52 @@
+/** The second step of creating an operation; Save creates it on the server. */
+
+import { useEffect, type JSX } from 'react';
+
+import { useCreateOperation } from '../../hooks/useCreateOperation';
+import { StructureEditorScreen } from '../../screens/StructureEditorScreen';
+import { getErrorMessage } from '../../services/api/errors';
+import type { Operation } from '../../services/api/schema.generated';
+import { playSuccessHaptic } from '../../services/haptics';
+import { hideToast, showRetryToast } from '../../services/toasts';
+import { useOperationDraftStore } from '../../state/operationDraftStore';
+import type { RouteProps } from '../types';
+
+export function StructureEditorWrapper({ navigation }: RouteProps<'StructureEditor'>): JSX.Element {
+  const forces = useOperationDraftStore((draft) => draft.forces);
+  const setForces = useOperationDraftStore((draft) => draft.setForces);
+  const { mutate: createOperation, isPending } = useCreateOperation();
+
+  // Retry must not outlive this screen.
+  useEffect(() => hideToast, []);
+
+  function handleCreated(operation: Operation): void {
+    playSuccessHaptic();
+    // Both form steps are removed, so Back from the unit pick opens the Lobby.
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Lobby' },
+        { name: 'Join', params: { operationId: operation.id, isNewOperation: true } },
+      ],
+    });
+  }
+
+  function handleSave(): void {
+    hideToast();
+    createOperation(undefined, {
+      onSuccess: handleCreated,
+      onError: (error) => showRetryToast(getErrorMessage(error), handleSave),
+    });
+  }
+
+  return (
+    <StructureEditorScreen
+      subtitle="Step 2 of 3"
+      forces={forces}
+      isSaving={isPending}
+      onChangeForces={setForces}
+      onSave={handleSave}
+      onBack={navigation.goBack}
+    />
+  );
+}

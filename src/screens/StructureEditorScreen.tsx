@@ -1,0 +1,40 @@
+/** Sets up an operation's forces and units. */
+
+import type { JSX } from 'react';
+
+import { ActionButton, AppText, ScreenLayout } from '../components/common';
+import { StructureEditor } from '../components/structure';
+import type { StructureDraft } from '../core/operation';
+import { colors } from '../styles';
+
+export interface StructureEditorScreenProps {
+  subtitle: string;
+  forces: StructureDraft;
+  isSaving: boolean;
+  onChangeForces: (forces: StructureDraft) => void;
+  onSave: () => void;
+  onBack: () => void;
+}
+
+export function StructureEditorScreen({
+  subtitle,
+  forces,
+  isSaving,
+  onChangeForces,
+  onSave,
+  onBack,
+}: StructureEditorScreenProps): JSX.Element {
+  return (
+    <ScreenLayout
+      title="Forces and Units"
+      subtitle={subtitle}
+      footer={<ActionButton label="Save" isBusy={isSaving} onPress={onSave} />}
+      onBack={onBack}
+    >
+      <AppText variant="caption" color={colors.textSecondary}>
+        Other forces can see a unit only with its password.
+      </AppText>
+      <StructureEditor forces={forces} isDisabled={isSaving} onChange={onChangeForces} />
+    </ScreenLayout>
+  );
+}
