@@ -38,6 +38,9 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Squadgrid shows your position to your team while you are in an operation.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
