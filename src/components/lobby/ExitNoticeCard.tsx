@@ -1,0 +1,73 @@
+/** Explains why the player is back in the Lobby. It stays until dismissed: the phone may be pocketed. */
+
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ExitNotice } from '../../state/sessionStore';
+import { colors, radius, spacing } from '../../styles';
+import { AppText, Icon, IconButton, type IconName } from '../common';
+
+interface NoticeContent {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+function describeExit({ reason, operationName }: ExitNotice): NoticeContent {
+  switch (reason) {
+    case 'ended':
+      return {
+        icon: 'flag',
+        title: 'Operation ended',
+        message: `${operationName ?? 'The game'} is over.`,
+      };
+    case 'notMember':
+      return {
+        icon: 'exit-outline',
+        title: 'No longer in the operation',
+        message: `You are not a player in ${operationName ?? 'that game'} any more.`,
+      };
+  }
+}
+
+export interface ExitNoticeCardProps {
+  notice: ExitNotice;
+  onDismiss: () => void;
+}
+
+export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.Element {
+  const { icon, title, message } = describeExit(notice);
+  return (
+    <View style={styles.card}>
+      <Icon name={icon} size={24} color={colors.target} />
+      <View accessible role="alert" aria-live="polite" style={styles.texts}>
+        <AppText variant="cardTitle" color={colors.textOnDark}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondaryOnDark}>
+          {message} Your position is no longer shared.
+        </AppText>
+      </View>
+      <IconButton
+        icon="close"
+        label="Dismiss notice"
+        color={colors.textOnDark}
+        onPress={() => onDismiss()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: spacing.lg,
+    marginBottom: 0,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  texts: { flex: 1, marginLeft: spacing.md },
+});

@@ -1,0 +1,62 @@
+/** A full-width strip that says the server is unreachable and offers Retry. */
+
+import type { JSX } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors, spacing, touchTarget } from '../../styles';
+import { AppText, Icon, Touchable } from '../common';
+
+export interface OfflineBannerProps {
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
+export function OfflineBanner({ isRetrying, onRetry }: OfflineBannerProps): JSX.Element {
+  return (
+    <View style={styles.banner}>
+      <Icon name="cloud-offline-outline" color={colors.warningText} />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="bodyStrong"
+        color={colors.warningText}
+        style={styles.message}
+      >
+        You're offline
+      </AppText>
+      <Touchable
+        aria-label="Retry"
+        aria-busy={isRetrying}
+        disabled={isRetrying}
+        style={styles.retryButton}
+        onPress={() => onRetry()}
+      >
+        {isRetrying ? (
+          <ActivityIndicator color={colors.warningText} />
+        ) : (
+          <AppText variant="bodyStrong" color={colors.warningText} style={styles.retryLabel}>
+            Retry
+          </AppText>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    backgroundColor: colors.warningTint,
+  },
+  message: { flex: 1 },
+  retryButton: {
+    minHeight: touchTarget.standard,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    opacity: 1,
+  },
+  retryLabel: { textDecorationLine: 'underline' },
+});

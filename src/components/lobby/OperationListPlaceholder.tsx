@@ -1,0 +1,48 @@
+/** What the Lobby shows in place of rows: loading, offline, no search result, or no operations. */
+
+import type { JSX } from 'react';
+
+import { StateMessage } from '../common';
+import { OperationListSkeleton } from './OperationListSkeleton';
+
+export interface OperationListPlaceholderProps {
+  appliedSearch: string;
+  isLoading: boolean;
+  isOffline: boolean;
+}
+
+export function OperationListPlaceholder({
+  appliedSearch,
+  isLoading,
+  isOffline,
+}: OperationListPlaceholderProps): JSX.Element {
+  if (isOffline) {
+    return (
+      <StateMessage
+        isCentered
+        icon="cloud-offline-outline"
+        title="Can't load operations"
+        message="Check your signal. The list comes back as soon as you are connected."
+      />
+    );
+  }
+  if (isLoading) return <OperationListSkeleton />;
+  if (appliedSearch !== '') {
+    return (
+      <StateMessage
+        isCentered
+        icon="search-outline"
+        title="No operations found"
+        message={`Nothing matches “${appliedSearch}”. Check the name with your organiser.`}
+      />
+    );
+  }
+  return (
+    <StateMessage
+      isCentered
+      icon="map-outline"
+      title="No active operations – create one."
+      message="Joining a game? It appears here as soon as the organiser creates it."
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export {
+  isLocationBlocked,
+  LocationAccessSheet,
+  type LocationAccessSheetProps,
+} from './LocationAccessSheet';

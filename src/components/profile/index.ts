@@ -1,0 +1,1 @@
+export { CallsignField, type CallsignFieldProps } from './CallsignField';

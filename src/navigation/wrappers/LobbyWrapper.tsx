@@ -1,0 +1,42 @@
+/** Connects the Lobby to the live operation list. Mounting it requests location permission. */
+
+import { useState, type JSX } from 'react';
+
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useOperationList } from '../../hooks/useOperationList';
+import { useServerNow } from '../../hooks/useServerNow';
+import { LobbyScreen } from '../../screens/LobbyScreen';
+import { useProfileStore } from '../../state/profileStore';
+import { useSessionStore } from '../../state/sessionStore';
+import type { RouteProps } from '../types';
+
+export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
+  const [search, setSearch] = useState('');
+  const { refresh, loadMore, ...listState } = useOperationList(search);
+  const serverNow = useServerNow();
+  const location = useLocationAccess();
+  const callsign = useProfileStore((profile) => profile.callsign ?? '');
+  const exitNotice = useSessionStore((state) => state.exitNotice);
+  const dismissExitNotice = useSessionStore((state) => state.dismissExitNotice);
+
+  return (
+    <LobbyScreen
+      {...listState}
+      callsign={callsign}
+      search={search}
+      serverNow={serverNow}
+      exitNotice={exitNotice}
+      locationAccess={location.access}
+      onSearchChange={setSearch}
+      onRefresh={refresh}
+      onLoadMore={loadMore}
+      onDismissExitNotice={dismissExitNotice}
+      onRequestLocationAccess={location.requestAccess}
+      onOpenLocationSettings={location.openSettings}
+      onSelectOperation={(operationId) => navigation.navigate('Join', { operationId })}
+      onCreateOperation={() => navigation.navigate('CreateOperation')}
+      onOpenSettings={() => navigation.navigate('Settings')}
+      onOpenPrivacy={() => navigation.navigate('Privacy')}
+    />
+  );
+}

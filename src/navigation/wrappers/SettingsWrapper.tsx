@@ -1,0 +1,22 @@
+/** Connects Settings to the stored profile and the build's version. */
+
+import type { JSX } from 'react';
+
+import { SettingsScreen } from '../../screens/SettingsScreen';
+import { useProfileStore } from '../../state/profileStore';
+import { useServices } from '../../state/ServicesContext';
+import type { RouteProps } from '../types';
+
+export function SettingsWrapper({ navigation }: RouteProps<'Settings'>): JSX.Element {
+  const { device } = useServices();
+  const callsign = useProfileStore((profile) => profile.callsign ?? '');
+  return (
+    <SettingsScreen
+      callsign={callsign}
+      version={device.config.version}
+      onEditCallsign={() => navigation.navigate('EditCallsign')}
+      onOpenPrivacy={() => navigation.navigate('Privacy')}
+      onBack={navigation.goBack}
+    />
+  );
+}

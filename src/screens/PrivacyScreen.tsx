@@ -1,0 +1,109 @@
+/** The server's visibility and retention rules in a player's words. Change it when they change. */
+
+import type { JSX } from 'react';
+
+import {
+  Card,
+  Icon,
+  ListRow,
+  Notice,
+  ScreenLayout,
+  Section,
+  type IconName,
+} from '../components/common';
+
+interface PrivacySection {
+  label: string;
+  rules: { icon: IconName; title: string; description: string }[];
+}
+
+const SECTIONS: PrivacySection[] = [
+  {
+    label: 'Who sees it',
+    rules: [
+      {
+        icon: 'people-outline',
+        title: 'Your force',
+        description: 'Every unit on your side sees your callsign and position.',
+      },
+      {
+        icon: 'eye-off-outline',
+        title: 'No other player',
+        description:
+          'Your position is never sent to their phones. The commander sees only what any player in their unit sees.',
+      },
+    ],
+  },
+  {
+    label: 'When it is shared',
+    rules: [
+      {
+        icon: 'phone-portrait-outline',
+        title: 'While the app is open',
+        description:
+          'Close the app or lock your phone, and your marker disappears after about a minute.',
+      },
+    ],
+  },
+  {
+    label: 'When it is deleted',
+    rules: [
+      {
+        icon: 'footsteps-outline',
+        title: 'As you move',
+        description: 'The server keeps only your latest position, never your route.',
+      },
+      {
+        icon: 'exit-outline',
+        title: 'When you leave',
+        description: 'At once, or when your phone reconnects if you leave with no signal.',
+      },
+      {
+        icon: 'time-outline',
+        title: 'If you forget to leave',
+        description: 'An hour after your marker disappears.',
+      },
+    ],
+  },
+  {
+    label: 'Other services',
+    rules: [
+      {
+        icon: 'map-outline',
+        title: 'Google Maps',
+        description:
+          'Google supplies the satellite imagery, so it learns which area you are looking at.',
+      },
+    ],
+  },
+];
+
+export interface PrivacyScreenProps {
+  onBack: () => void;
+}
+
+export function PrivacyScreen({ onBack }: PrivacyScreenProps): JSX.Element {
+  return (
+    <ScreenLayout title="Who sees my position" onBack={onBack}>
+      <Notice
+        icon="shield-checkmark"
+        tone="success"
+        message="Your position is shared only while you are in an operation. Squadgrid never asks for your name, email or phone number."
+      />
+      {SECTIONS.map(({ label, rules }) => (
+        <Section key={label} label={label}>
+          <Card hasDividers>
+            {rules.map(({ icon, title, description }) => (
+              <ListRow
+                key={title}
+                title={title}
+                description={description}
+                leading={<Icon name={icon} />}
+              />
+            ))}
+          </Card>
+        </Section>
+      ))}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,51 @@
+/** The player's profile and facts about the app. */
+
+import type { JSX } from 'react';
+
+import { Card, Icon, ListRow, ScreenLayout, Section } from '../components/common';
+
+export interface SettingsScreenProps {
+  callsign: string;
+  version: string;
+  onEditCallsign: () => void;
+  onOpenPrivacy: () => void;
+  onBack: () => void;
+}
+
+export function SettingsScreen({
+  callsign,
+  version,
+  onEditCallsign,
+  onOpenPrivacy,
+  onBack,
+}: SettingsScreenProps): JSX.Element {
+  return (
+    <ScreenLayout title="Settings" onBack={onBack}>
+      <Section label="Profile">
+        <Card>
+          <ListRow
+            title="Callsign"
+            description={callsign}
+            leading={<Icon name="person-outline" />}
+            onPress={onEditCallsign}
+          />
+        </Card>
+      </Section>
+      <Section label="About">
+        <Card hasDividers>
+          <ListRow
+            title="Who sees my position"
+            description="And when it is deleted."
+            leading={<Icon name="eye-outline" />}
+            onPress={onOpenPrivacy}
+          />
+          <ListRow
+            title={`Squadgrid ${version}`}
+            description="Satellite imagery from Google Maps."
+            leading={<Icon name="information-circle-outline" />}
+          />
+        </Card>
+      </Section>
+    </ScreenLayout>
+  );
+}
