@@ -60,8 +60,12 @@ function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runQuery(sql: string, values: string[] = []): Promise<QueryResult> {
-  const client = await connectToMaintenanceDatabase();
+export async function runQuery(
+  sql: string,
+  values: string[] = [],
+  databaseName = 'postgres'
+): Promise<QueryResult> {
+  const client = await connectToDatabase(databaseName);
   try {
     return await client.query(sql, values);
   } catch (error) {
@@ -76,9 +80,9 @@ async function runQuery(sql: string, values: string[] = []): Promise<QueryResult
   }
 }
 
-async function connectToMaintenanceDatabase(): Promise<Client> {
+async function connectToDatabase(databaseName: string): Promise<Client> {
   const client = new Client({
-    connectionString: buildDatabaseUrl('postgres'),
+    connectionString: buildDatabaseUrl(databaseName),
     connectionTimeoutMillis: 5_000,
   });
   try {

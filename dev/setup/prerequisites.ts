@@ -32,5 +32,6 @@ export async function requireFreePort(port: number, settingName: string): Promis
 }
 
 export async function waitForUrl(url: string): Promise<void> {
+  // @ts-expect-error wait-on documents `proxy: false`, which its type declarations lack.
   await waitOn({ resources: [url], interval: 100, timeout: 60_000, proxy: false });
 }

@@ -3,7 +3,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 
-import { buildServerEnvironment } from '../../dev/setup/database';
+import { buildServerEnvironment, runQuery } from '../../dev/setup/database';
 import { waitForUrl } from '../../dev/setup/prerequisites';
 import { SERVER_DIRECTORY } from '../../dev/setup/settings';
 
@@ -17,7 +17,10 @@ export class TestServer {
   private childProcess: ChildProcess | undefined;
   private exitPromise: Promise<unknown> | undefined;
 
-  private constructor(private readonly environment: NodeJS.ProcessEnv) {
+  private constructor(
+    private readonly databaseName: string,
+    private readonly environment: NodeJS.ProcessEnv
+  ) {
     this.url = `http://${environment.HOST}:${environment.PORT}`;
   }
 
@@ -25,7 +28,7 @@ export class TestServer {
     databaseName: string,
     serverSettings: Record<string, string>
   ): Promise<TestServer> {
-    return new TestServer({
+    return new TestServer(databaseName, {
       ...buildServerEnvironment(databaseName),
       HOST: '127.0.0.1',
       PORT: String(await getPort()),
@@ -46,5 +49,9 @@ export class TestServer {
   async stopProcess(): Promise<void> {
     this.childProcess?.kill();
     await this.exitPromise;
+  }
+
+  async queryRows(sql: string): Promise<unknown[]> {
+    return (await runQuery(sql, [], this.databaseName)).rows;
   }
 }

@@ -45,3 +45,9 @@ export async function joinOperation(page: Page, options?: JoinOptions): Promise<
   await submitJoinForm(page, options);
   await waitForFieldMap(page);
 }
+
+export async function leaveOperation(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Leave' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
+  await expect(page.getByRole('button', { name: 'Create Operation' })).toBeVisible();
+}

@@ -1,5 +1,4 @@
 /** Prepares what all tests of a run share: a migrated template database and the browser bundle. */
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -9,6 +8,7 @@ import sirv from 'sirv';
 
 import { createDatabase, dropDatabase, migrateDatabase } from '../../dev/setup/database';
 import { requireUv } from '../../dev/setup/prerequisites';
+import { runExpo } from '../../dev/setup/runExpo';
 import { PROJECT_DIRECTORY } from '../../dev/setup/settings';
 import { generateDatabaseName } from './TestServer';
 
@@ -24,7 +24,7 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   await createDatabase(templateName);
   try {
     migrateDatabase(templateName);
-    exportBundle(bundleDirectory);
+    runExpo(['export', '--no-minify', '--platform', 'web', '--output-dir', bundleDirectory, 'dev']);
   } catch (error) {
     await tearDownRun();
     throw error;
@@ -33,14 +33,6 @@ export default async function setUpRun(): Promise<() => Promise<void>> {
   process.env.E2E_TEMPLATE_DATABASE = templateName;
   process.env.E2E_APP_URL = await serveDirectory(bundleDirectory);
   return tearDownRun;
-}
-
-function exportBundle(outputDirectory: string): void {
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--no-minify', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' }, stdio: 'pipe' }
-  );
 }
 
 async function serveDirectory(directory: string): Promise<string> {

@@ -7,10 +7,11 @@ export { test } from './fixtures';
 export {
   getOperationRow,
   joinOperation,
+  leaveOperation,
   saveCallsign,
   selectUnit,
   submitJoinForm,
   waitForFieldMap,
 } from './flows';
-export { getPlayerMarkers, getScreenPoint, tapMap, zoomMapOut } from './map';
+export { expectMarkerAt, getPlayerMarkers, getScreenPoint, tapMap, zoomMapOut } from './map';
 export { BLUE_ALPHA, BLUE_BETA, offsetPosition, RED_ALPHA, RED_BETA } from './site';

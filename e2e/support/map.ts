@@ -21,6 +21,20 @@ export async function getScreenPoint(
   };
 }
 
+/** Waits until the player's marker is anchored within two pixels of `position`. */
+export async function expectMarkerAt(
+  page: Page,
+  callsign: string,
+  position: Position
+): Promise<void> {
+  const anchor = page.locator('.leaflet-marker-icon', { hasText: callsign });
+  await expect(async () => {
+    const expectedPoint = await getScreenPoint(page, position);
+    const { x, y } = await getRectangle(anchor);
+    expect(Math.hypot(x - expectedPoint.x, y - expectedPoint.y)).toBeLessThan(2);
+  }).toPass({ timeout: 15_000 });
+}
+
 export async function tapMap(page: Page, position: Position): Promise<void> {
   const { x, y } = await getScreenPoint(page, position);
   await page.mouse.click(x, y);
@@ -36,7 +50,9 @@ export async function zoomMapOut(page: Page, levelCount: number): Promise<void> 
 }
 
 function getAerialRectangle(page: Page): Promise<DOMRect> {
-  return page
-    .locator('.map-aerial:visible')
-    .evaluate((image) => image.getBoundingClientRect().toJSON());
+  return getRectangle(page.locator('.map-aerial:visible'));
+}
+
+function getRectangle(locator: Locator): Promise<DOMRect> {
+  return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
 }

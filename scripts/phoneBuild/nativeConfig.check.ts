@@ -1,0 +1,61 @@
+/** Reads the Android manifest and Info.plist that the config plugins would generate. */
+import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+
+import { runExpo } from '../../dev/setup/runExpo';
+
+interface NativeFiles {
+  android: { manifest: AndroidManifest };
+  ios: { infoPlist: InfoPlist };
+}
+
+const config = JSON.parse(
+  runExpo(['config', '--type', 'introspect', '--json'], {
+    API_URL: 'https://squadgrid.example.com',
+    GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
+    GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
+  })
+);
+const { android, ios }: NativeFiles = config._internal.modResults;
+const { manifest } = android.manifest;
+const application = manifest.application?.[0];
+
+function hasAndroidPermission(name: string): boolean {
+  return (manifest['uses-permission'] ?? []).some(
+    ({ $ }) => $['android:name'] === `android.permission.${name}` && $['tools:node'] !== 'remove'
+  );
+}
+
+void it('should pass API_URL to the app', () => {
+  assert.equal(config.extra.apiUrl, 'https://squadgrid.example.com');
+});
+
+void it('should put the Maps key in the Android manifest', () => {
+  const entry = application?.['meta-data']?.find(
+    ({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY'
+  );
+
+  assert.equal(entry?.$['android:value'], 'android-maps-key');
+});
+
+void it('should put the Maps key in Info.plist', () => {
+  assert.equal(ios.infoPlist.GMSApiKey, 'ios-maps-key');
+});
+
+for (const permission of ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']) {
+  void it(`should declare ${permission} on Android`, () => {
+    assert.ok(hasAndroidPermission(permission));
+  });
+}
+
+void it('should explain the use of location on iOS', () => {
+  assert.match(String(ios.infoPlist.NSLocationWhenInUseUsageDescription), /position to your team/);
+});
+
+void it('should keep the device identity out of Android backups', () => {
+  assert.equal(
+    application?.$['android:dataExtractionRules'],
+    '@xml/secure_store_data_extraction_rules'
+  );
+});
