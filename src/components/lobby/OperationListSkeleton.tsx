@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../styles';
 import { Card } from '../common';
+import { Skeleton } from '../loading';
 
 const TITLE_WIDTHS = ['62%', '78%', '54%', '70%'] as const;
 
 export function OperationListSkeleton(): JSX.Element {
   return (
-    <View accessible role="progressbar" aria-label="Loading operations" style={styles.list}>
+    <Skeleton label="Loading operations" style={styles.list}>
       {TITLE_WIDTHS.map((width) => (
         <Card key={width} stripeColor={colors.divider} style={styles.row}>
           <View style={styles.texts}>
@@ -20,7 +21,7 @@ export function OperationListSkeleton(): JSX.Element {
           <View style={[styles.block, styles.playerCount]} />
         </Card>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 

@@ -1,0 +1,43 @@
+import { captureScreen, expect, test } from '../support';
+
+test('Callsign on first launch', async ({ openDevice }) => {
+  const { page } = await openDevice();
+  const callsignInput = page.getByRole('textbox', { name: 'Callsign' });
+  await expect(callsignInput).toBeVisible();
+  await captureScreen(page, 'callsign/empty');
+
+  await callsignInput.fill('Viper_1');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'callsign/invalid');
+
+  await callsignInput.fill('Viper-1');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'callsign/valid');
+
+  // The browser shows no keyboard, so these sizes are what one leaves of each screen.
+  await captureScreen(page, 'callsign/keyboard-open', [
+    { width: 320, height: 315, insets: { top: 20, bottom: 0 } },
+    { width: 390, height: 508, insets: { top: 47, bottom: 34 } },
+  ]);
+});
+
+test('Settings and its pages', async ({ openDevice }) => {
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await captureScreen(page, 'settings/default');
+
+  await page.getByRole('button', { name: 'Who sees my position' }).click();
+  await expect(page.getByRole('heading', { name: 'Who sees my position' })).toBeVisible();
+  await captureScreen(page, 'settings/privacy');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: /^Callsign/ }).click();
+  await page.getByRole('textbox', { name: 'Callsign' }).fill('Żubr');
+  await captureScreen(page, 'callsign/editing');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+  await captureScreen(page, 'callsign/discard-confirmation');
+});
