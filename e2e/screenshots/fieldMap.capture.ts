@@ -1,0 +1,106 @@
+import {
+  captureScreen,
+  expect,
+  getPlayerMarkers,
+  joinOperation,
+  offsetPosition,
+  tapMap,
+  test,
+  zoomMapOut,
+} from '../support';
+
+const TEAMMATES = [
+  { callsign: 'Juno', position: offsetPosition(150, 10) },
+  { callsign: 'Nomad', position: offsetPosition(115, -55) },
+  { callsign: 'Talon', position: offsetPosition(80, 15) },
+  { callsign: 'Ghost', position: offsetPosition(20, -60) },
+  { callsign: 'Rook', position: offsetPosition(-40, 35) },
+  { callsign: 'Mako', position: offsetPosition(-55, -30) },
+];
+
+test('Field Map during a game', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  const { page, setGps, setOffline } = await openDevice({ gps: { signal: 'lost' } });
+  await joinOperation(page);
+  await expect(page.getByText('NO FIX')).toBeVisible();
+  await captureScreen(page, 'map/waiting-for-gps');
+
+  await setGps({ signal: 'available' });
+  await expect(page.getByText('No teammates on the map yet')).toBeVisible();
+  await captureScreen(page, 'map/alone');
+
+  for (const teammate of TEAMMATES) await simulator.addPlayer(operation, teammate);
+  await expect(getPlayerMarkers(page)).toHaveCount(TEAMMATES.length);
+  await captureScreen(page, 'map/team');
+
+  await tapMap(page, offsetPosition(110, 90));
+  await expect(page.getByTestId('target-card')).toBeVisible();
+  await captureScreen(page, 'map/target-meters');
+
+  await page.getByRole('button', { name: 'Leave' }).click();
+  await captureScreen(page, 'map/leave-confirmation');
+  await page.getByRole('button', { name: 'Stay' }).click();
+
+  await setOffline(true);
+  await expect(page.getByText('OFFLINE')).toBeVisible();
+  await captureScreen(page, 'map/offline');
+  await setOffline(false);
+  await expect(page.getByText('LIVE')).toBeVisible();
+
+  await setGps({ access: 'denied' });
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await captureScreen(page, 'map/permission-revoked');
+});
+
+test('Field Map with a distant target', async ({ openDevice, simulator }) => {
+  await simulator.addPlayer(await simulator.createOperation(), {
+    callsign: 'Juno',
+    position: offsetPosition(150, -200),
+  });
+  const { page } = await openDevice();
+  await joinOperation(page);
+  await expect(page.getByText('LIVE')).toBeVisible();
+
+  await zoomMapOut(page, 3);
+  await tapMap(page, offsetPosition(800, 750));
+  await expect(page.getByTestId('target-card')).toContainText('km');
+  await captureScreen(page, 'map/target-kilometers');
+});
+
+test('Field Map after GPS is lost', async ({ openDevice, simulator }) => {
+  await simulator.addPlayer(await simulator.createOperation(), { callsign: 'Juno' });
+  const { page, setGps } = await openDevice();
+  await joinOperation(page);
+  await expect(page.getByText('LIVE')).toBeVisible();
+
+  await setGps({ signal: 'failed' });
+  await expect(page.getByText('GPS LOST')).toBeVisible();
+  await captureScreen(page, 'map/gps-lost');
+});
+
+test('Field Map with the longest names', async ({ openDevice, simulator }) => {
+  const unit = { force: 'NORTHERN COALITION X', unit: 'Mountain Recon Wolfs' };
+  const operation = await simulator.createOperation({
+    forces: [{ name: unit.force, color: '#1E7F45', units: [{ name: unit.unit }] }],
+  });
+  const callsigns = [
+    'WWWWWWWWWWWWWWWW',
+    'Широкий Жаворонк',
+    '狼王狼王狼王狼王狼王狼王狼王狼王',
+    'HOUND DOG HQ 008',
+    'Żubr',
+    'गरुड़',
+  ];
+  for (const [index, callsign] of callsigns.entries()) {
+    await simulator.addPlayer(operation, {
+      callsign,
+      unit,
+      position: offsetPosition(115 - 45 * index, 25),
+    });
+  }
+  const { page } = await openDevice({ callsign: 'Wolfram-Mammoth1', gps: { accuracyM: 120 } });
+  await joinOperation(page, { unit });
+
+  await expect(getPlayerMarkers(page)).toHaveCount(callsigns.length);
+  await captureScreen(page, 'map/longest-names');
+});

@@ -1,0 +1,77 @@
+/** The top panel: who the user is, their MGRS reference and its accuracy. */
+
+import type { JSX } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatDistance, formatMgrs } from '../../core/geo';
+import type { LinkStatus, LocationFix } from '../../core/location';
+import type { Force, Player } from '../../services/api/schema.generated';
+import { colors, spacing } from '../../styles';
+import { AppText } from '../common';
+import { LinkStatusLabel } from './LinkStatusLabel';
+import { MapPanel } from './MapPanel';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export interface PositionBarProps {
+  player: Player | null;
+  force: Force | undefined;
+  fix: LocationFix | null;
+  linkStatus: LinkStatus;
+}
+
+export function PositionBar({ player, force, fix, linkStatus }: PositionBarProps): JSX.Element {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const unit = force?.units.find(({ id }) => id === player?.unitId);
+  const identity =
+    player && force && unit
+      ? `${player.displayCallsign} · ${force.name} / ${unit.name}`
+      : 'Your position';
+  return (
+    <MapPanel testID="position-bar" style={styles.bar}>
+      <View style={styles.row}>
+        <AppText
+          variant="label"
+          color={colors.textSecondaryOnDark}
+          numberOfLines={1}
+          style={styles.mainText}
+        >
+          {identity}
+        </AppText>
+        <LinkStatusLabel status={linkStatus} />
+      </View>
+      {fix ? (
+        <View style={styles.row}>
+          <AppText
+            variant="coordinates"
+            color={linkStatus === 'gpsLost' ? colors.textSecondaryOnDark : colors.textOnDark}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[styles.mainText, styles.reading, { fontSize: isNarrow ? 18 : 22 }]}
+          >
+            {formatMgrs(fix)}
+          </AppText>
+          <AppText color={colors.textSecondaryOnDark}>±{formatDistance(fix.accuracyM)}</AppText>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          <AppText
+            variant="heading"
+            color={colors.textOnDark}
+            style={[styles.mainText, styles.reading]}
+          >
+            Waiting for GPS…
+          </AppText>
+          <ActivityIndicator aria-hidden color={colors.textSecondaryOnDark} />
+        </View>
+      )}
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  mainText: { flex: 1 },
+  reading: { lineHeight: 30 },
+});

@@ -1,0 +1,69 @@
+/** The target's MGRS reference and the live distance to it. */
+
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateDistanceMeters, formatDistance, formatMgrs, type Position } from '../../core/geo';
+import { colors, radius, spacing, touchTarget } from '../../styles';
+import { ActionButton, AppText } from '../common';
+import { MapPanel } from './MapPanel';
+
+export interface TargetCardProps {
+  target: Position;
+  ownPosition: Position | null;
+  onClear: () => void;
+}
+
+export function TargetCard({ target, ownPosition, onClear }: TargetCardProps): JSX.Element {
+  return (
+    <MapPanel testID="target-card" stripeColor={colors.target} style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.badge}>
+          <AppText aria-label="Target" variant="captionStrong" color={colors.navy}>
+            TGT
+          </AppText>
+        </View>
+        <AppText
+          variant="coordinates"
+          color={colors.textOnDark}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.mainText}
+        >
+          {formatMgrs(target)}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        {ownPosition ? (
+          <AppText
+            variant="display"
+            color={colors.textOnDark}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.mainText}
+          >
+            {formatDistance(calculateDistanceMeters(ownPosition, target))}
+          </AppText>
+        ) : (
+          <AppText color={colors.textSecondaryOnDark} style={styles.mainText}>
+            Distance needs a GPS fix
+          </AppText>
+        )}
+        <ActionButton label="Clear" variant="raised" style={styles.button} onPress={onClear} />
+      </View>
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  mainText: { flex: 1 },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+    backgroundColor: colors.target,
+  },
+  button: { minHeight: touchTarget.map, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Returns whether the system's accessibility settings ask for less animation. */
+export function useReducedMotion(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isMotionReduced;
+}

@@ -1,0 +1,69 @@
+/** Connects the Field Map to the live operation, location access and the Leave confirmation. */
+
+import { useState, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/common';
+import { LeaveDialog } from '../../components/field';
+import { isLocationBlocked, LocationAccessSheet } from '../../components/location';
+import type { Position } from '../../core/geo';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useLeaveOperation } from '../../hooks/useLeaveOperation';
+import { useLinkStatus } from '../../hooks/useLinkStatus';
+import { useLiveOperation, useMarkerPlayers, useOwnPlayer } from '../../hooks/useLiveOperation';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useOwnFix } from '../../hooks/useOwnFix';
+import { FieldMapScreen } from '../../screens/FieldMapScreen';
+import { playSelectionHaptic } from '../../services/haptics';
+import { useSessionStore } from '../../state/sessionStore';
+
+export function FieldMapWrapper(): JSX.Element {
+  const operation = useLiveOperation();
+  const ownPlayer = useOwnPlayer();
+  const ownFix = useOwnFix();
+  const otherPlayers = useMarkerPlayers();
+  const linkStatus = useLinkStatus();
+  const target = useSessionStore((state) => state.session?.target ?? null);
+  const setTarget = useSessionStore((state) => state.setTarget);
+  const leaveOperation = useLeaveOperation();
+  const { access, requestAccess, openSettings } = useLocationAccess();
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+
+  const handleLeaveRequest = (): void => setIsConfirmingLeave(true);
+  useHardwareBack(handleLeaveRequest);
+
+  const handleTargetChange = (position: Position | null): void => {
+    playSelectionHaptic();
+    setTarget(position);
+  };
+
+  return (
+    <>
+      <View aria-hidden={isLocationBlocked(access)} style={StyleSheet.absoluteFill}>
+        <FieldMapScreen
+          forces={operation?.forces ?? []}
+          ownPlayer={ownPlayer}
+          ownFix={ownFix}
+          otherPlayers={otherPlayers}
+          target={target}
+          linkStatus={linkStatus}
+          onTargetChange={handleTargetChange}
+          onLeave={handleLeaveRequest}
+        />
+      </View>
+      <LocationAccessSheet
+        access={access}
+        onRequestAccess={requestAccess}
+        onOpenSettings={openSettings}
+      >
+        <ActionButton label="Leave Operation" variant="secondary" onPress={handleLeaveRequest} />
+      </LocationAccessSheet>
+      <LeaveDialog
+        isVisible={isConfirmingLeave}
+        operationName={operation?.name}
+        onConfirm={leaveOperation}
+        onCancel={() => setIsConfirmingLeave(false)}
+      />
+    </>
+  );
+}

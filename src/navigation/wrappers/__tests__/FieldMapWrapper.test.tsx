@@ -1,0 +1,151 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { useLiveOperationStore } from '../../../state/liveOperationStore';
+import { useLocationStore } from '../../../state/locationStore';
+import { useSessionStore } from '../../../state/sessionStore';
+import { buildFix, buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
+import { createFakeDevice, createFakeLocationService } from '../../../tests/fakeDevice';
+import { renderWithServices } from '../../../tests/renderWithServices';
+import { FieldMapWrapper } from '../FieldMapWrapper';
+
+const Stack = createNativeStackNavigator();
+
+async function renderFieldMap({ snapshot = buildSnapshot(), device = createFakeDevice() } = {}) {
+  useSessionStore.getState().startSession('operation-1', 'blue-alpha');
+  useLiveOperationStore.getState().applySnapshot(snapshot);
+  useLiveOperationStore.getState().setConnectionStatus('joined');
+  useLocationStore.getState().recordFix(buildFix());
+  renderWithServices(
+    <NavigationContainer>
+      <Stack.Navigator>
+        <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { device }
+  );
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+function pressButton(name) {
+  // A dialog's button follows the screen's button of the same name.
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+function pressMap() {
+  fireEvent.press(screen.getByTestId('field-map'), {
+    nativeEvent: { coordinate: { latitude: 49.601, longitude: 14.2 } },
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+describe('markers', () => {
+  it('should render one player marker when one of 150 players moves', async () => {
+    const device = createFakeDevice();
+    const renderMarker = jest.spyOn(device.map, 'Marker');
+    const players = Array.from({ length: 150 }, (_, index) =>
+      buildPlayer({
+        playerNumber: index + 1,
+        displayCallsign: `Player ${index + 1}`,
+        lat: 49.6 + index / 1e4,
+      })
+    );
+    await renderFieldMap({ device, snapshot: buildSnapshot({ players }) });
+    renderMarker.mockClear();
+
+    act(() => {
+      useLiveOperationStore
+        .getState()
+        .applyPlayersEvent(buildPlayersEvent({ positions: [[42, 49_604_120, 14_200_000, 4]] }));
+    });
+
+    const renderedLabels = renderMarker.mock.calls.map(([props]) => props.accessibilityLabel);
+    expect(renderedLabels.filter((label) => label.startsWith('Player'))).toEqual(['Player 42']);
+  });
+});
+
+describe('target', () => {
+  it('should store a pressed position as the target', async () => {
+    await renderFieldMap();
+
+    pressMap();
+
+    expect(useSessionStore.getState().session.target).toEqual({ lat: 49.601, lng: 14.2 });
+  });
+
+  it('should remove the target on Clear', async () => {
+    await renderFieldMap();
+    pressMap();
+
+    pressButton('Clear');
+
+    expect(useSessionStore.getState().session.target).toBeNull();
+  });
+});
+
+describe('leaving', () => {
+  it('should ask before leaving', async () => {
+    await renderFieldMap();
+
+    pressButton('Leave');
+
+    expect(screen.getByText('Leave Pine Ridge?')).toBeOnTheScreen();
+  });
+
+  it('should keep the session on Stay', async () => {
+    await renderFieldMap();
+    pressButton('Leave');
+
+    pressButton('Stay');
+
+    expect(screen.queryByText('Leave Pine Ridge?')).toBeNull();
+    expect(useSessionStore.getState().session).not.toBeNull();
+  });
+
+  it('should end the session when Leave is confirmed', async () => {
+    await renderFieldMap();
+    pressButton('Leave');
+
+    pressButton('Leave');
+
+    expect(useSessionStore.getState().session).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    it('should ask before leaving on Android Back', async () => {
+      await renderFieldMap();
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByText('Leave Pine Ridge?')).toBeOnTheScreen();
+    });
+  }
+});
+
+describe('without location access', () => {
+  const createDeniedDevice = () =>
+    createFakeDevice({ location: createFakeLocationService('denied') });
+
+  it('should block the map with the location card', async () => {
+    await renderFieldMap({ device: createDeniedDevice() });
+
+    expect(screen.getByText('Location is needed to play')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Recenter' })).toBeNull();
+  });
+
+  it('should still offer to leave', async () => {
+    await renderFieldMap({ device: createDeniedDevice() });
+
+    pressButton('Leave Operation');
+
+    // Testing Library hides the siblings of an `aria-modal` view, even a native modal above it.
+    expect(
+      screen.getByText('Leave Pine Ridge?', { includeHiddenElements: true })
+    ).toBeOnTheScreen();
+  });
+});

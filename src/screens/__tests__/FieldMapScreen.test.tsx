@@ -1,0 +1,230 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { buildFix, buildOperation, buildPlayer } from '../../tests/factories';
+import { renderWithServices } from '../../tests/renderWithServices';
+import { FieldMapScreen } from '../FieldMapScreen';
+
+const BANNER_TEXT = 'Position not sent – reconnecting';
+const TEAMMATE = buildPlayer({ playerNumber: 2, displayCallsign: 'Juno', lat: 49.6005 });
+const OPPONENT = buildPlayer({
+  playerNumber: 3,
+  displayCallsign: 'Wolf',
+  forceId: 'red',
+  unitId: 'red-alpha',
+  lat: 49.5995,
+});
+const TARGET = { lat: 49.610333, lng: 14.213382 };
+
+async function renderScreen(overrides = {}) {
+  const props = {
+    forces: buildOperation().forces,
+    ownPlayer: buildPlayer(),
+    ownFix: buildFix(),
+    otherPlayers: [TEAMMATE],
+    target: null,
+    linkStatus: 'live',
+    onTargetChange: jest.fn(),
+    onLeave: jest.fn(),
+    ...overrides,
+  };
+  const { device } = renderWithServices(<FieldMapScreen {...props} />);
+  await act(async () => fireEvent(screen.getByTestId('field-map'), 'mapReady'));
+  return {
+    ...props,
+    animateCamera: device.map.mapHandle.animateCamera,
+    updateProps: (changes) => screen.rerender(<FieldMapScreen {...props} {...changes} />),
+  };
+}
+
+function panMap() {
+  fireEvent(screen.getByTestId('field-map'), 'regionChangeStart', {}, { isGesture: true });
+}
+
+describe('position bar', () => {
+  it('should show the callsign, force and unit', async () => {
+    await renderScreen();
+
+    expect(screen.getByText('Viper-1 · BLUE FORCE / Alpha')).toBeOnTheScreen();
+  });
+
+  it('should show the MGRS reference and accuracy of the own fix', async () => {
+    await renderScreen({ ownFix: buildFix({ accuracyM: 4.4 }) });
+
+    expect(screen.getByText('33U VQ 42192 94465')).toBeOnTheScreen();
+    expect(screen.getByText('±4 m')).toBeOnTheScreen();
+  });
+
+  it('should say that it is waiting before the first fix', async () => {
+    await renderScreen({ ownFix: null, linkStatus: 'waitingForGps' });
+
+    expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
+  });
+});
+
+describe('markers', () => {
+  it('should label a marker with the display callsign', async () => {
+    await renderScreen();
+
+    expect(screen.getByTestId('player-marker')).toHaveTextContent('Juno');
+  });
+
+  it('should draw a teammate as a circle in the force color', async () => {
+    await renderScreen();
+
+    expect(screen.getByTestId('player-circle')).toHaveStyle({ backgroundColor: '#1D63D8' });
+  });
+
+  it('should draw a player of another force as a diamond in that force color', async () => {
+    await renderScreen({ otherPlayers: [OPPONENT] });
+
+    expect(screen.getByTestId('player-diamond')).toHaveStyle({ backgroundColor: '#CF2E2E' });
+  });
+
+  it('should draw no own marker before the first fix', async () => {
+    await renderScreen({ ownFix: null, linkStatus: 'waitingForGps' });
+
+    expect(screen.queryByTestId('own-marker')).toBeNull();
+  });
+
+  it('should explain an empty map', async () => {
+    await renderScreen({ otherPlayers: [] });
+
+    expect(screen.getByText('No teammates on the map yet')).toBeOnTheScreen();
+  });
+});
+
+describe('link status', () => {
+  it.each(['offline', 'gpsLost'])('should show the banner when %s', async (linkStatus) => {
+    await renderScreen({ linkStatus });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(BANNER_TEXT);
+  });
+
+  it.each(['offline', 'gpsLost'])('should grey other players when %s', async (linkStatus) => {
+    await renderScreen({ linkStatus });
+
+    expect(screen.getByTestId('player-circle')).toHaveStyle({ backgroundColor: '#667385' });
+  });
+
+  it.each(['connecting', 'waitingForGps', 'live'])(
+    'should show no banner when %s',
+    async (linkStatus) => {
+      await renderScreen({ linkStatus });
+
+      expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+    }
+  );
+});
+
+describe('target', () => {
+  it('should draw a line from the own fix to the target', async () => {
+    await renderScreen({ target: TARGET });
+
+    expect(screen.getByTestId('target-line').props.coordinates).toEqual([
+      { latitude: 49.6, longitude: 14.2 },
+      { latitude: 49.610333, longitude: 14.213382 },
+    ]);
+  });
+
+  it('should show the MGRS reference of the target', async () => {
+    await renderScreen({ target: { lat: 21.3069, lng: -157.8583 } });
+
+    expect(
+      within(screen.getByTestId('target-card')).getByText('04Q FJ 18417 56542')
+    ).toBeOnTheScreen();
+  });
+
+  it('should show the distance to the target', async () => {
+    await renderScreen({ target: TARGET });
+
+    expect(screen.getByText('1.50 km')).toBeOnTheScreen();
+  });
+
+  it('should recalculate the distance for a new fix', async () => {
+    const { updateProps } = await renderScreen({ target: TARGET });
+
+    updateProps({ ownFix: buildFix({ lat: 49.609333, lng: 14.213382 }) });
+
+    expect(screen.getByText('111 m')).toBeOnTheScreen();
+  });
+
+  it('should explain the missing distance before the first fix', async () => {
+    await renderScreen({ target: TARGET, ownFix: null, linkStatus: 'waitingForGps' });
+
+    expect(screen.getByText('Distance needs a GPS fix')).toBeOnTheScreen();
+  });
+
+  it('should pad the top and bottom of the map by the height of the card', async () => {
+    await renderScreen({ target: TARGET });
+
+    fireEvent(screen.getByTestId('card-slot'), 'layout', {
+      nativeEvent: { layout: { height: 118 } },
+    });
+
+    expect(screen.getByTestId('field-map').props.mapPadding).toEqual({
+      top: 118,
+      bottom: 118,
+      left: 0,
+      right: 0,
+    });
+  });
+});
+
+describe('camera', () => {
+  it('should zoom to the first fix', async () => {
+    const { animateCamera, updateProps } = await renderScreen({ ownFix: null, otherPlayers: [] });
+
+    updateProps({ ownFix: buildFix() });
+
+    expect(animateCamera.mock.calls).toEqual([
+      [{ center: { latitude: 49.6, longitude: 14.2 }, zoom: 17 }, { duration: 1 }],
+    ]);
+  });
+
+  it('should center on a teammate before the first fix', async () => {
+    const { animateCamera } = await renderScreen({ ownFix: null });
+
+    expect(animateCamera.mock.lastCall[0].center).toEqual({ latitude: 49.6005, longitude: 14.2 });
+  });
+
+  it('should follow the own fix without changing the zoom', async () => {
+    const { animateCamera, updateProps } = await renderScreen();
+
+    updateProps({ ownFix: buildFix({ lat: 49.601 }) });
+
+    expect(animateCamera).toHaveBeenLastCalledWith(
+      { center: { latitude: 49.601, longitude: 14.2 } },
+      { duration: 300 }
+    );
+  });
+
+  it('should not animate when the system reduces motion', async () => {
+    jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
+    const { animateCamera, updateProps } = await renderScreen();
+
+    updateProps({ ownFix: buildFix({ lat: 49.601 }) });
+
+    expect(animateCamera.mock.lastCall[1]).toEqual({ duration: 1 });
+  });
+
+  it('should stop following after a pan', async () => {
+    const { animateCamera, updateProps } = await renderScreen();
+    panMap();
+    animateCamera.mockClear();
+
+    updateProps({ ownFix: buildFix({ lat: 49.601 }) });
+
+    expect(animateCamera).not.toHaveBeenCalled();
+  });
+
+  it('should return to the own fix on Recenter', async () => {
+    const { animateCamera } = await renderScreen();
+    panMap();
+    animateCamera.mockClear();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Recenter' }));
+
+    expect(animateCamera.mock.lastCall[0].center).toEqual({ latitude: 49.6, longitude: 14.2 });
+  });
+});
