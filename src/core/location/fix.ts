@@ -1,0 +1,29 @@
+/** A GPS fix, and the rule for how long it counts as the player's current position. */
+
+import type { Position } from '../geo';
+
+export interface LocationFix extends Position {
+  accuracyM: number;
+  /** When the receiver measured the position, in epoch milliseconds. */
+  timestampMs: number;
+}
+
+const FIX_LIFETIME_MS = 20_000;
+
+/**
+ * Returns the time until `fix` must be replaced, or 0 if it has expired.
+ *
+ * Receivers stamp a fix with either the phone's clock or satellite time. These differ on a phone
+ * whose clock is wrong, so the age is measured against the nearer of the two clocks.
+ */
+export function calculateRemainingLifetimeMs(
+  fix: LocationFix,
+  deviceNowMs: number,
+  serverNowMs: number
+): number {
+  const ageMs = Math.min(
+    Math.abs(deviceNowMs - fix.timestampMs),
+    Math.abs(serverNowMs - fix.timestampMs)
+  );
+  return Math.max(0, FIX_LIFETIME_MS - ageMs);
+}

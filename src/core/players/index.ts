@@ -1,0 +1,2 @@
+export { applyPlayerBatch, indexPlayers } from './livePlayers';
+export { getMarkerPlayers } from './markerVisibility';

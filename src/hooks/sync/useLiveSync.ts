@@ -1,0 +1,24 @@
+/** Everything that runs regardless of the screen: the socket, the GPS and position publishing. */
+
+import { useSessionStore } from '../../state/sessionStore';
+import { useIsForeground } from '../useIsForeground';
+import { useLeaveDelivery } from './useLeaveDelivery';
+import { useLobbyUpdates } from './useLobbyUpdates';
+import { useLocationTracking } from './useLocationTracking';
+import { useOperationChannel } from './useOperationChannel';
+import { usePositionPublisher } from './usePositionPublisher';
+import { useRealtimeConnection } from './useRealtimeConnection';
+
+/** Call it once, above the navigator. */
+export function useLiveSync(): void {
+  const isForeground = useIsForeground();
+  const operationId = useSessionStore((state) => state.session?.operationId ?? null);
+
+  useLobbyUpdates();
+  useOperationChannel(operationId, isForeground);
+  useLeaveDelivery();
+  useLocationTracking(operationId, isForeground);
+  usePositionPublisher(isForeground);
+  // Last, so that the hooks above have unsubscribed when it closes the socket deliberately.
+  useRealtimeConnection(isForeground);
+}

@@ -1,0 +1,48 @@
+/** Feeds the stores from the joined operation's socket events. */
+
+import { useEffect } from 'react';
+
+import {
+  openOperationChannel,
+  type OperationListener,
+} from '../../services/realtime/operationChannel';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
+import { recordServerTime } from '../../state/serverClockStore';
+import { useServices } from '../../state/ServicesContext';
+import { useSessionStore } from '../../state/sessionStore';
+
+const storeListener: OperationListener = {
+  onStatusChange: (status) => useLiveOperationStore.getState().setConnectionStatus(status),
+
+  onSnapshot(snapshot) {
+    const { players, ownPlayerNumber, unlockedUnitIds, serverTime } = snapshot;
+    recordServerTime(serverTime);
+    useLiveOperationStore.getState().applySnapshot(snapshot);
+    const ownPlayer = players.find((player) => player.playerNumber === ownPlayerNumber);
+    if (ownPlayer) {
+      useSessionStore.getState().updateSession({ unitId: ownPlayer.unitId, unlockedUnitIds });
+    }
+  },
+
+  onPlayers: (event) => useLiveOperationStore.getState().applyPlayersEvent(event),
+
+  onExit(reason) {
+    const operationName = useLiveOperationStore.getState().operation?.name ?? null;
+    useSessionStore.getState().closeSession({ reason, operationName });
+  },
+};
+
+export function useOperationChannel(operationId: string | null, isForeground: boolean): void {
+  const { connection } = useServices();
+  const clearOperation = useLiveOperationStore((state) => state.clearOperation);
+
+  useEffect(() => {
+    if (operationId === null || !isForeground) return;
+    return openOperationChannel(connection, operationId, storeListener);
+  }, [connection, operationId, isForeground]);
+
+  useEffect(() => {
+    if (operationId === null) return;
+    return clearOperation;
+  }, [operationId, clearOperation]);
+}

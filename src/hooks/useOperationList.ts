@@ -1,0 +1,72 @@
+/** The Lobby's paged, searchable list. Socket events keep it current. */
+
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { listOperations } from '../services/api/operations';
+import type { OperationSummary } from '../services/api/schema.generated';
+import { operationKeys } from '../state/queryKeys';
+import { recordServerTime } from '../state/serverClockStore';
+import { useServices } from '../state/ServicesContext';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export interface OperationList {
+  operations: OperationSummary[];
+  /** Number of matches on all pages. */
+  totalCount: number;
+  /** The search that produced `operations`. It trails the typed text while a request is pending. */
+  appliedSearch: string;
+  isLoading: boolean;
+  /** True from a failed request until the next successful one. */
+  isOffline: boolean;
+  /** True only during `refresh`, not during a background refetch. */
+  isRefreshing: boolean;
+  isLoadingMore: boolean;
+  hasMore: boolean;
+  refresh: () => void;
+  loadMore: () => void;
+}
+
+export function useOperationList(searchText: string): OperationList {
+  const { apiClient } = useServices();
+  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const query = useInfiniteQuery({
+    queryKey: operationKeys.list(search),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await listOperations(apiClient, { search, cursor }, signal);
+      recordServerTime(page.serverTime);
+      return { ...page, search };
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+
+  const pages = query.data?.pages ?? [];
+  // A refetch resets `isError` while there is no data, so the timestamps are compared instead.
+  const isOffline = query.failureCount > 0 || query.errorUpdatedAt > query.dataUpdatedAt;
+
+  return {
+    operations: pages.flatMap((page) => page.items),
+    totalCount: pages[0]?.totalCount ?? 0,
+    appliedSearch: pages[0]?.search ?? search,
+    isLoading: query.isPending && !isOffline,
+    isOffline,
+    isRefreshing,
+    isLoadingMore: query.isFetchingNextPage,
+    hasMore: query.hasNextPage,
+    refresh: () => {
+      setIsRefreshing(true);
+      void query.refetch().finally(() => setIsRefreshing(false));
+    },
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetching) {
+        void query.fetchNextPage();
+      }
+    },
+  };
+}

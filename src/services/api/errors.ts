@@ -1,0 +1,70 @@
+/** Interprets failed requests: the server's error code, whether to retry, and what players read. */
+
+import { isAxiosError } from 'axios';
+
+import type { ErrorCode, ErrorResponse } from './schema.generated';
+
+export interface ApiError extends ErrorResponse {
+  status: number;
+  retryAfterSeconds: number | null;
+}
+
+export type ExitReason = 'ended' | 'notMember';
+
+const EXIT_REASON_BY_CODE: Partial<Record<ErrorCode, ExitReason>> = {
+  operation_ended: 'ended',
+  not_found: 'ended',
+  not_member: 'notMember',
+};
+
+const NO_RESPONSE_MESSAGE = "Can't reach the server. Check your connection.";
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+
+const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
+  invalid_token: "The server didn't recognise this phone. Try again.",
+  wrong_password: 'Wrong password',
+  not_member: "You're no longer in this operation.",
+  not_commander: 'Only the commander can do that.',
+  not_found: 'This operation no longer exists.',
+  unit_not_found: 'That unit no longer exists. Choose another.',
+  operation_ended: 'Operation ended',
+  operation_full: 'This operation is full.',
+  operation_limit_reached: 'You command too many active operations. End one first.',
+  payload_too_large: "That's too large to send.",
+  validation_failed: "The server didn't accept these details. Check them and try again.",
+  locked_out: 'Too many wrong passwords. Wait a minute and try again.',
+  rate_limited: 'Too many attempts from this network. Try again later.',
+  service_unavailable: 'The server is unavailable right now. Try again in a moment.',
+};
+
+/** Returns null unless `error` holds an error body of this API; a proxy's HTML page is not one. */
+export function getApiError(error: unknown): ApiError | null {
+  if (!isAxiosError<ErrorResponse | undefined>(error) || !error.response?.data?.code) {
+    return null;
+  }
+  const { status, data, headers } = error.response;
+  return {
+    status,
+    code: data.code,
+    detail: data.detail,
+    retryAfterSeconds: Number(headers['retry-after']) || null,
+  };
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (isAxiosError(error) && !error.response) {
+    return NO_RESPONSE_MESSAGE;
+  }
+  const apiError = getApiError(error);
+  return (apiError && MESSAGE_BY_CODE[apiError.code]) ?? UNEXPECTED_ERROR_MESSAGE;
+}
+
+/** True for a network failure, a timeout or a 5xx status. */
+export function isTransientError(error: unknown): boolean {
+  return isAxiosError(error) && (!error.response || error.response.status >= 500);
+}
+
+/** Returns a reason if `code` means that the device is no longer in the operation. */
+export function getExitReason(code: ErrorCode): ExitReason | null {
+  return EXIT_REASON_BY_CODE[code] ?? null;
+}

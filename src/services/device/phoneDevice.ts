@@ -1,0 +1,17 @@
+/** The `DeviceServices` of a real phone. */
+
+import MapView, { Circle, Marker, Overlay, Polyline } from 'react-native-maps';
+
+import { readAppConfig } from './appConfig';
+import { locationService } from './locationService';
+import { secureStorage } from './secureStorage';
+import type { DeviceServices } from './types';
+
+export function createPhoneDevice(): DeviceServices {
+  return {
+    config: readAppConfig(),
+    map: { MapView, Marker, Polyline, Circle, Overlay },
+    location: locationService,
+    secureStorage,
+  };
+}

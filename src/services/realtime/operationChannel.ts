@@ -1,0 +1,140 @@
+/** Follows one operation on the socket: a snapshot after every connect, then the changes to it. */
+
+import type { ConnectionStatus } from '../../core/location';
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { getExitReason, type ExitReason } from '../api/errors';
+import type { ErrorResponse, OperationSnapshot, PlayersEvent } from '../api/schema.generated';
+import type { RealtimeConnection } from './connection';
+import { subscribeToSocket } from './events';
+import { createRetryTimer } from './retryTimer';
+
+const FIRST_SNAPSHOT_TIMEOUT_MS = 5_000;
+const UNKNOWN_PLAYER_THROTTLE_MS = 5_000;
+
+export interface OperationListener {
+  onStatusChange: (status: ConnectionStatus) => void;
+  onSnapshot: (snapshot: OperationSnapshot) => void;
+  onPlayers: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
+  /** The server has ended the membership. The channel is closed by then. */
+  onExit: (reason: ExitReason) => void;
+}
+
+interface PendingJoin {
+  /** Handlers of the events that arrived before the snapshot. They run after it. */
+  deferredHandlers: (() => void)[];
+  /** Set by a `resync`, which may announce a change that the snapshot predates. */
+  mustRepeat: boolean;
+}
+
+/** Returns a function that closes the channel. */
+export function openOperationChannel(
+  { socket, reconnect }: RealtimeConnection,
+  operationId: string,
+  listener: OperationListener
+): () => void {
+  let pendingJoin: PendingJoin | null = null;
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = createRetryTimer(requestSnapshot);
+  const firstSnapshotTimer = setTimeout(reportOffline, FIRST_SNAPSHOT_TIMEOUT_MS);
+
+  function reportOffline(): void {
+    listener.onStatusChange('offline');
+  }
+
+  function requestSnapshot(): void {
+    if (!socket.connected) {
+      return;
+    }
+    if (pendingJoin !== null) {
+      pendingJoin.mustRepeat = true;
+      return;
+    }
+    const join: PendingJoin = { deferredHandlers: [], mustRepeat: false };
+    pendingJoin = join;
+    socket.timeout(REQUEST_TIMEOUT_MS).emit('join', { operationId }, (timeoutError, response) => {
+      if (pendingJoin !== join) {
+        return;
+      }
+      pendingJoin = null;
+      if (timeoutError) {
+        reconnect();
+      } else {
+        handleJoinResponse(response, join);
+      }
+    });
+  }
+
+  function handleJoinResponse(
+    response: OperationSnapshot | ErrorResponse,
+    join: PendingJoin
+  ): void {
+    if ('code' in response) {
+      const exitReason = getExitReason(response.code);
+      if (exitReason) {
+        exitOperation(exitReason);
+        return;
+      }
+      // The status stays: a joined socket keeps its rooms while the database is unavailable.
+      retryTimer.schedule();
+    } else {
+      retryTimer.reset();
+      clearTimeout(firstSnapshotTimer);
+      listener.onSnapshot(response);
+      listener.onStatusChange('joined');
+    }
+    join.deferredHandlers.forEach((handleEvent) => handleEvent());
+    if (join.mustRepeat) {
+      requestSnapshot();
+    }
+  }
+
+  function runAfterSnapshot(handleEvent: () => void): void {
+    if (pendingJoin === null) {
+      handleEvent();
+    } else {
+      pendingJoin.deferredHandlers.push(handleEvent);
+    }
+  }
+
+  function handlePlayers(event: PlayersEvent): void {
+    const { hasUnknownPlayer } = listener.onPlayers(event);
+    if (hasUnknownPlayer && throttleTimer === undefined) {
+      throttleTimer = setTimeout(() => (throttleTimer = undefined), UNKNOWN_PLAYER_THROTTLE_MS);
+      requestSnapshot();
+    }
+  }
+
+  function exitOperation(reason: ExitReason): void {
+    closeChannel();
+    listener.onExit(reason);
+  }
+
+  function closeChannel(): void {
+    unsubscribe();
+    pendingJoin = null;
+    retryTimer.reset();
+    clearTimeout(firstSnapshotTimer);
+    clearTimeout(throttleTimer);
+  }
+
+  const unsubscribe = subscribeToSocket(socket, {
+    connect: requestSnapshot,
+    resync: requestSnapshot,
+    players: (event) => runAfterSnapshot(() => handlePlayers(event)),
+    ended: (event) => {
+      if (event.operationId === operationId) exitOperation('ended');
+    },
+    disconnect: () => {
+      pendingJoin = null;
+      reportOffline();
+    },
+    connect_error: () => {
+      // An inactive socket was refused, usually for an expired token, which is renewed unnoticed.
+      if (socket.active) reportOffline();
+    },
+  });
+
+  listener.onStatusChange('connecting');
+  requestSnapshot();
+  return closeChannel;
+}

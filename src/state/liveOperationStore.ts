@@ -1,0 +1,45 @@
+/** The joined operation as the socket last reported it. A lost connection leaves it in place. */
+
+import { create } from 'zustand';
+
+import type { ConnectionStatus } from '../core/location';
+import { applyPlayerBatch, indexPlayers } from '../core/players';
+import type {
+  Operation,
+  OperationSnapshot,
+  Player,
+  PlayersEvent,
+} from '../services/api/schema.generated';
+
+interface LiveOperationState {
+  operation: Operation | null;
+  ownPlayerNumber: number | null;
+  players: ReadonlyMap<number, Player>;
+  connectionStatus: ConnectionStatus;
+  /** True while a sent position has not come back from the server in time. */
+  isEchoOverdue: boolean;
+  applySnapshot: (snapshot: OperationSnapshot) => void;
+  applyPlayersEvent: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
+  setConnectionStatus: (connectionStatus: ConnectionStatus) => void;
+  setEchoOverdue: (isEchoOverdue: boolean) => void;
+  clearOperation: () => void;
+}
+
+export const useLiveOperationStore = create<LiveOperationState>()((set, get, store) => ({
+  operation: null,
+  ownPlayerNumber: null,
+  players: new Map(),
+  connectionStatus: 'connecting',
+  isEchoOverdue: false,
+
+  applySnapshot: ({ operation, ownPlayerNumber, players }) =>
+    set({ operation, ownPlayerNumber, players: indexPlayers(players) }),
+  applyPlayersEvent: (event) => {
+    const { players, hasUnknownPlayer } = applyPlayerBatch(get().players, event);
+    set({ players });
+    return { hasUnknownPlayer };
+  },
+  setConnectionStatus: (connectionStatus) => set({ connectionStatus }),
+  setEchoOverdue: (isEchoOverdue) => set({ isEchoOverdue }),
+  clearOperation: () => set(store.getInitialState()),
+}));

@@ -1,0 +1,10 @@
+/** TanStack Query keys. A shorter key matches every key that starts with it. */
+
+export const operationKeys = {
+  all: ['operations'],
+  lists: ['operations', 'list'],
+  list: (search: string) => ['operations', 'list', search] as const,
+  detail: (operationId: string) => ['operations', 'detail', operationId] as const,
+} as const;
+
+export const LOCATION_ACCESS_KEY = ['locationAccess'] as const;

@@ -1,0 +1,71 @@
+/** In-memory `DeviceServices`. Each method is a Jest mock that a test can inspect or override. */
+
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+import type { LocationAccess, LocationFix } from '../core/location';
+import type { DeviceServices } from '../services/device/types';
+import { buildFix } from './factories';
+
+/** A still phone with GPS reception: a request yields a new fix, and the watcher is silent. */
+export function createFakeLocationService(access: LocationAccess = 'granted') {
+  const watchers = new Set<{ onFix: (fix: LocationFix) => void; onError: () => void }>();
+  return {
+    getAccess: jest.fn(async () => access),
+    requestAccess: jest.fn(async () => access),
+    openSettings: jest.fn(async () => undefined),
+    getCurrentFix: jest.fn(async () => buildFix()),
+    watchFixes: jest.fn(async (onFix, onError) => {
+      const watcher = { onFix, onError };
+      watchers.add(watcher);
+      return { remove: () => watchers.delete(watcher) };
+    }),
+
+    emitFix: (fix: LocationFix) => watchers.forEach(({ onFix }) => onFix(fix)),
+    failWatchers() {
+      watchers.forEach(({ onError }) => onError());
+      watchers.clear();
+    },
+    getWatcherCount: () => watchers.size,
+  };
+}
+
+export function createFakeSecureStorage() {
+  const valueByKey = new Map<string, string>();
+  return {
+    getItem: jest.fn(async (key: string) => valueByKey.get(key) ?? null),
+    setItem: jest.fn(async (key: string, value: string) => void valueByKey.set(key, value)),
+  };
+}
+
+function createFakePrimitive(testID: string, handle = {}) {
+  return function FakePrimitive({ ref, ...props }) {
+    useImperativeHandle(ref, () => handle);
+    return <View testID={testID} {...props} />;
+  };
+}
+
+/** Each primitive renders a View that carries its props, under a `testID` such as `map-marker`. */
+export function createFakeMap() {
+  const mapHandle = { animateCamera: jest.fn(), getCamera: jest.fn(), fitToCoordinates: jest.fn() };
+  const markerHandle = { redraw: jest.fn() };
+  return {
+    MapView: createFakePrimitive('map-view', mapHandle),
+    Marker: createFakePrimitive('map-marker', markerHandle),
+    Polyline: createFakePrimitive('map-polyline'),
+    Circle: createFakePrimitive('map-circle'),
+    Overlay: createFakePrimitive('map-overlay'),
+    mapHandle,
+    markerHandle,
+  };
+}
+
+export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
+  return {
+    config: { apiUrl: 'http://api.test', hasMapsKey: true, version: '1.2.3' },
+    map: createFakeMap(),
+    location: createFakeLocationService(),
+    secureStorage: createFakeSecureStorage(),
+    ...overrides,
+  };
+}
