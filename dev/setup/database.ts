@@ -1,7 +1,7 @@
 /** Creates, migrates and drops databases on the PostgreSQL server that `DATABASE_URL` names. */
-import { execFileSync } from 'node:child_process';
 import { Client, DatabaseError, escapeIdentifier, type QueryResult } from 'pg';
 
+import { runCommand } from './commands';
 import { SERVER_DIRECTORY, settings } from './settings';
 import { SetupError } from './SetupError';
 
@@ -47,10 +47,9 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 }
 
 export function migrateDatabase(databaseName: string): void {
-  execFileSync('uv', ['run', 'alembic', 'upgrade', 'head'], {
+  runCommand('uv', ['run', 'alembic', 'upgrade', 'head'], {
     cwd: SERVER_DIRECTORY,
     env: buildServerEnvironment(databaseName),
-    stdio: 'pipe',
   });
 }
 

@@ -8,7 +8,7 @@ import sirv from 'sirv';
 
 import { createDatabase, dropDatabase, migrateDatabase } from '../../dev/setup/database';
 import { requireUv } from '../../dev/setup/prerequisites';
-import { runExpo } from '../../dev/setup/runExpo';
+import { runExpo } from '../../dev/setup/commands';
 import { PROJECT_DIRECTORY } from '../../dev/setup/settings';
 import { generateDatabaseName } from './TestServer';
 

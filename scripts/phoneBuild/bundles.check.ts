@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { it } from 'node:test';
 
-import { runExpo } from '../../dev/setup/runExpo';
+import { runExpo } from '../../dev/setup/commands';
 import { PROJECT_DIRECTORY } from '../../dev/setup/settings';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');

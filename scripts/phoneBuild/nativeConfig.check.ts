@@ -3,7 +3,7 @@ import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { runExpo } from '../../dev/setup/runExpo';
+import { runExpo } from '../../dev/setup/commands';
 
 interface NativeFiles {
   android: { manifest: AndroidManifest };
