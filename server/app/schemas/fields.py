@@ -7,7 +7,9 @@ from typing import Annotated
 import regex
 from pydantic import AfterValidator, BeforeValidator, Field
 
-_CONTROL_OR_SURROGATE = regex.compile(r"[\p{Cc}\p{Cs}]")
+# The two ranges hold the bidirectional controls, which would reorder the surrounding text.
+_CONTROL_OR_SURROGATE = regex.compile(r"[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]")
+_VISIBLE_CHARACTER = regex.compile(r"[\p{L}\p{N}\p{P}\p{S}]")
 _CALLSIGN = regex.compile(r"(?:\p{L}\p{M}*|\p{Nd}|[ -])+")
 
 
@@ -30,6 +32,12 @@ def validate_callsign(callsign: str) -> str:
     return callsign
 
 
+def validate_name(name: str) -> str:
+    if not _VISIBLE_CHARACTER.search(name):
+        raise ValueError("name must contain a visible character")
+    return name
+
+
 def require_unique(values: Iterable[str], description: str) -> None:
     """Raise ValueError if two of `values` are equal when case is ignored."""
     seen_keys: set[str] = set()
@@ -45,8 +53,12 @@ Normalized = BeforeValidator(normalize_text)
 Callsign = Annotated[
     str, Field(min_length=2, max_length=16), Normalized, AfterValidator(validate_callsign)
 ]
-OperationName = Annotated[str, Field(min_length=3, max_length=40), Normalized]
-GroupName = Annotated[str, Field(min_length=1, max_length=20), Normalized]
+OperationName = Annotated[
+    str, Field(min_length=3, max_length=40), Normalized, AfterValidator(validate_name)
+]
+GroupName = Annotated[
+    str, Field(min_length=1, max_length=20), Normalized, AfterValidator(validate_name)
+]
 SearchText = Annotated[str, Field(max_length=200), Normalized]
 HexColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 Salt = Annotated[str, Field(pattern=r"^[0-9A-Fa-f]{32}$")]

@@ -1,0 +1,30 @@
+"""Assembles the HTTP routes. It needs no settings, so the OpenAPI export can call it."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from app.api.error_responses import register_error_handlers
+from app.api.routes import auth, health, operations, players
+from app.schemas.errors import ErrorResponse
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Squadgrid",
+        version=version("squadgrid-server"),
+        lifespan=lifespan,
+        # The documentation pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "Refused request"},
+            "5XX": {"model": ErrorResponse, "description": "Server failure; safe to retry"},
+        },
+    )
+    register_error_handlers(api)
+    for module in (health, auth, operations, players):
+        api.include_router(module.router)
+    return api

@@ -1,0 +1,52 @@
+"""Annotated aliases for what routes receive from FastAPI."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated, cast
+from uuid import UUID
+
+from fastapi import Depends, Path, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.context import AppContext
+from app.realtime.hub import RealtimeHub
+from app.services.devices import Device
+from app.services.tokens import verify_token
+
+# Every dependency is a coroutine, because FastAPI runs plain functions in a thread pool.
+
+
+async def get_context(request: Request) -> AppContext:
+    return cast(AppContext, request.app.state.context)
+
+
+async def get_hub(request: Request) -> RealtimeHub:
+    return cast(RealtimeHub, request.app.state.hub)
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+Hub = Annotated[RealtimeHub, Depends(get_hub)]
+ClientAddress = Annotated[str, Depends(get_client_address)]
+Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.open_session() as session:
+        yield session
+
+
+async def authenticate_device(
+    context: Context, bearer: Bearer, client_address: ClientAddress
+) -> Device:
+    uid = verify_token(context.settings, bearer.credentials if bearer else None)
+    return Device(uid, client_address)
+
+
+# The function scope returns the connection to the pool before the response is sent.
+Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
+CurrentDevice = Annotated[Device, Depends(authenticate_device)]
+OperationId = Annotated[UUID, Path(alias="id")]

@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from app.api.dependencies import Context, CurrentDevice, Hub, OperationId, Session
+from app.schemas.players import Player, PlayerCreate
+from app.services import players
+
+router = APIRouter(prefix="/operations/{id}/players", tags=["players"])
+
+
+@router.post("")
+async def join_operation(
+    operation_id: OperationId,
+    body: PlayerCreate,
+    device: CurrentDevice,
+    context: Context,
+    session: Session,
+    hub: Hub,
+) -> Player:
+    """Join a unit, or change unit or callsign. The device leaves any other operation."""
+    result = await players.join_operation(context, session, device, operation_id, body)
+    await hub.publish_membership_changes(device.uid, result.changes)
+    return players.describe_player(result.player)

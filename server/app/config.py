@@ -1,0 +1,60 @@
+"""Settings, each read from the environment variable of the same name in uppercase."""
+
+from typing import Annotated, Literal
+
+import limits
+from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_database_url(url: SecretStr) -> SecretStr:
+    if not url.get_secret_value().startswith(("postgresql://", "postgres://")):
+        raise ValueError("URL must start with postgresql://")
+    return url
+
+
+def validate_rate_limit(notation: str) -> str:
+    limits.parse(notation)
+    return notation
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[SecretStr, AfterValidator(validate_database_url)]
+    database_pool_size: PositiveInt = 10
+    database_timeout_seconds: PositiveFloat = 5
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    token_lifetime_seconds: PositiveFloat = 30 * 24 * 3600
+
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=0, le=65535)
+    cors_origins: list[str] = []
+    log_level: Literal["debug", "info", "warning", "error"] = "info"
+
+    batch_interval_seconds: PositiveFloat = 0.5
+    position_save_interval_seconds: PositiveFloat = 1
+    presence_check_interval_seconds: PositiveFloat = 5
+    presence_timeout_seconds: PositiveFloat = 60
+
+    max_failed_attempts: PositiveInt = 5
+    lockout_seconds: PositiveFloat = 60
+
+    operation_page_size: PositiveInt = 50
+    max_players_per_operation: PositiveInt = 2000
+    max_active_operations_per_commander: PositiveInt = 10
+    max_json_body_bytes: PositiveInt = 64 * 1024
+    max_socket_message_bytes: PositiveInt = 4 * 1024
+
+    # Each rate limit applies per client address.
+    failed_password_rate_limit: RateLimit = "100/10 minutes"
+    new_device_rate_limit: RateLimit = "3000/hour"
+    new_operation_rate_limit: RateLimit = "100/hour"

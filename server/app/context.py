@@ -1,0 +1,32 @@
+"""The process-wide dependencies of services."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.clock import Clock
+from app.config import Settings
+from app.database import create_engine, is_database_outage
+from app.errors import ServiceError
+from app.schemas.errors import ErrorCode
+from app.services.rate_limits import RateLimits
+
+
+class AppContext:
+    def __init__(self, settings: Settings, clock: Clock) -> None:
+        self.settings = settings
+        self.get_time = clock
+        self.engine = create_engine(settings)
+        self.rate_limits = RateLimits(settings)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session in which a database outage raises `service_unavailable`."""
+        try:
+            async with AsyncSession(self.engine, expire_on_commit=False) as session:
+                yield session
+        except Exception as error:
+            if not is_database_outage(error):
+                raise
+            raise ServiceError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable") from error

@@ -1,0 +1,14 @@
+"""Database tables. Responses use the classes in app.schemas, which have no field for a digest."""
+
+from app.models.devices import DeviceRecord, PasswordFailureRecord
+from app.models.operations import ForceRecord, OperationRecord, UnitRecord
+from app.models.players import PlayerRecord
+
+__all__ = [
+    "DeviceRecord",
+    "ForceRecord",
+    "OperationRecord",
+    "PasswordFailureRecord",
+    "PlayerRecord",
+    "UnitRecord",
+]

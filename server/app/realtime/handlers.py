@@ -1,0 +1,124 @@
+"""Handlers of the Socket.IO events that clients send."""
+
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+from typing import Any, TypeVar
+
+from pydantic import ValidationError
+from socketio import AsyncNamespace, exceptions
+
+from app.context import AppContext
+from app.errors import ServiceError, describe_validation_errors
+from app.realtime.connections import Connection
+from app.realtime.hub import RealtimeHub
+from app.realtime.position_buffer import apply_position
+from app.schemas.base import Schema
+from app.schemas.errors import ErrorCode
+from app.schemas.events import JoinRequest, LeaveAcknowledgement, LeaveRequest, OperationSnapshot
+from app.schemas.players import PositionReport
+from app.services.access import Membership, explain_missing_membership
+from app.services.players import leave_operation
+from app.services.snapshots import load_snapshot
+from app.services.tokens import verify_token
+
+PayloadT = TypeVar("PayloadT", bound=Schema)
+
+_CLIENT_EVENTS = ("pos", "join", "leave")
+
+
+class EventHandlers(AsyncNamespace):
+    def __init__(self, context: AppContext, hub: RealtimeHub) -> None:
+        super().__init__()
+        self._context = context
+        self._hub = hub
+
+    async def trigger_event(self, event: object, *arguments: Any) -> Any:
+        # python-socketio would pass a message named "connect" or "disconnect" to the lifecycle
+        # handlers, which would take the socket out of the registry and leave it in its rooms.
+        is_client_message = self._hub.server.manager.is_connected(arguments[0], "/")
+        if is_client_message and event not in _CLIENT_EVENTS:
+            return None
+        return await super().trigger_event(str(event), *arguments)
+
+    async def on_connect(self, sid: str, _environ: object, auth: object = None) -> None:
+        token = auth.get("token") if isinstance(auth, dict) else None
+        try:
+            uid = verify_token(self._context.settings, token)
+        except ServiceError as error:
+            response = error.response.model_dump(mode="json")
+            raise exceptions.ConnectionRefusedError(response["code"], response) from error
+        await self._hub.connections.add(sid, uid)
+
+    def on_disconnect(self, sid: str, _reason: str) -> None:
+        self._hub.connections.remove(sid)
+
+    def on_pos(self, sid: str, *arguments: object) -> None:
+        """Buffer a member's position. `pos` has no acknowledgement, so anything else is dropped."""
+        membership = self._hub.connections.get(sid).membership
+        if membership:
+            with suppress(ServiceError):
+                report = _parse_payload(PositionReport, arguments)
+                self._hub.player_feed.queue_position(membership, report)
+
+    async def on_join(self, sid: str, *arguments: object) -> dict[str, Any]:
+        return await self._acknowledge(self._join, JoinRequest, sid, arguments)
+
+    async def on_leave(self, sid: str, *arguments: object) -> dict[str, Any]:
+        return await self._acknowledge(self._leave, LeaveRequest, sid, arguments)
+
+    async def _acknowledge(
+        self,
+        handler: Callable[[Connection, PayloadT], Awaitable[Schema]],
+        payload_class: type[PayloadT],
+        sid: str,
+        arguments: tuple[object, ...],
+    ) -> dict[str, Any]:
+        """Run `handler` on the validated payload, and serialize its result or its refusal."""
+        try:
+            payload = _parse_payload(payload_class, arguments)
+            response = await handler(self._hub.connections.get(sid), payload)
+        except ServiceError as error:
+            response = error.response
+        return response.model_dump(mode="json")
+
+    async def _join(self, connection: Connection, request: JoinRequest) -> OperationSnapshot:
+        connection.requested_operation_id = request.operation_id
+        connection.is_joining = True
+        try:
+            # Rooms come first, so that every change is in the snapshot or in a later event.
+            await self._hub.connections.sync_rooms([connection])
+            while membership := connection.membership:
+                snapshot = await self._build_snapshot(membership)
+                if connection.membership == membership:  # It can change during the queries.
+                    return snapshot
+        finally:
+            connection.is_joining = False
+        async with self._context.open_session() as session:
+            raise await explain_missing_membership(session, request.operation_id)
+
+    async def _leave(self, connection: Connection, request: LeaveRequest) -> LeaveAcknowledgement:
+        async with self._context.open_session() as session:
+            changes = await leave_operation(session, connection.uid, request.operation_id)
+        await self._hub.publish_membership_changes(connection.uid, changes)
+        return LeaveAcknowledgement(operation_id=request.operation_id)
+
+    async def _build_snapshot(self, membership: Membership) -> OperationSnapshot:
+        # The buffer is read first: a position saved during the queries would be in neither.
+        positions_by_player_number = {
+            position.sender.player_number: position
+            for position in self._hub.positions.list_unsaved()
+            if position.sender.operation_id == membership.operation_id
+        }
+        async with self._context.open_session() as session:
+            snapshot = await load_snapshot(self._context, session, membership)
+        for player in snapshot.players:
+            apply_position(player, positions_by_player_number.get(player.player_number))
+        return snapshot
+
+
+def _parse_payload(payload_class: type[PayloadT], arguments: tuple[object, ...]) -> PayloadT:
+    try:
+        return payload_class.model_validate(arguments[0] if arguments else None)
+    except ValidationError as error:
+        detail = describe_validation_errors(error.errors())
+        raise ServiceError(ErrorCode.VALIDATION_FAILED, detail) from None

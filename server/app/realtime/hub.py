@@ -1,0 +1,46 @@
+"""The realtime state of one process. Routes, handlers and tasks publish changes through it."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from socketio import AsyncServer
+
+from app.context import AppContext
+from app.models import PlayerRecord
+from app.realtime.connections import ConnectionRegistry
+from app.realtime.operation_feed import OperationFeed
+from app.realtime.player_feed import PlayerFeed
+from app.realtime.position_buffer import PositionBuffer
+from app.services.players import MembershipChange
+
+
+class RealtimeHub:
+    def __init__(self, context: AppContext) -> None:
+        self.server = AsyncServer(
+            async_mode="asgi",
+            transports=["websocket"],
+            async_handlers=False,  # The events of one socket are handled in order.
+            max_http_buffer_size=context.settings.max_socket_message_bytes,
+            # Sockets authenticate with a token, not a cookie, so their origin grants nothing.
+            cors_allowed_origins=[],
+        )
+        self.positions = PositionBuffer()
+        self.connections = ConnectionRegistry(context, self.server, self.positions)
+        self.player_feed = PlayerFeed(context, self.server, self.positions)
+        self.operation_feed = OperationFeed(context, self.server)
+
+    async def publish_membership_changes(
+        self, uid: UUID, changes: Iterable[MembershipChange]
+    ) -> None:
+        """Queue the committed `changes` of device `uid`, and update its sockets' rooms at once."""
+        for change in changes:
+            self.player_feed.queue_membership_change(change)
+            self.operation_feed.queue_count(change.player.operation_id)
+        await self.connections.sync_rooms(
+            [connection for connection in self.connections.list_joined() if connection.uid == uid]
+        )
+
+    def publish_presence_changes(self, players: Iterable[PlayerRecord]) -> None:
+        for player in players:
+            self.player_feed.queue_update(player)
+            self.operation_feed.queue_count(player.operation_id)

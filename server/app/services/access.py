@@ -1,0 +1,105 @@
+"""Decides membership, command and visibility. Rooms and snapshots both derive from it."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import ServiceError
+from app.models import OperationRecord, PlayerRecord
+from app.schemas.errors import ErrorCode
+from app.schemas.operations import OperationStatus
+from app.schemas.players import PlayerState
+
+IS_MEMBER = col(PlayerRecord.state) != PlayerState.LEFT
+IS_ACTIVE_OPERATION = col(OperationRecord.status) == OperationStatus.ACTIVE
+
+
+@dataclass(frozen=True, slots=True)
+class Assignment:
+    """A player's force and unit, which determine who sees that player."""
+
+    force_id: UUID
+    unit_id: UUID
+
+
+@dataclass(frozen=True, slots=True)
+class Membership:
+    """A player in an active operation, and what that player sees."""
+
+    uid: UUID
+    operation_id: UUID
+    player_id: int
+    player_number: int
+    assignment: Assignment
+    visible_force_ids: frozenset[UUID]
+
+
+def is_commander(operation: OperationRecord, uid: UUID) -> bool:
+    return operation.commander_uid == uid
+
+
+def get_assignment(player: PlayerRecord) -> Assignment | None:
+    """Return the assignment of `player`, or None if the player has left."""
+    if player.state is PlayerState.LEFT:
+        return None
+    return Assignment(player.force_id, player.unit_id)
+
+
+def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:
+    """Return the SQL condition for the players whose positions `membership` may see."""
+    return and_(
+        PlayerRecord.operation_id == membership.operation_id,
+        IS_MEMBER,
+        col(PlayerRecord.force_id).in_(membership.visible_force_ids),
+    )
+
+
+async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dict[UUID, Membership]:
+    """Return the membership of each of `uids` that has one, in a single query."""
+    players = await session.exec(
+        select(PlayerRecord)
+        .join(OperationRecord)
+        .where(col(PlayerRecord.uid).in_(uids), IS_MEMBER, IS_ACTIVE_OPERATION)
+    )
+    return {
+        player.uid: Membership(
+            uid=player.uid,
+            operation_id=player.operation_id,
+            player_id=player.id,
+            player_number=player.player_number,
+            assignment=Assignment(player.force_id, player.unit_id),
+            visible_force_ids=frozenset({player.force_id}),
+        )
+        for player in players
+    }
+
+
+async def require_operation(
+    session: AsyncSession, operation_id: UUID, *, lock: bool = False
+) -> OperationRecord:
+    """Return the operation. `lock` serializes changes to it until the transaction ends."""
+    operation = await session.get(
+        OperationRecord, operation_id, with_for_update={"key_share": True} if lock else None
+    )
+    if operation is None:
+        raise ServiceError(ErrorCode.NOT_FOUND, f"operation {operation_id} does not exist")
+    return operation
+
+
+async def require_active_operation(
+    session: AsyncSession, operation_id: UUID, *, lock: bool = False
+) -> OperationRecord:
+    operation = await require_operation(session, operation_id, lock=lock)
+    if operation.status is OperationStatus.ENDED:
+        raise ServiceError(ErrorCode.OPERATION_ENDED, f"operation {operation_id} has ended")
+    return operation
+
+
+async def explain_missing_membership(session: AsyncSession, operation_id: UUID) -> ServiceError:
+    """Return `not_member`, unless the operation is missing or has ended, which raises."""
+    await require_active_operation(session, operation_id)
+    return ServiceError(ErrorCode.NOT_MEMBER, f"device is not a member of operation {operation_id}")

@@ -1,0 +1,93 @@
+"""Creates and describes operations."""
+
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.context import AppContext
+from app.errors import ServiceError
+from app.models import OperationRecord, PlayerRecord
+from app.schemas.errors import ErrorCode
+from app.schemas.operations import Operation, OperationCreate
+from app.services.access import IS_ACTIVE_OPERATION, is_commander, require_operation
+from app.services.devices import Device, lock_device
+from app.services.digests import compute_digest
+from app.services.lobby import build_search_key, summarize_operation
+from app.services.structure import create_structure, load_structure
+
+
+async def create_operation(
+    context: AppContext, session: AsyncSession, device: Device, request: OperationCreate
+) -> None:
+    """Store the operation. A retry changes nothing.
+
+    A known id with a new salt is a draft that was edited after a lost response. It replaces the
+    stored operation for as long as nobody has joined.
+    """
+    await lock_device(session, device.uid)
+    if stored := await session.get(OperationRecord, request.id, with_for_update=True):
+        if not is_commander(stored, device.uid):
+            raise _build_id_conflict(request.id)
+        if stored.salt == request.salt or await _has_players(session, request.id):
+            return
+        await session.delete(stored)
+        await session.flush()
+
+    await _require_operation_capacity(context, session, device.uid)
+    await context.rate_limits.new_operations.consume(device.client_address)
+    session.add(
+        OperationRecord(
+            id=request.id,
+            name=request.name,
+            search_key=build_search_key(request.name, request.commander_callsign),
+            commander_uid=device.uid,
+            commander_callsign=request.commander_callsign,
+            salt=request.salt,
+            password_digest=compute_digest(request.password_hash),
+            created_at=context.get_time(),
+        )
+    )
+    try:
+        await session.flush()
+    except IntegrityError as error:  # Another device inserted the same id concurrently.
+        raise _build_id_conflict(request.id) from error
+    await create_structure(session, request.id, request.forces)
+    await session.commit()
+
+
+async def describe_operation(session: AsyncSession, uid: UUID, operation_id: UUID) -> Operation:
+    """Return the operation as the device `uid` may see it."""
+    operation = await require_operation(session, operation_id)
+    forces = await load_structure(session, operation_id)
+    active_count = sum(unit.active_count for force in forces for unit in force.units)
+    return Operation(
+        **dict(summarize_operation(operation, uid, active_count)),
+        status=operation.status,
+        salt=operation.salt,
+        forces=forces,
+    )
+
+
+async def _has_players(session: AsyncSession, operation_id: UUID) -> bool:
+    player_query = select(PlayerRecord.id).where(PlayerRecord.operation_id == operation_id)
+    return (await session.exec(player_query.limit(1))).first() is not None
+
+
+async def _require_operation_capacity(
+    context: AppContext, session: AsyncSession, uid: UUID
+) -> None:
+    max_count = context.settings.max_active_operations_per_commander
+    count_query = select(func.count()).where(
+        OperationRecord.commander_uid == uid, IS_ACTIVE_OPERATION
+    )
+    if (await session.exec(count_query)).one() >= max_count:
+        raise ServiceError(
+            ErrorCode.OPERATION_LIMIT_REACHED,
+            f"a device may command at most {max_count} active operations",
+        )
+
+
+def _build_id_conflict(operation_id: UUID) -> ServiceError:
+    return ServiceError(ErrorCode.ID_CONFLICT, f"operation {operation_id} has another commander")

@@ -1,0 +1,29 @@
+"""The stored state of an operation, as one member may see it."""
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.context import AppContext
+from app.models import PlayerRecord
+from app.schemas.events import OperationSnapshot
+from app.services.access import Membership, build_visibility_filter
+from app.services.operations import describe_operation
+from app.services.players import describe_player
+
+
+async def load_snapshot(
+    context: AppContext, session: AsyncSession, membership: Membership
+) -> OperationSnapshot:
+    operation = await describe_operation(session, membership.uid, membership.operation_id)
+    players = await session.exec(
+        select(PlayerRecord)
+        .where(build_visibility_filter(membership))
+        .order_by(col(PlayerRecord.player_number))
+    )
+    return OperationSnapshot(
+        operation=operation,
+        own_player_number=membership.player_number,
+        players=[describe_player(player) for player in players],
+        unlocked_unit_ids=[],
+        server_time=context.get_time(),
+    )
