@@ -17,6 +17,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('expo-crypto', () => require('./nodeCrypto'));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('socket.io-client', () => ({ io: require('./fakeSocket').createFakeSocket }));
 jest.mock('zustand', () => ({
   ...jest.requireActual('zustand'),
