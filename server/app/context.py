@@ -1,5 +1,6 @@
 """The process-wide dependencies of services."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -11,6 +12,8 @@ from app.database import create_engine, is_database_outage
 from app.errors import ServiceError
 from app.schemas.errors import ErrorCode
 from app.services.rate_limits import RateLimits
+
+logger = logging.getLogger(__name__)
 
 
 class AppContext:
@@ -29,4 +32,5 @@ class AppContext:
         except Exception as error:
             if not is_database_outage(error):
                 raise
+            logger.warning("Database is unavailable: %r", error)
             raise ServiceError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable") from error

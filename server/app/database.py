@@ -17,14 +17,21 @@ _OUTAGE_ERRORS = (
 
 def create_engine(settings: DatabaseSettings, *, has_query_timeout: bool = True) -> AsyncEngine:
     timeout_seconds = settings.database_timeout_seconds
+
+    async def connect() -> "asyncpg.Connection[asyncpg.Record]":
+        try:
+            # asyncpg parses the URL itself, so that libpq options such as sslmode work.
+            return await asyncpg.connect(
+                settings.database_url.get_secret_value(),
+                timeout=timeout_seconds,
+                command_timeout=timeout_seconds if has_query_timeout else None,
+            )
+        except asyncpg.PostgresError as error:
+            raise ConnectionRefusedError(f"PostgreSQL refused the connection: {error}") from error
+
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={
-            # asyncpg parses the URL itself, so that libpq options such as sslmode work.
-            "dsn": settings.database_url.get_secret_value(),
-            "timeout": timeout_seconds,
-            "command_timeout": timeout_seconds if has_query_timeout else None,
-        },
+        async_creator=connect,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=timeout_seconds,

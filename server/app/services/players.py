@@ -41,7 +41,7 @@ class JoinResult:
 
 
 def describe_player(player: PlayerRecord) -> Player:
-    return Player.model_validate(player, from_attributes=True, by_alias=False)
+    return Player.model_validate(player, from_attributes=True, by_alias=False, by_name=True)
 
 
 async def join_operation(

@@ -15,7 +15,7 @@ _ALGORITHM = "HS256"
 def issue_token(settings: Settings, uid: UUID) -> str:
     # PyJWT verifies `exp` against the system clock, so the injected clock does not apply.
     claims = {"sub": str(uid), "exp": int(time.time() + settings.token_lifetime_seconds)}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_key(settings), _ALGORITHM)
 
 
 def verify_token(settings: Settings, token: object) -> UUID:
@@ -25,10 +25,14 @@ def verify_token(settings: Settings, token: object) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            _load_key(settings),
             algorithms=[_ALGORITHM],
             options={"require": ["sub", "exp"]},
         )
         return UUID(claims["sub"])
     except (jwt.InvalidTokenError, ValueError) as error:
         raise ServiceError(ErrorCode.INVALID_TOKEN, "token is invalid or expired") from error
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)

@@ -1,0 +1,54 @@
+"""One operation, with shortcuts that put players into it through the public API."""
+
+from tests.support.device_client import get_body
+from tests.support.factories import OPERATION_PASSWORD, hash_password
+
+
+class Game:
+    def __init__(self, server, commander, operation):
+        self.server = server
+        self.commander = commander
+        self.id = operation["id"]
+        self.path = f"/operations/{self.id}"
+        self.force_ids = {force["name"]: force["id"] for force in operation["forces"]}
+        self.unit_ids = {
+            f"{force['name']}/{unit['name']}": unit["id"]
+            for force in operation["forces"]
+            for unit in force["units"]
+        }
+
+    async def read_operation(self, device=None):
+        return get_body(await (device or self.commander).http.get(self.path))
+
+    async def join(self, device, unit="BLUE/Alpha", callsign="Viper", password=OPERATION_PASSWORD):
+        body = {"unitId": self.unit_ids[unit], "callsign": callsign}
+        if password:
+            body["passwordHash"] = hash_password(password)
+        return await device.http.post(f"{self.path}/players", json=body)
+
+    async def add_player(self, unit="BLUE/Alpha", callsign="Viper", device=None):
+        """Join with `device`, or with a new one, and return it."""
+        device = device or await self.server.register_device()
+        device.player_number = get_body(await self.join(device, unit, callsign))["playerNumber"]
+        return device
+
+    async def connect_player(self, unit="BLUE/Alpha", callsign="Viper", device=None):
+        """Add a player whose socket has joined the operation."""
+        device = await self.add_player(unit, callsign, device)
+        await device.open_socket()
+        device.snapshot = await device.socket.join(self.id)
+        return device
+
+    async def connect_players(self, *units):
+        """Connect one player to each of `units`, and discard the events that their joins cause."""
+        players = [await self.connect_player(unit) for unit in units]
+        await self.server.discard_events()
+        return players
+
+    async def end(self):
+        await self.server.run_sql(f"UPDATE operations SET status = 'ended' WHERE id = '{self.id}'")
+
+
+async def create_game(server, **overrides):
+    commander = await server.register_device()
+    return Game(server, commander, get_body(await commander.create_operation(**overrides)))
