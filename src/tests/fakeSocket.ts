@@ -7,12 +7,14 @@ export class FakeSocket {
   /** True from `connect()` until `disconnect()`. */
   active = false;
   io: { opts: { query?: object } };
+  /** Set by a test that answers the client's events as they are sent. */
+  onClientEvent?: (eventName: string) => void;
 
   private events = new EventEmitter();
   private sentMessages = [];
   private pendingRequests = [];
 
-  constructor(options) {
+  constructor(options = {}) {
     this.io = { opts: options };
   }
 
@@ -39,6 +41,7 @@ export class FakeSocket {
 
   emit(eventName, payload) {
     this.sentMessages.push({ eventName, payload });
+    this.onClientEvent?.(eventName);
   }
 
   timeout(timeoutMs) {

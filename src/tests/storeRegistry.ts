@@ -1,5 +1,7 @@
 /** Records every zustand store that a test file creates, so that all of them can be reset. */
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 const { create } = jest.requireActual('zustand');
 
 const stores = [];
@@ -17,4 +19,11 @@ export function createRegisteredStore(initializer) {
 
 export function resetStores() {
   stores.forEach((store) => store.setState(store.getInitialState(), true));
+}
+
+/** Discards the state in memory and keeps what was written to AsyncStorage. */
+export async function simulateRestart() {
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  resetStores();
+  await AsyncStorage.multiSet(storedEntries);
 }

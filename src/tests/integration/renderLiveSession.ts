@@ -1,0 +1,49 @@
+/** Runs the app's synchronization for a player who has joined, without any screen. */
+
+import { act } from '@testing-library/react-native';
+
+import { useLiveSync } from '../../hooks/sync/useLiveSync';
+import { useLinkStatus } from '../../hooks/useLinkStatus';
+import { useMarkerPlayers } from '../../hooks/useLiveOperation';
+import { useSessionStore } from '../../state/sessionStore';
+import { advanceTime } from '../advanceTime';
+import { buildPlayersEvent, buildSnapshot } from '../factories';
+import { createFakeDevice } from '../fakeDevice';
+import { renderHookWithServices } from '../renderWithServices';
+
+const OWN_POSITION_ECHO = buildPlayersEvent({ positions: [[1, 49_600_000, 14_200_000, 4]] });
+
+function useLiveSession() {
+  useLiveSync();
+  return { linkStatus: useLinkStatus(), markerPlayers: useMarkerPlayers() };
+}
+
+/** Requires fake timers. The server echoes each position until `setEchoEnabled(false)`. */
+export async function renderLiveSession({ device = createFakeDevice() } = {}) {
+  useSessionStore.getState().startSession('operation-1', 'blue-alpha');
+  const { result, socket } = renderHookWithServices(useLiveSession, { device });
+
+  let isEchoEnabled = true;
+  socket.onClientEvent = (eventName) => {
+    if (eventName === 'pos' && isEchoEnabled) socket.deliverEvent('players', OWN_POSITION_ECHO);
+  };
+
+  function completeJoin(response = buildSnapshot()) {
+    act(() => socket.acceptConnection());
+    act(() => socket.acknowledgeRequest('join', response));
+  }
+
+  completeJoin();
+  await advanceTime(0);
+
+  return {
+    socket,
+    location: device.location,
+    completeJoin,
+    setEchoEnabled: (isEnabled) => (isEchoEnabled = isEnabled),
+    getLinkStatus: () => result.current.linkStatus,
+    getMarkerCallsigns: () => result.current.markerPlayers.map((player) => player.displayCallsign),
+    getMarkerLatitudes: () => result.current.markerPlayers.map((player) => player.lat),
+    getSentLatitudes: () => socket.getSentPayloads('pos').map((report) => report.lat),
+  };
+}
