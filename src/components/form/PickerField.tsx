@@ -4,7 +4,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type JSX } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { colors, fonts, radius } from '../../styles';
+import { colors, fonts, radius, spacing } from '../../styles';
 import { AppText, Icon, Section, Touchable } from '../common';
 
 export interface PickerOption {
@@ -86,6 +86,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   value: { flexShrink: 1, fontFamily: fonts.medium, fontSize: 17, color: colors.text },
-  dropdown: { minHeight: 50, marginHorizontal: 8, borderWidth: 0, backgroundColor: colors.surface },
+  dropdown: {
+    minHeight: 50,
+    marginRight: spacing.sm,
+    paddingLeft: 10,
+    borderWidth: 0,
+    backgroundColor: colors.surface,
+  },
   wheelItem: { fontFamily: fonts.medium, fontSize: 20, color: colors.text },
 });

@@ -4,10 +4,11 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../styles';
+import { Skeleton } from '../loading';
 
 export function JoinSkeleton(): JSX.Element {
   return (
-    <View accessible role="progressbar" aria-label="Loading operation">
+    <Skeleton label="Loading operation">
       <View style={styles.label} />
       <View style={styles.forces}>
         <View style={styles.force} />
@@ -17,7 +18,7 @@ export function JoinSkeleton(): JSX.Element {
       <View style={styles.field} />
       <View style={styles.label} />
       <View style={styles.field} />
-    </View>
+    </Skeleton>
   );
 }
 
