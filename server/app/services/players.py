@@ -98,7 +98,6 @@ async def leave_operation(
     session: AsyncSession, uid: UUID, operation_id: UUID
 ) -> list[MembershipChange]:
     """End the membership of `uid` in `operation_id`. The result is empty if there is none."""
-    await lock_device(session, uid)
     departures = await _mark_left(session, uid, col(PlayerRecord.operation_id) == operation_id)
     await session.commit()
     return departures

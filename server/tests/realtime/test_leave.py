@@ -85,3 +85,10 @@ async def test_rejoin_within_one_batch_is_emitted_after_removal(server, game):
     removal, update = teammate.socket.get_payloads("players")
     assert removal["removedPlayerNumbers"] == [2]
     assert [player["playerNumber"] for player in update["updatedPlayers"]] == [2]
+
+
+async def test_leave_of_deleted_device_is_acknowledged(server, game):
+    player = await game.connect_player()
+    await server.run_sql("DELETE FROM operations", "DELETE FROM devices")
+
+    assert await player.socket.leave(game.id) == {"operationId": game.id}
