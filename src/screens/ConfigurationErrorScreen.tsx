@@ -30,7 +30,7 @@ export function ConfigurationErrorScreen({
         icon={icon}
         tone="warning"
         title={title}
-        message="This copy of Squadgrid can't run. Ask whoever built it for a new build with this setting:"
+        message="Ask whoever built this app for a new build with this setting:"
       >
         <View style={styles.variableBox}>
           <AppText selectable variant="coordinates" color={colors.primary} align="center">

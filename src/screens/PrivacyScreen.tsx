@@ -30,7 +30,7 @@ const SECTIONS: PrivacySection[] = [
         icon: 'eye-off-outline',
         title: 'No other player',
         description:
-          'Your position is never sent to their phones. The commander sees only what any player in their unit sees.',
+          'Your position is never sent to other forces. The commander sees only what any player in their unit sees.',
       },
     ],
   },
@@ -57,11 +57,6 @@ const SECTIONS: PrivacySection[] = [
         icon: 'exit-outline',
         title: 'When you leave',
         description: 'At once, or when your phone reconnects if you leave with no signal.',
-      },
-      {
-        icon: 'time-outline',
-        title: 'If you forget to leave',
-        description: 'An hour after your marker disappears.',
       },
     ],
   },

@@ -5,13 +5,12 @@ import { useState, type JSX, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../styles';
-import { AppText, SheetPanel } from '../common';
+import { spacing } from '../../styles';
+import { SheetPanel } from '../common';
+import { BrandMark } from './BrandMark';
 import { GridBackdrop } from './GridBackdrop';
-import { Logo } from './Logo';
-import { Wordmark } from './Wordmark';
 
-const MIN_STACKED_HERO_HEIGHT = 250;
+const MIN_HEIGHT_BY_LAYOUT = { inline: 48, stacked: 250 };
 
 export interface HeroLayoutProps {
   title?: string;
@@ -20,24 +19,17 @@ export interface HeroLayoutProps {
 
 export function HeroLayout({ title, children }: HeroLayoutProps): JSX.Element {
   const insets = useSafeAreaInsets();
-  const [isCompact, setIsCompact] = useState(false);
+  const [heroHeight, setHeroHeight] = useState(MIN_HEIGHT_BY_LAYOUT.stacked);
+  const layout = heroHeight >= MIN_HEIGHT_BY_LAYOUT.stacked ? 'stacked' : 'inline';
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
       <GridBackdrop />
       <View
-        style={[styles.hero, isCompact && styles.compactHero]}
-        onLayout={({ nativeEvent }) =>
-          setIsCompact(nativeEvent.layout.height < MIN_STACKED_HERO_HEIGHT)
-        }
+        style={styles.hero}
+        onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
       >
-        <Logo size={isCompact ? 44 : 132} />
-        <Wordmark size={isCompact ? 'regular' : 'large'} />
-        {!isCompact && (
-          <AppText color={colors.textSecondaryOnDark} align="center">
-            Your whole team on one field map.
-          </AppText>
-        )}
+        {heroHeight >= MIN_HEIGHT_BY_LAYOUT.inline && <BrandMark layout={layout} />}
       </View>
       <SheetPanel title={title}>{children}</SheetPanel>
     </KeyboardAvoidingView>
@@ -46,13 +38,5 @@ export function HeroLayout({ title, children }: HeroLayoutProps): JSX.Element {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  hero: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    overflow: 'hidden',
-    paddingHorizontal: spacing.lg,
-  },
-  compactHero: { flexDirection: 'row' },
+  hero: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

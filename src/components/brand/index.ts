@@ -1,4 +1,3 @@
+export { BrandMark, type BrandMarkProps } from './BrandMark';
 export { GridBackdrop } from './GridBackdrop';
 export { HeroLayout, type HeroLayoutProps } from './HeroLayout';
-export { Logo, type LogoProps } from './Logo';
-export { Wordmark, type WordmarkProps } from './Wordmark';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OPERATION_NAME_LENGTH } from '../../core/operation';
 import { colors, radius, spacing, touchTarget } from '../../styles';
-import { GridBackdrop, Logo, Wordmark } from '../brand';
+import { BrandMark, GridBackdrop } from '../brand';
 import { AppText, Icon, Touchable } from '../common';
 import { SearchField } from './SearchField';
 
@@ -28,8 +28,7 @@ export function LobbyHeader({
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <GridBackdrop />
       <View style={styles.brandRow}>
-        <Logo size={40} />
-        <Wordmark size="regular" />
+        <BrandMark layout="inline" />
         <Touchable
           aria-label={`Settings, callsign ${callsign}`}
           style={styles.settingsButton}

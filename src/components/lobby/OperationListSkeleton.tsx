@@ -12,6 +12,7 @@ const TITLE_WIDTHS = ['62%', '78%', '54%', '70%'] as const;
 export function OperationListSkeleton(): JSX.Element {
   return (
     <Skeleton label="Loading operations" style={styles.list}>
+      <View style={[styles.block, styles.heading]} />
       {TITLE_WIDTHS.map((width) => (
         <Card key={width} stripeColor={colors.divider} style={styles.row}>
           <View style={styles.texts}>
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: spacing.md },
   block: { borderRadius: radius.badge, backgroundColor: colors.tint },
+  heading: { width: 150, height: 17, backgroundColor: colors.divider },
   title: { height: 18 },
   details: { width: '46%', height: 12 },
   playerCount: { width: 56, height: 30 },

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   },
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  wrappingText: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1, minWidth: 0 },
   playerCount: {
     flexDirection: 'row',
     alignItems: 'center',

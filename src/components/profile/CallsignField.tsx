@@ -18,7 +18,7 @@ export function CallsignField({ form, autoFocus }: CallsignFieldProps): JSX.Elem
       name="callsign"
       label="Callsign"
       placeholder="For example, Viper-1"
-      hint="Teammates see it on the map. Use letters, digits, space or hyphen."
+      hint={`Teammates see it on the map. Use ${CALLSIGN_LENGTH.min}–${CALLSIGN_LENGTH.max} letters, digits, spaces or hyphens.`}
       counterLimit={CALLSIGN_LENGTH.max}
       autoCapitalize="words"
       autoComplete="off"

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../tests/userActions';
 import { CallsignScreen } from '../CallsignScreen';
 
 function renderScreen() {
@@ -8,13 +9,9 @@ function renderScreen() {
   return { onSave };
 }
 
-async function typeCallsign(text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Callsign'), text));
-}
-
 async function saveCallsign(text) {
-  await typeCallsign(text);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  await fillField('Callsign', text);
+  await pressButton('Save');
 }
 
 describe('CallsignScreen', () => {
@@ -46,7 +43,7 @@ describe('CallsignScreen', () => {
 
   it('should save on Return', async () => {
     const { onSave } = renderScreen();
-    await typeCallsign('Viper-1');
+    await fillField('Callsign', 'Viper-1');
 
     await act(async () => fireEvent(screen.getByLabelText('Callsign'), 'submitEditing'));
 
@@ -56,7 +53,7 @@ describe('CallsignScreen', () => {
   it('should show no error before the first Save', async () => {
     renderScreen();
 
-    await typeCallsign('V');
+    await fillField('Callsign', 'V');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -65,7 +62,7 @@ describe('CallsignScreen', () => {
     renderScreen();
     await saveCallsign('V');
 
-    await typeCallsign('Vi');
+    await fillField('Callsign', 'Vi');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -73,7 +70,7 @@ describe('CallsignScreen', () => {
   it('should count the characters of the normalized callsign', async () => {
     renderScreen();
 
-    await typeCallsign(' Jose\u0301 ');
+    await fillField('Callsign', ' Jose\u0301 ');
 
     expect(screen.getByText('4/16')).toBeOnTheScreen();
   });

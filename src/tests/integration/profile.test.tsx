@@ -1,13 +1,14 @@
 /** The Callsign, Settings and Privacy routes inside the real navigator. */
 
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useProfileStore } from '../../state/profileStore';
 import { apiMock } from '../apiMock';
 import { buildOperationPage } from '../factories';
 import { renderWithServices } from '../renderWithServices';
+import { fillField, pressButton } from '../userActions';
 
 function renderNavigator() {
   apiMock.onGet('/operations').reply(200, buildOperationPage());
@@ -16,16 +17,6 @@ function renderNavigator() {
       <RootNavigator />
     </NavigationContainer>
   );
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function typeCallsign(text) {
-  const input = await screen.findByLabelText('Callsign');
-  await act(async () => fireEvent.changeText(input, text));
 }
 
 async function openSettings() {
@@ -44,7 +35,7 @@ describe('first launch', () => {
   it('should open the Lobby with the saved callsign', async () => {
     renderNavigator();
 
-    await typeCallsign('Viper-1');
+    await fillField('Callsign', 'Viper-1');
     await pressButton('Save');
 
     await screen.findByText('Pine Ridge');
@@ -78,7 +69,7 @@ describe('changing the callsign', () => {
   it('should return to Settings with the new callsign after Save', async () => {
     await openCallsignEditor();
 
-    await typeCallsign('Żubr');
+    await fillField('Callsign', 'Żubr');
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Callsign' })).toHaveTextContent(/Żubr/);
@@ -94,7 +85,7 @@ describe('changing the callsign', () => {
 
   it('should keep the typed text when discarding is cancelled', async () => {
     await openCallsignEditor();
-    await typeCallsign('Żubr');
+    await fillField('Callsign', 'Żubr');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -104,7 +95,7 @@ describe('changing the callsign', () => {
 
   it('should keep the stored callsign when an edit is discarded', async () => {
     await openCallsignEditor();
-    await typeCallsign('Żubr');
+    await fillField('Callsign', 'Żubr');
 
     await pressButton('Back');
     await pressButton('Discard');
