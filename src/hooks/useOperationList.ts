@@ -4,6 +4,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import { normalizeName } from '../core/operation';
 import { listOperations } from '../services/api/operations';
 import type { OperationSummary } from '../services/api/schema.generated';
 import { operationKeys } from '../state/queryKeys';
@@ -31,7 +32,7 @@ export interface OperationList {
 
 export function useOperationList(searchText: string): OperationList {
   const { apiClient } = useServices();
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const [search] = useDebounce(normalizeName(searchText), SEARCH_DEBOUNCE_MS);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const query = useInfiniteQuery({

@@ -7,8 +7,6 @@ import { countCodePoints, normalizeName, normalizePassword } from './text';
 
 const CALLSIGN_CHARACTERS = /\p{L}\p{M}*|\p{Nd}|[ -]/gu;
 const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u;
-/** Control codes, lone surrogates, and the bidirectional overrides that reorder adjacent text. */
-const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
 
 function createTextSchema(
   normalize: (text: string) => string,
@@ -25,9 +23,10 @@ function createTextSchema(
 
 /** Builds the rule for free text that other players read, such as an operation or unit name. */
 export function createNameSchema(length: LengthRange, emptyMessage: string): z.ZodString {
-  return createTextSchema(normalizeName, length, emptyMessage)
-    .refine((name) => VISIBLE_CHARACTER.test(name), emptyMessage)
-    .refine((name) => !CONTROL_CHARACTER.test(name), 'This has a hidden character. Type it again.');
+  return createTextSchema(normalizeName, length, emptyMessage).refine(
+    (name) => VISIBLE_CHARACTER.test(name),
+    emptyMessage
+  );
 }
 
 export const callsignSchema = z

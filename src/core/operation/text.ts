@@ -1,8 +1,11 @@
-/** Text normalization and counting, kept identical to the server's so both accept the same input. */
+/** Text normalization and counting. The server counts and compares the result in the same way. */
 
-/** Trims, collapses whitespace runs to one space and normalizes to NFC. */
+/** Control codes, lone surrogates, and the bidirectional overrides that pasted text can contain. */
+const CONTROL_CHARACTERS = /(?!\s)[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+
+/** Removes control characters, trims, collapses whitespace to one space and normalizes to NFC. */
 export function normalizeName(text: string): string {
-  return text.trim().replace(/\s+/g, ' ').normalize('NFC');
+  return text.replace(CONTROL_CHARACTERS, '').trim().replace(/\s+/g, ' ').normalize('NFC');
 }
 
 /** Trims and normalizes to NFC. Inner whitespace is significant in a password. */
