@@ -41,7 +41,7 @@ test('Join', async ({ openDevice, simulator }) => {
     await expect(page.getByText('Wrong password')).toBeVisible();
     if (attemptCount === 1) await captureScreen(page, 'join/wrong-password');
   }
-  await expect(page.getByRole('button', { name: 'Try again in' })).toBeDisabled();
+  await expect(page.getByText('Try again in')).toBeVisible();
   await captureScreen(page, 'join/locked');
 });
 

@@ -32,7 +32,7 @@ export function StructureEditorScreen({
       onBack={onBack}
     >
       <AppText variant="caption" color={colors.textSecondary}>
-        Other forces can see a unit only with its password.
+        Tap a name to change it. Other forces can see a unit only with its password.
       </AppText>
       <StructureEditor forces={forces} isDisabled={isSaving} onChange={onChangeForces} />
     </ScreenLayout>

@@ -1,4 +1,4 @@
-/** The operation's forces as radio cards, two in a row. */
+/** The operation's forces as radio cards: pairs of tiles where they fit, otherwise full-width rows. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,9 @@ import type { Force } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
 import { AppText, Card, Icon, Section, Touchable } from '../common';
 
+/** The longest name that a tile holds on one line of a 320-point screen. */
+const MAX_TILE_NAME_LENGTH = 12;
+
 export interface ForcePickerProps {
   forces: readonly Force[];
   selectedForceId: string;
@@ -15,6 +18,8 @@ export interface ForcePickerProps {
 }
 
 export function ForcePicker({ forces, selectedForceId, onSelect }: ForcePickerProps): JSX.Element {
+  const isTile =
+    forces.length % 2 === 0 && forces.every(({ name }) => name.length <= MAX_TILE_NAME_LENGTH);
   return (
     <Section label="Force">
       <View role="radiogroup" aria-label="Force" style={styles.options}>
@@ -22,6 +27,7 @@ export function ForcePicker({ forces, selectedForceId, onSelect }: ForcePickerPr
           <ForceOption
             key={force.id}
             force={force}
+            isTile={isTile}
             isSelected={force.id === selectedForceId}
             onPress={() => onSelect(force)}
           />
@@ -33,11 +39,12 @@ export function ForcePicker({ forces, selectedForceId, onSelect }: ForcePickerPr
 
 interface ForceOptionProps {
   force: Force;
+  isTile: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function ForceOption({ force, isSelected, onPress }: ForceOptionProps): JSX.Element {
+function ForceOption({ force, isTile, isSelected, onPress }: ForceOptionProps): JSX.Element {
   const activeCount = force.units.reduce((total, unit) => total + unit.activeCount, 0);
   const summary = `${formatCount(force.units.length, 'unit')} · ${formatCount(activeCount, 'player')}`;
   const titleColor = isSelected ? colors.textOnDark : force.color;
@@ -48,35 +55,40 @@ function ForceOption({ force, isSelected, onPress }: ForceOptionProps): JSX.Elem
       aria-label={force.name}
       accessibilityHint={summary}
       aria-checked={isSelected}
-      style={styles.option}
+      style={isTile ? styles.halfWidth : styles.fullWidth}
       onPress={onPress}
     >
       <Card
         stripeColor={force.color}
-        style={[styles.card, isSelected && { backgroundColor: force.color }]}
+        style={[styles.card, !isTile && styles.row, isSelected && { backgroundColor: force.color }]}
       >
-        <View style={styles.icons}>
-          <Icon name="shield-half" size={26} color={titleColor} />
+        <Icon name="shield-half" size={26} color={titleColor} />
+        <View style={!isTile && styles.rowTexts}>
+          <AppText variant="cardTitle" color={titleColor}>
+            {force.name}
+          </AppText>
+          <AppText variant="caption" color={detailColor}>
+            {summary}
+          </AppText>
+        </View>
+        <View style={isTile && styles.tileCorner}>
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             size={24}
             color={detailColor}
           />
         </View>
-        <AppText variant="cardTitle" color={titleColor}>
-          {force.name}
-        </AppText>
-        <AppText variant="caption" color={detailColor}>
-          {summary}
-        </AppText>
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  option: { flexBasis: '40%', flexGrow: 1 },
-  card: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.sm },
-  icons: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.md },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  halfWidth: { flexBasis: '40%', flexGrow: 1 },
+  fullWidth: { width: '100%' },
+  card: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingRight: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  rowTexts: { flex: 1 },
+  tileCorner: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

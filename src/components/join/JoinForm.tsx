@@ -90,13 +90,21 @@ export function JoinForm({
       }
       scrollRef={scrollRef}
       footer={
-        <ActionButton
-          label={isLockedOut ? `Try again in ${lockoutSeconds} s` : 'Join'}
-          icon={isLockedOut ? 'lock-closed' : undefined}
-          isBusy={isJoining}
-          isDisabled={isLockedOut}
-          onPress={submitForm}
-        />
+        <>
+          {isLockedOut && (
+            <Notice
+              icon="lock-closed"
+              tone="warning"
+              message={`Joining is locked. Try again in ${lockoutSeconds} s.`}
+            />
+          )}
+          <ActionButton
+            label="Join"
+            isBusy={isJoining}
+            isDisabled={isLockedOut}
+            onPress={submitForm}
+          />
+        </>
       }
       onBack={onBack}
     >

@@ -35,30 +35,31 @@ export function UnitRow({
 
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`Rename ${qualifiedName}`}
-        style={[styles.control, styles.nameControl]}
-        onPress={() => setEditedField('name')}
-      >
-        <AppText style={styles.name}>{unit.name}</AppText>
-        <Icon name="pencil" size={13} color={colors.textPlaceholder} />
-      </Touchable>
-      <Touchable
-        aria-label={`${hasPassword ? 'Password set' : 'Add password'} for ${qualifiedName}`}
-        style={styles.control}
-        onPress={() => setEditedField('password')}
-      >
-        {hasPassword ? (
-          <Badge icon="key" label="Password set" />
-        ) : (
-          <>
-            <Icon name="key-outline" size={14} color={colors.textSecondary} />
-            <AppText variant="captionStrong" color={colors.textSecondary}>
-              Add password
-            </AppText>
-          </>
-        )}
-      </Touchable>
+      <View style={styles.fields}>
+        <Touchable
+          aria-label={`Rename ${qualifiedName}`}
+          style={styles.name}
+          onPress={() => setEditedField('name')}
+        >
+          <AppText>{unit.name}</AppText>
+        </Touchable>
+        <Touchable
+          aria-label={`${hasPassword ? 'Password set' : 'Add password'} for ${qualifiedName}`}
+          style={styles.password}
+          onPress={() => setEditedField('password')}
+        >
+          {hasPassword ? (
+            <Badge icon="key" label="Password set" />
+          ) : (
+            <>
+              <Icon name="key-outline" size={14} color={colors.textSecondary} />
+              <AppText variant="captionStrong" color={colors.textSecondary}>
+                Add password
+              </AppText>
+            </>
+          )}
+        </Touchable>
+      </View>
       <DeleteButton
         icon="close"
         itemName={qualifiedName}
@@ -79,8 +80,8 @@ export function UnitRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  control: { minHeight: touchTarget.standard, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  nameControl: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: 14 },
-  name: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, paddingVertical: 2 },
+  fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget.standard, justifyContent: 'center' },
+  password: { minHeight: touchTarget.standard, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

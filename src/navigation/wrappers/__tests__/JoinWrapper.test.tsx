@@ -175,10 +175,14 @@ describe('JoinWrapper during a lockout', () => {
   });
   afterEach(() => jest.useRealTimers());
 
-  it('should count down from Retry-After on the disabled button', () => {
+  it('should disable Join', () => {
+    expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+  });
+
+  it('should count down from Retry-After', () => {
     act(() => jest.advanceTimersByTime(2000));
 
-    expect(screen.getByRole('button', { name: 'Try again in 40 s' })).toBeDisabled();
+    expect(screen.getByText('Joining is locked. Try again in 40 s.')).toBeOnTheScreen();
   });
 
   it('should enable the form when the countdown ends', () => {
