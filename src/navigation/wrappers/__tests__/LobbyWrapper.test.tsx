@@ -8,6 +8,8 @@ import { createFakeDevice, createFakeLocationService } from '../../../tests/fake
 import { renderWithServices } from '../../../tests/renderWithServices';
 import { LobbyWrapper } from '../LobbyWrapper';
 
+jest.useFakeTimers();
+
 const PINE_RIDGE_PAGE = buildOperationPage();
 const IRON_HARVEST_PAGE = buildOperationPage({
   items: [buildOperationSummary({ id: 'operation-2', name: 'Iron Harvest' })],
