@@ -1,4 +1,6 @@
 /** Browser entry point: the phone's `App` with stand-ins for what only a phone has. */
+import './browser/phoneText.css';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';

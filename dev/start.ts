@@ -38,8 +38,7 @@ async function main(): Promise<void> {
 
   try {
     await waitForUrl(`${API_URL}/health`);
-    await runSimulator(API_URL);
-    await Promise.all([waitForUrl(`${METRO_URL}/status`), waitForUrl(`${PREVIEW_URL}/status`)]);
+    await Promise.all([runSimulator(API_URL), compilePreview()]);
   } catch (error) {
     commands.forEach((command) => command.kill());
     throw error;
@@ -64,7 +63,12 @@ function startProcesses(databaseName: string): ConcurrentlyResult {
       {
         name: 'preview',
         command: `expo start dev --web --port ${settings.previewPort}`,
-        env: { EXPO_OFFLINE: '1', BROWSER: 'none', EXPO_PUBLIC_PREVIEW_API_URL: API_URL },
+        env: {
+          EXPO_OFFLINE: '1',
+          EXPO_UNSTABLE_HEADLESS: '1',
+          BROWSER: 'none',
+          EXPO_PUBLIC_PREVIEW_API_URL: API_URL,
+        },
       },
       {
         name: 'phone',
@@ -76,6 +80,14 @@ function startProcesses(databaseName: string): ConcurrentlyResult {
     ],
     { cwd: PROJECT_DIRECTORY, killOthersOn: ['success', 'failure'], successCondition: 'first' }
   );
+}
+
+/** Requests the bundle once, so that the printed address opens without a blank page. */
+async function compilePreview(): Promise<void> {
+  await waitForUrl(`${PREVIEW_URL}/status`);
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  await (await fetch(`${PREVIEW_URL}${bundlePath}`)).arrayBuffer();
 }
 
 function printSummary(): void {

@@ -23,7 +23,7 @@ test('check 4: should show "Wrong password" and write no player record', async (
 
   await expect(page.getByText('Wrong password')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Join', exact: true })).toBeVisible();
-  expect(await server.queryRows('SELECT * FROM player')).toEqual([]);
+  expect(await server.queryRows('SELECT * FROM players')).toEqual([]);
 });
 
 test('check 5: should show two teammates to each other and count both in the Lobby', async ({

@@ -1,6 +1,4 @@
 /** Fills the demo operation with players who replay fixtures/tracks.json in a loop. */
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { Operation } from '../../src/services/api/schema.generated';
 import tracks from '../fixtures/tracks.json';
 import { DEMO_OPERATION } from './demoOperation';
@@ -8,15 +6,17 @@ import { SimulatedPlayer } from './SimulatedPlayer';
 
 type TrackPoint = [lat: number, lng: number, accuracyM: number];
 
-/** Resolves once every player has joined. They keep moving until the process ends. */
-export async function runSimulator(apiUrl: string): Promise<void> {
+/** Resolves, once every player has joined, to a function that stops them. */
+export async function runSimulator(apiUrl: string): Promise<() => void> {
+  const stopFunctions: (() => void)[] = [];
   let operation: Operation | undefined;
   for (const [index, { callsign, track, ...unitPath }] of tracks.players.entries()) {
     const player = await SimulatedPlayer.registerDevice(apiUrl, callsign, buildDeviceId(index));
     operation ??= await findOrCreateDemoOperation(player);
     await player.joinOperation(operation, unitPath, DEMO_OPERATION.password);
-    void replayTrack(player, track as TrackPoint[]);
+    stopFunctions.push(replayTrack(player, track as TrackPoint[]));
   }
+  return () => stopFunctions.forEach((stopReplay) => stopReplay());
 }
 
 /** The same index always gives the same account, so a restart adds no players. */
@@ -32,11 +32,18 @@ async function findOrCreateDemoOperation(commander: SimulatedPlayer): Promise<Op
     : commander.createOperation(DEMO_OPERATION);
 }
 
-async function replayTrack(player: SimulatedPlayer, track: TrackPoint[]): Promise<never> {
-  for (;;) {
-    for (const [lat, lng, accuracyM] of track) {
-      player.setPosition({ lat, lng, accuracyM });
-      await sleep(tracks.intervalSeconds * 1000);
-    }
-  }
+function replayTrack(player: SimulatedPlayer, track: TrackPoint[]): () => void {
+  let pointIndex = 0;
+  const moveToNextPoint = () => {
+    const [lat, lng, accuracyM] = track[pointIndex]!;
+    player.setPosition({ lat, lng, accuracyM });
+    pointIndex = (pointIndex + 1) % track.length;
+  };
+
+  moveToNextPoint();
+  const timer = setInterval(moveToNextPoint, tracks.intervalSeconds * 1000);
+  return () => {
+    clearInterval(timer);
+    player.closeSocket();
+  };
 }
