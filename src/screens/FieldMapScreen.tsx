@@ -8,6 +8,7 @@ import {
   FieldPanels,
   FieldStatus,
   FieldToolbar,
+  GpsSearchCover,
   PositionBar,
   TargetCard,
 } from '../components/field';
@@ -29,6 +30,8 @@ export interface FieldMapScreenProps {
   /** Null until the server's first snapshot. */
   ownPlayer: Player | null;
   ownFix: LocationFix | null;
+  /** False when `ownFix` is only the last known position. */
+  isFixCurrent: boolean;
   otherPlayers: readonly (Player & Position)[];
   target: Position | null;
   linkStatus: LinkStatus;
@@ -40,6 +43,7 @@ export function FieldMapScreen({
   forces,
   ownPlayer,
   ownFix,
+  isFixCurrent,
   otherPlayers,
   target,
   linkStatus,
@@ -51,7 +55,7 @@ export function FieldMapScreen({
   const { mapRef, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(cameraPosition);
   const [cardHeight, setCardHeight] = useState(0);
   const ownForce = forces.find((force) => force.id === ownPlayer?.forceId);
-  const ownColor = linkStatus === 'gpsLost' ? colors.frozen : (ownForce?.color ?? colors.primary);
+  const ownColor = isFixCurrent ? (ownForce?.color ?? colors.primary) : colors.frozen;
 
   return (
     <View style={styles.screen}>
@@ -78,6 +82,7 @@ export function FieldMapScreen({
             />
           )}
         </SatelliteMap>
+        {cameraPosition === null && <GpsSearchCover />}
         <FieldPanels
           header={
             <>
@@ -85,19 +90,22 @@ export function FieldMapScreen({
                 player={ownPlayer}
                 force={ownForce}
                 fix={ownFix}
+                isFixCurrent={isFixCurrent}
                 linkStatus={linkStatus}
               />
               <FieldStatus linkStatus={linkStatus} hasOtherPlayers={otherPlayers.length > 0} />
             </>
           }
           buttons={
-            <IconButton
-              icon="locate"
-              label="Recenter"
-              variant="floating"
-              color={isFollowing ? colors.successOnDark : undefined}
-              onPress={startFollowing}
-            />
+            cameraPosition && (
+              <IconButton
+                icon="locate"
+                label="Recenter"
+                variant="floating"
+                color={isFollowing ? colors.successOnDark : undefined}
+                onPress={startFollowing}
+              />
+            )
           }
           card={
             target && (

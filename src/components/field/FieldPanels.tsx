@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../styles';
+import { StatusBarScrim } from './StatusBarScrim';
 
 export interface FieldPanelsProps {
   header: ReactNode;
@@ -23,6 +24,7 @@ export function FieldPanels({
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + spacing.sm }]}>
+      <StatusBarScrim />
       <View style={styles.header}>{header}</View>
       <View style={styles.buttons}>{buttons}</View>
       <View

@@ -20,9 +20,7 @@ export function FieldStatus({ linkStatus, hasOtherPlayers }: FieldStatusProps): 
       />
     );
   }
-  if (linkStatus === 'waitingForGps') {
-    return <MapHint icon="partly-sunny-outline" message="GPS works best under open sky" />;
-  }
+
   if (linkStatus === 'live' && !hasOtherPlayers) {
     return <MapHint icon="people-outline" message="No teammates on the map yet" />;
   }

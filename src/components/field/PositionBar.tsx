@@ -17,10 +17,17 @@ export interface PositionBarProps {
   player: Player | null;
   force: Force | undefined;
   fix: LocationFix | null;
+  isFixCurrent: boolean;
   linkStatus: LinkStatus;
 }
 
-export function PositionBar({ player, force, fix, linkStatus }: PositionBarProps): JSX.Element {
+export function PositionBar({
+  player,
+  force,
+  fix,
+  isFixCurrent,
+  linkStatus,
+}: PositionBarProps): JSX.Element {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const unit = force?.units.find(({ id }) => id === player?.unitId);
   const identity =
@@ -44,14 +51,16 @@ export function PositionBar({ player, force, fix, linkStatus }: PositionBarProps
         <View style={styles.row}>
           <AppText
             variant="coordinates"
-            color={linkStatus === 'gpsLost' ? colors.textSecondaryOnDark : colors.textOnDark}
+            color={isFixCurrent ? colors.textOnDark : colors.textSecondaryOnDark}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={[styles.mainText, styles.reading, { fontSize: isNarrow ? 18 : 22 }]}
           >
             {formatMgrs(fix)}
           </AppText>
-          <AppText color={colors.textSecondaryOnDark}>±{formatDistance(fix.accuracyM)}</AppText>
+          <AppText color={colors.textSecondaryOnDark}>
+            {isFixCurrent ? `±${formatDistance(fix.accuracyM)}` : 'Last fix'}
+          </AppText>
         </View>
       ) : (
         <View style={styles.row}>

@@ -15,12 +15,14 @@ import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useOwnFix } from '../../hooks/useOwnFix';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
+import { useLocationStore } from '../../state/locationStore';
 import { useSessionStore } from '../../state/sessionStore';
 
 export function FieldMapWrapper(): JSX.Element {
   const operation = useLiveOperation();
   const ownPlayer = useOwnPlayer();
   const ownFix = useOwnFix();
+  const isFixCurrent = useLocationStore((state) => state.gpsStatus === 'tracking');
   const otherPlayers = useMarkerPlayers();
   const linkStatus = useLinkStatus();
   const target = useSessionStore((state) => state.session?.target ?? null);
@@ -44,6 +46,7 @@ export function FieldMapWrapper(): JSX.Element {
           forces={operation?.forces ?? []}
           ownPlayer={ownPlayer}
           ownFix={ownFix}
+          isFixCurrent={isFixCurrent}
           otherPlayers={otherPlayers}
           target={target}
           linkStatus={linkStatus}

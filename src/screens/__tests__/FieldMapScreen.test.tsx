@@ -21,6 +21,7 @@ async function renderScreen(overrides = {}) {
     forces: buildOperation().forces,
     ownPlayer: buildPlayer(),
     ownFix: buildFix(),
+    isFixCurrent: true,
     otherPlayers: [TEAMMATE],
     target: null,
     linkStatus: 'live',
@@ -53,6 +54,12 @@ describe('position bar', () => {
 
     expect(screen.getByText('33U VQ 42192 94465')).toBeOnTheScreen();
     expect(screen.getByText('±4 m')).toBeOnTheScreen();
+  });
+
+  it('should mark an outdated fix while the status shows only that the phone is offline', async () => {
+    await renderScreen({ isFixCurrent: false, linkStatus: 'offline' });
+
+    expect(screen.getByText('Last fix')).toBeOnTheScreen();
   });
 
   it('should say that it is waiting before the first fix', async () => {
@@ -172,6 +179,12 @@ describe('target', () => {
 });
 
 describe('camera', () => {
+  it('should cover the map while no position is known', async () => {
+    await renderScreen({ ownFix: null, otherPlayers: [] });
+
+    expect(screen.getByText('Finding your position')).toBeOnTheScreen();
+  });
+
   it('should zoom to the first fix', async () => {
     const { animateCamera, updateProps } = await renderScreen({ ownFix: null, otherPlayers: [] });
 

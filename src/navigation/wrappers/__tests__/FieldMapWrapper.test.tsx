@@ -6,9 +6,11 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
 import { useLocationStore } from '../../../state/locationStore';
 import { useSessionStore } from '../../../state/sessionStore';
+import { advanceTime } from '../../../tests/advanceTime';
 import { buildFix, buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
 import { createFakeDevice, createFakeLocationService } from '../../../tests/fakeDevice';
 import { renderWithServices } from '../../../tests/renderWithServices';
+import { pressButton } from '../../../tests/userActions';
 import { FieldMapWrapper } from '../FieldMapWrapper';
 
 const Stack = createNativeStackNavigator();
@@ -26,12 +28,7 @@ async function renderFieldMap({ snapshot = buildSnapshot(), device = createFakeD
     </NavigationContainer>,
     { device }
   );
-  await act(() => jest.advanceTimersByTimeAsync(0));
-}
-
-function pressButton(name) {
-  // A dialog's button follows the screen's button of the same name.
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime(0);
 }
 
 function pressMap() {
@@ -82,7 +79,7 @@ describe('target', () => {
     await renderFieldMap();
     pressMap();
 
-    pressButton('Clear');
+    await pressButton('Clear');
 
     expect(useSessionStore.getState().session.target).toBeNull();
   });
@@ -92,16 +89,16 @@ describe('leaving', () => {
   it('should ask before leaving', async () => {
     await renderFieldMap();
 
-    pressButton('Leave');
+    await pressButton('Leave');
 
     expect(screen.getByText('Leave Pine Ridge?')).toBeOnTheScreen();
   });
 
   it('should keep the session on Stay', async () => {
     await renderFieldMap();
-    pressButton('Leave');
+    await pressButton('Leave');
 
-    pressButton('Stay');
+    await pressButton('Stay');
 
     expect(screen.queryByText('Leave Pine Ridge?')).toBeNull();
     expect(useSessionStore.getState().session).not.toBeNull();
@@ -109,9 +106,10 @@ describe('leaving', () => {
 
   it('should end the session when Leave is confirmed', async () => {
     await renderFieldMap();
-    pressButton('Leave');
+    await pressButton('Leave');
 
-    pressButton('Leave');
+    const [, dialogButton] = screen.getAllByRole('button', { name: 'Leave' });
+    fireEvent.press(dialogButton);
 
     expect(useSessionStore.getState().session).toBeNull();
   });
@@ -141,7 +139,7 @@ describe('without location access', () => {
   it('should still offer to leave', async () => {
     await renderFieldMap({ device: createDeniedDevice() });
 
-    pressButton('Leave Operation');
+    await pressButton('Leave Operation');
 
     // Testing Library hides the siblings of an `aria-modal` view, even a native modal above it.
     expect(
