@@ -1,4 +1,6 @@
 import {
+  BLUE_ALPHA,
+  BLUE_BETA,
   captureScreen,
   expect,
   getPlayerMarkers,
@@ -79,6 +81,24 @@ test('Field Map after GPS is lost', async ({ openDevice, simulator }) => {
   await setGps({ signal: 'failed' });
   await expect(page.getByText('GPS LOST')).toBeVisible();
   await captureScreen(page, 'map/gps-lost');
+});
+
+test('Field Map with 75 teammates at one spawn', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  for (let index = 1; index <= 75; index += 1) {
+    // A spiral at the golden angle fills a disc evenly.
+    const [radiusMeters, angle] = [6 * Math.sqrt(index), 2.4 * index];
+    await simulator.addPlayer(operation, {
+      callsign: index % 12 === 0 ? `Alpha-${index}` : `Beta-${index}`,
+      unit: index % 12 === 0 ? BLUE_ALPHA : BLUE_BETA,
+      position: offsetPosition(radiusMeters * Math.cos(angle), radiusMeters * Math.sin(angle)),
+    });
+  }
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await joinOperation(page);
+
+  await expect(getPlayerMarkers(page)).toHaveCount(75);
+  await captureScreen(page, 'map/spawn');
 });
 
 test('Field Map with the longest names', async ({ openDevice, simulator }) => {

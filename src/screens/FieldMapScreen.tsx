@@ -52,7 +52,8 @@ export function FieldMapScreen({
 }: FieldMapScreenProps): JSX.Element {
   // Before the first fix, a teammate's position is the best estimate of where the field is.
   const cameraPosition = ownFix ?? otherPlayers[0] ?? null;
-  const { mapRef, isFollowing, startFollowing, stopFollowing } = useFollowingCamera(cameraPosition);
+  const { mapRef, zoom, isFollowing, startFollowing, stopFollowing, readCamera } =
+    useFollowingCamera(cameraPosition);
   const [cardHeight, setCardHeight] = useState(0);
   const ownForce = forces.find((force) => force.id === ownPlayer?.forceId);
   const ownColor = isFixCurrent ? (ownForce?.color ?? colors.primary) : colors.frozen;
@@ -68,6 +69,7 @@ export function FieldMapScreen({
           padding={{ top: cardHeight, bottom: cardHeight, left: 0, right: 0 }}
           onReady={startFollowing}
           onGestureStart={stopFollowing}
+          onCameraIdle={readCamera}
           onPress={onTargetChange}
         >
           {ownFix && target && <TargetLine from={ownFix} to={target} />}
@@ -77,7 +79,9 @@ export function FieldMapScreen({
             <PlayerMarkers
               players={otherPlayers}
               forces={forces}
-              ownForceId={ownPlayer.forceId}
+              ownPlayer={ownPlayer}
+              ownPosition={ownFix}
+              zoom={zoom}
               isFrozen={isLinkInterrupted(linkStatus)}
             />
           )}

@@ -11,14 +11,16 @@ import type { MarkerHandle } from '../../services/device/types';
 import { useServices } from '../../state/ServicesContext';
 import { convertToLatLng } from './coordinates';
 
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
 export interface BitmapMarkerProps {
   testID: string;
   'aria-label': string;
   position: Position;
   width: number;
   height: number;
-  /** Distance from the top edge to the point that lies on `position`; defaults to the middle. */
-  anchorY?: number;
+  /** The point that lies on `position`, in fractions of the size; defaults to the center. */
+  anchor?: { x: number; y: number };
   zIndex: number;
   /** Must change whenever `children` look different, or the map keeps the previous bitmap. */
   appearanceKey?: string;
@@ -32,7 +34,7 @@ export function BitmapMarker({
   position,
   width,
   height,
-  anchorY = height / 2,
+  anchor = CENTER_ANCHOR,
   zIndex,
   appearanceKey,
   children,
@@ -50,7 +52,7 @@ export function BitmapMarker({
       ref={markerRef}
       accessibilityLabel={ariaLabel}
       coordinate={convertToLatLng(position)}
-      anchor={{ x: 0.5, y: anchorY / height }}
+      anchor={anchor}
       zIndex={zIndex}
       tracksViewChanges={!hasLayout}
       // iOS centers the camera on a tapped marker.
@@ -58,6 +60,7 @@ export function BitmapMarker({
     >
       <View
         testID={testID}
+        aria-label={ariaLabel}
         collapsable={false}
         style={[styles.content, { width, height }]}
         onLayout={() => setHasLayout(true)}

@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Position } from '../../core/geo';
+import { OWN_SYMBOL_SIZE } from '../../core/markers';
 import { colors, radius } from '../../styles';
 import { BitmapMarker } from './BitmapMarker';
 import { Z_INDEXES } from './zIndexes';
@@ -48,6 +49,6 @@ const styles = StyleSheet.create({
     borderColor: colors.haloStroke,
     backgroundColor: colors.haloFill,
   },
-  disc: { width: 26, borderWidth: 3, borderColor: colors.surface },
+  disc: { width: OWN_SYMBOL_SIZE, borderWidth: 3, borderColor: colors.surface },
   center: { width: 6, backgroundColor: colors.surface },
 });

@@ -3,11 +3,9 @@
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { estimateLabelWidth, LABEL_HEIGHT, SYMBOL_SIZE } from '../../core/markers';
+import { SYMBOL_FRAME_SIZE, SYMBOL_SIZE, type LabelSide } from '../../core/markers';
 import { colors, radius } from '../../styles';
-import { BitmapMarker } from './BitmapMarker';
-import { MarkerLabel } from './MarkerLabel';
-import { Z_INDEXES } from './zIndexes';
+import { LabelledMarker } from './LabelledMarker';
 
 export interface PlayerMarkerProps {
   callsign: string;
@@ -15,6 +13,8 @@ export interface PlayerMarkerProps {
   lng: number;
   color: string;
   shape: 'circle' | 'diamond';
+  labelSide: LabelSide | undefined;
+  zIndex: number;
 }
 
 // React Compiler does not memoize the items of a list; `memo` keeps unmoved players from rendering.
@@ -24,32 +24,31 @@ export const PlayerMarker = memo(function PlayerMarker({
   lng,
   color,
   shape,
+  labelSide,
+  zIndex,
 }: PlayerMarkerProps): JSX.Element {
   return (
-    <BitmapMarker
+    <LabelledMarker
       testID="player-marker"
       aria-label={callsign}
       position={{ lat, lng }}
-      width={Math.max(SYMBOL_SIZE, estimateLabelWidth(callsign))}
-      height={SYMBOL_SIZE + LABEL_HEIGHT}
-      anchorY={SYMBOL_SIZE / 2}
-      zIndex={Z_INDEXES.playerMarker}
-      appearanceKey={[callsign, color, shape].join()}
+      zIndex={zIndex}
+      symbolSize={SYMBOL_FRAME_SIZE}
+      label={callsign}
+      labelColor={color}
+      labelSide={labelSide}
+      appearanceKey={shape}
     >
-      <View style={styles.symbolFrame}>
-        <View
-          testID={`player-${shape}`}
-          style={[styles.symbol, styles[shape], { backgroundColor: color }]}
-        />
-      </View>
-      <MarkerLabel text={callsign} color={color} />
-    </BitmapMarker>
+      <View
+        testID={`player-${shape}`}
+        style={[styles.symbol, styles[shape], { backgroundColor: color }]}
+      />
+    </LabelledMarker>
   );
 });
 
 const styles = StyleSheet.create({
-  symbolFrame: { height: SYMBOL_SIZE, justifyContent: 'center' },
-  symbol: { borderWidth: 2, borderColor: colors.surface },
-  circle: { width: 18, height: 18, borderRadius: radius.round },
-  diamond: { width: 16, height: 16, borderRadius: 2, transform: [{ rotate: '45deg' }] },
+  symbol: { width: SYMBOL_SIZE, height: SYMBOL_SIZE, borderWidth: 2, borderColor: colors.surface },
+  circle: { borderRadius: radius.round },
+  diamond: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
 });

@@ -25,6 +25,8 @@ export interface SatelliteMapProps {
   onPress?: (position: Position) => void;
   /** Called when the user starts to pan or zoom. */
   onGestureStart?: () => void;
+  /** Called when the camera has stopped, after a gesture or an animation. */
+  onCameraIdle?: () => void;
   children?: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function SatelliteMap({
   onReady,
   onPress,
   onGestureStart,
+  onCameraIdle,
   children,
 }: SatelliteMapProps): JSX.Element {
   const { MapView } = useServices().device.map;
@@ -76,6 +79,7 @@ export function SatelliteMap({
       onPress={handlePress}
       onPoiClick={({ nativeEvent }) => onPress?.(convertToPosition(nativeEvent.coordinate))}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart?.()}
+      onRegionChangeComplete={() => onCameraIdle?.()}
     >
       {children}
     </MapView>

@@ -14,16 +14,20 @@ const INSTANT_DURATION_MS = 1;
 
 export interface FollowingCamera {
   mapRef: RefObject<MapViewHandle | null>;
+  zoom: number;
   isFollowing: boolean;
   /** Call when the map is ready, and again to recenter. */
   startFollowing: () => void;
   stopFollowing: () => void;
+  /** Call when the camera has stopped, to update `zoom`. */
+  readCamera: () => void;
 }
 
 export function useFollowingCamera(position: Position | null): FollowingCamera {
   const mapRef = useRef<MapViewHandle>(null);
   const hasFieldZoom = useRef(position !== null);
   const [isFollowing, setIsFollowing] = useState(false);
+  const [zoom, setZoom] = useState(FIELD_ZOOM);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -42,10 +46,20 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
     }
   }, [isFollowing, isMotionReduced, position]);
 
+  const readCamera = (): void => {
+    mapRef.current?.getCamera().then(
+      (camera) => setZoom(camera.zoom ?? FIELD_ZOOM),
+      // The request is rejected only if the map has been unmounted since.
+      () => undefined
+    );
+  };
+
   return {
     mapRef,
+    zoom,
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
+    readCamera,
   };
 }

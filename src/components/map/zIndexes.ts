@@ -5,5 +5,6 @@ export const Z_INDEXES = {
   targetLine: 2,
   targetMarker: 10,
   playerMarker: 20,
+  ownUnitMarker: 21,
   ownMarker: 30,
 } as const;

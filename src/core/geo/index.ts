@@ -1,3 +1,4 @@
+export { convertToRadians } from './angles';
 export { calculateBearingDegrees } from './bearing';
 export { calculateDistanceMeters, formatDistance } from './distance';
 export { formatMgrs } from './mgrs';

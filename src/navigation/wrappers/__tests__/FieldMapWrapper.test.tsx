@@ -49,7 +49,8 @@ describe('markers', () => {
       buildPlayer({
         playerNumber: index + 1,
         displayCallsign: `Player ${index + 1}`,
-        lat: 49.6 + index / 1e4,
+        lat: 49.6 + Math.floor(index / 10) / 1e4,
+        lng: 14.2 + (index % 10) / 1e4,
       })
     );
     await renderFieldMap({ device, snapshot: buildSnapshot({ players }) });
@@ -58,11 +59,11 @@ describe('markers', () => {
     act(() => {
       useLiveOperationStore
         .getState()
-        .applyPlayersEvent(buildPlayersEvent({ positions: [[42, 49_604_120, 14_200_000, 4]] }));
+        .applyPlayersEvent(buildPlayersEvent({ positions: [[45, 49_600_410, 14_200_400, 4]] }));
     });
 
     const renderedLabels = renderMarker.mock.calls.map(([props]) => props.accessibilityLabel);
-    expect(renderedLabels.filter((label) => label.startsWith('Player'))).toEqual(['Player 42']);
+    expect(renderedLabels.filter((label) => label.startsWith('Player'))).toEqual(['Player 45']);
   });
 });
 
