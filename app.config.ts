@@ -43,11 +43,20 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Squadgrid uses the image you choose as the field map of your operation.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
   extra: {
     apiUrl: process.env.API_URL,
     apiPort: process.env.API_PORT,
+    sentryDsn: process.env.APP_SENTRY_DSN,
     hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
   },
 };
