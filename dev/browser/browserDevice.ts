@@ -1,5 +1,6 @@
 import packageJson from '../../package.json';
 import type { AppConfig, DeviceServices } from '../../src/services/device/types';
+import { browserImageCache } from './browserImageCache';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletOverlay } from './map/LeafletOverlay';
@@ -21,6 +22,7 @@ export const browserDevice: DeviceServices = {
     Overlay: LeafletOverlay,
   },
   location: simulatedLocationService,
+  imageCache: browserImageCache,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(`secure.${key}`),
     setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),

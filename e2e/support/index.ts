@@ -13,5 +13,13 @@ export {
   submitJoinForm,
   waitForFieldMap,
 } from './flows';
-export { expectMarkerAt, getPlayerMarkers, getScreenPoint, tapMap, zoomMapOut } from './map';
+export {
+  expectMarkerAt,
+  getOverlay,
+  getPlayerMarkers,
+  readOverlay,
+  getScreenPoint,
+  tapMap,
+  zoomMapOut,
+} from './map';
 export { BLUE_ALPHA, BLUE_BETA, offsetPosition, RED_ALPHA, RED_BETA } from './site';

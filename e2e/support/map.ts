@@ -56,3 +56,27 @@ function getAerialRectangle(page: Page): Promise<DOMRect> {
 function getRectangle(locator: Locator): Promise<DOMRect> {
   return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
 }
+
+export interface DrawnOverlay {
+  bounds: { north: number; east: number; south: number; west: number };
+  opacity: number;
+  bearing: number;
+}
+
+/** Waits for the overlay on the visible map, and fails if its image cannot be decoded. */
+export function readOverlay(page: Page): Promise<DrawnOverlay> {
+  return getOverlay(page).evaluate(async (element: SVGImageElement) => {
+    await element.decode();
+    const [[north, east], [south, west]] = JSON.parse(element.dataset.bounds!);
+    const { opacity, rotate } = getComputedStyle(element);
+    return {
+      bounds: { north, east, south, west },
+      opacity: Number(opacity),
+      bearing: parseFloat(rotate),
+    };
+  });
+}
+
+export function getOverlay(page: Page): Locator {
+  return page.getByTestId('map-overlay').filter({ visible: true });
+}

@@ -16,9 +16,10 @@ export function LeafletOverlay({
   }
 
   return (
-    <SVGOverlay bounds={bounds} pane="tilePane" attributes={{ overflow: 'visible' }}>
+    <SVGOverlay bounds={bounds} pane="tilePane" zIndex={2} attributes={{ overflow: 'visible' }}>
       <image
         data-testid="map-overlay"
+        data-bounds={JSON.stringify(bounds)}
         href={(image as ImageURISource).uri}
         width="100%"
         height="100%"
