@@ -3,7 +3,7 @@
 import { useState, type JSX, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fonts, MAX_FONT_SCALE, radius, spacing } from '../../styles';
+import { colors, fonts, MAX_FONT_SCALE, radius } from '../../styles';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { SectionLabel } from './SectionLabel';
