@@ -17,9 +17,11 @@ import { EditCallsignWrapper } from './wrappers/EditCallsignWrapper';
 import { FieldMapWrapper } from './wrappers/FieldMapWrapper';
 import { JoinWrapper } from './wrappers/JoinWrapper';
 import { LobbyWrapper } from './wrappers/LobbyWrapper';
+import { OperationInfoWrapper } from './wrappers/OperationInfoWrapper';
 import { PrivacyWrapper } from './wrappers/PrivacyWrapper';
 import { SettingsWrapper } from './wrappers/SettingsWrapper';
 import { StructureEditorWrapper } from './wrappers/StructureEditorWrapper';
+import { UnlockSubgroupWrapper } from './wrappers/UnlockSubgroupWrapper';
 
 const Stack = createNativeStackNavigator<RouteParamsByName>();
 
@@ -59,6 +61,8 @@ export function RootNavigator(): JSX.Element {
       {stage === 'operation' && (
         <Stack.Group>
           <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+          <Stack.Screen name="OperationInfo" component={OperationInfoWrapper} />
+          <Stack.Screen name="UnlockSubgroup" component={UnlockSubgroupWrapper} />
         </Stack.Group>
       )}
       {stage !== 'onboarding' && (

@@ -8,7 +8,7 @@ import type { RouteParamsByName } from './types';
 
 type RouteName = keyof RouteParamsByName;
 
-const DARK_ROUTE_NAMES: RouteName[] = ['Callsign', 'Lobby', 'FieldMap'];
+const DARK_ROUTE_NAMES: RouteName[] = ['Callsign', 'Lobby', 'FieldMap', 'OverlayCalibration'];
 
 export interface RouteStatusBarProps {
   routeName: RouteName;

@@ -10,6 +10,9 @@ export type RouteParamsByName = {
   /** `isNewOperation` marks the commander's unit pick, the last step of creating an operation. */
   Join: { operationId: string; isNewOperation?: boolean };
   FieldMap: undefined;
+  OverlayCalibration: undefined;
+  OperationInfo: undefined;
+  UnlockSubgroup: undefined;
   Settings: undefined;
   EditCallsign: undefined;
   Privacy: undefined;
