@@ -41,7 +41,7 @@ export function SettingsScreen({
           />
           <ListRow
             title={`Squadgrid ${version}`}
-            description="Satellite imagery from Google Maps."
+            description="Satellite imagery from Google Maps. Place names adapted from GeoNames (geonames.org, CC BY 4.0)."
             leading={<Icon name="information-circle-outline" />}
           />
         </Card>

@@ -8,7 +8,7 @@ import { OPERATION_NAME_LENGTH } from '../../core/operation';
 import { colors, radius, spacing, touchTarget } from '../../styles';
 import { BrandMark, GridBackdrop } from '../brand';
 import { AppText, Icon, Touchable } from '../common';
-import { SearchField } from './SearchField';
+import { SearchField } from '../search';
 
 export interface LobbyHeaderProps {
   callsign: string;

@@ -1,6 +1,6 @@
 /** A search input for a navy background, with a button that clears it. */
 
-import type { JSX } from 'react';
+import type { JSX, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fonts, MAX_FONT_SCALE, radius, spacing, touchTarget } from '../../styles';
@@ -11,6 +11,7 @@ export interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({
