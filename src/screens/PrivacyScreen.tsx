@@ -27,10 +27,16 @@ const SECTIONS: PrivacySection[] = [
         description: 'Every unit on your side sees your callsign and position.',
       },
       {
+        icon: 'key-outline',
+        title: "Anyone with your unit's password",
+        description:
+          'A player of another force can unlock your unit with it. You are not told, and you do not see them in return.',
+      },
+      {
         icon: 'eye-off-outline',
         title: 'No other player',
         description:
-          'Your position is never sent to other forces. The commander sees only what any player in their unit sees.',
+          'Your position is never sent to their phones. The commander sees only what any player in their unit sees.',
       },
     ],
   },
@@ -58,6 +64,16 @@ const SECTIONS: PrivacySection[] = [
         title: 'When you leave',
         description: 'At once, or when your phone reconnects if you leave with no signal.',
       },
+      {
+        icon: 'time-outline',
+        title: 'If you forget to leave',
+        description: 'An hour after your marker disappears.',
+      },
+      {
+        icon: 'flag-outline',
+        title: 'After the operation',
+        description: 'A day after it ends, the list of players and the field map are deleted too.',
+      },
     ],
   },
   {
@@ -68,6 +84,11 @@ const SECTIONS: PrivacySection[] = [
         title: 'Google Maps',
         description:
           'Google supplies the satellite imagery, so it learns which area you are looking at.',
+      },
+      {
+        icon: 'bug-outline',
+        title: 'Crash reports',
+        description: 'A crash may be reported to Sentry. Positions and passwords are left out.',
       },
     ],
   },
