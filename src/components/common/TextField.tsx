@@ -15,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
+  /** Marks the field when its message is shown elsewhere. */
+  isInvalid?: boolean;
   /** Shown inside the field, for example "7/16". */
   counter?: string;
   trailing?: ReactNode;
@@ -26,6 +28,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   error,
+  isInvalid = error !== undefined,
   counter,
   trailing,
   style,
@@ -37,9 +40,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
-      <View
-        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
