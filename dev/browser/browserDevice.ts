@@ -23,6 +23,9 @@ export const browserDevice: DeviceServices = {
   },
   location: simulatedLocationService,
   imageCache: browserImageCache,
+  createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
+  // React already logs the error to the browser's console.
+  reportCrash: () => {},
   secureStorage: {
     getItem: async (key) => localStorage.getItem(`secure.${key}`),
     setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),

@@ -29,6 +29,7 @@ export class SimulatedPlayer {
 
   private constructor(
     readonly callsign: string,
+    readonly deviceId: string,
     readonly http: AxiosInstance,
     private readonly token: string
   ) {}
@@ -41,7 +42,7 @@ export class SimulatedPlayer {
     const http = axios.create({ baseURL: apiUrl, proxy: false });
     const { data } = await http.post<DeviceCredentials>('/auth/device', { deviceId });
     http.defaults.headers.common.Authorization = `Bearer ${data.token}`;
-    return new SimulatedPlayer(callsign, http, data.token);
+    return new SimulatedPlayer(callsign, deviceId, http, data.token);
   }
 
   async listOperations(search?: string): Promise<OperationSummary[]> {

@@ -2,6 +2,7 @@
 import type { Operation } from '../../src/services/api/schema.generated';
 import tracks from '../fixtures/tracks.json';
 import { DEMO_OPERATION } from './demoOperation';
+import { publishOverlay } from './publishOverlay';
 import { SimulatedPlayer } from './SimulatedPlayer';
 
 type TrackPoint = [lat: number, lng: number, accuracyM: number];
@@ -12,7 +13,7 @@ export async function runSimulator(apiUrl: string): Promise<() => void> {
   let operation: Operation | undefined;
   for (const [index, { callsign, track, ...unitPath }] of tracks.players.entries()) {
     const player = await SimulatedPlayer.registerDevice(apiUrl, callsign, buildDeviceId(index));
-    operation ??= await findOrCreateDemoOperation(player);
+    operation ??= await prepareDemoOperation(player);
     await player.joinOperation(operation, unitPath, DEMO_OPERATION.password);
     stopFunctions.push(replayTrack(player, track as TrackPoint[]));
   }
@@ -24,12 +25,16 @@ function buildDeviceId(playerIndex: number): string {
   return `00000000-0000-4000-8000-${String(playerIndex).padStart(12, '0')}`;
 }
 
-async function findOrCreateDemoOperation(commander: SimulatedPlayer): Promise<Operation> {
+async function prepareDemoOperation(commander: SimulatedPlayer): Promise<Operation> {
   const operations = await commander.listOperations(DEMO_OPERATION.name);
   const ownOperation = operations.find(({ isCommander }) => isCommander);
-  return ownOperation
-    ? commander.getOperation(ownOperation.id)
-    : commander.createOperation(DEMO_OPERATION);
+  const operation = ownOperation
+    ? await commander.getOperation(ownOperation.id)
+    : await commander.createOperation(DEMO_OPERATION);
+  if (operation.overlay === null) {
+    await publishOverlay(commander, operation.id);
+  }
+  return operation;
 }
 
 function replayTrack(player: SimulatedPlayer, track: TrackPoint[]): () => void {

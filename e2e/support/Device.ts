@@ -13,10 +13,16 @@ export interface Device {
   setOffline(isOffline: boolean): Promise<void>;
 }
 
+export interface LaunchOptions {
+  /** Makes the device the same account as a simulated player. */
+  deviceId?: string;
+  gps?: Partial<GpsState>;
+  config?: Partial<AppConfig>;
+}
+
 export async function launchDevice(
   context: BrowserContext,
-  config: Partial<AppConfig>,
-  gps: Partial<GpsState>
+  { deviceId, gps = {}, config = {} }: LaunchOptions
 ): Promise<Device> {
   const setOffline = await installNetworkSwitch(context);
   await context.addInitScript(
@@ -28,7 +34,16 @@ export async function launchDevice(
         }
       }
     },
-    { [CONFIG_STORAGE_KEY]: config, [GPS_STORAGE_KEY]: gps }
+    {
+      [CONFIG_STORAGE_KEY]: config,
+      [GPS_STORAGE_KEY]: gps,
+      ...(deviceId && {
+        'squadgrid.profile': {
+          version: 1,
+          state: { deviceId, callsign: null, lastOperationId: null },
+        },
+      }),
+    }
   );
   const page = await context.newPage();
   await page.goto('/');

@@ -1,8 +1,9 @@
 import { DEMO_OPERATION } from '../../dev/simulator/demoOperation';
 import type { OperationPlan, UnitPath } from '../../dev/simulator/operationPlan';
+import { publishOverlay, type OverlayOptions } from '../../dev/simulator/publishOverlay';
 import { SimulatedPlayer } from '../../dev/simulator/SimulatedPlayer';
 import type { Position } from '../../src/core/geo';
-import type { Operation } from '../../src/services/api/schema.generated';
+import type { Operation, Overlay } from '../../src/services/api/schema.generated';
 import { BLUE_ALPHA, offsetPosition } from './site';
 
 export interface PlayerOptions {
@@ -15,6 +16,7 @@ export interface PlayerOptions {
 /** Arranges operations and other players through the public API, without a browser. */
 export class Simulator {
   private readonly players: SimulatedPlayer[] = [];
+  private readonly commanderByOperationId = new Map<string, SimulatedPlayer>();
 
   constructor(private readonly apiUrl: string) {}
 
@@ -30,7 +32,25 @@ export class Simulator {
     ...planOverrides
   }: Partial<OperationPlan> & { commanderCallsign?: string } = {}): Promise<Operation> {
     const commander = await this.registerPlayer(commanderCallsign);
-    return commander.createOperation({ ...DEMO_OPERATION, ...planOverrides });
+    const operation = await commander.createOperation({ ...DEMO_OPERATION, ...planOverrides });
+    this.commanderByOperationId.set(operation.id, commander);
+    return operation;
+  }
+
+  getCommander(operation: Operation): SimulatedPlayer {
+    return this.commanderByOperationId.get(operation.id)!;
+  }
+
+  publishOverlay(operation: Operation, options?: OverlayOptions): Promise<Overlay> {
+    return publishOverlay(this.getCommander(operation), operation.id, options);
+  }
+
+  async removeOverlay(operation: Operation): Promise<void> {
+    await this.getCommander(operation).http.delete(`/operations/${operation.id}/overlay`);
+  }
+
+  async endOperation(operation: Operation): Promise<void> {
+    await this.getCommander(operation).http.post(`/operations/${operation.id}/end`);
   }
 
   async addPlayer(

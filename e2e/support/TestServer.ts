@@ -11,13 +11,14 @@ export function generateDatabaseName(): string {
   return `squadgrid_e2e_${randomBytes(6).toString('hex')}`;
 }
 
-/** The production server as a child process. It keeps its port and database across restarts. */
+/** A server as a child process. It keeps its port and database across restarts. */
 export class TestServer {
   readonly url: string;
   private childProcess: ChildProcess | undefined;
   private exitPromise: Promise<unknown> | undefined;
 
   private constructor(
+    private readonly command: string[],
     private readonly databaseName: string,
     private readonly environment: NodeJS.ProcessEnv
   ) {
@@ -25,10 +26,11 @@ export class TestServer {
   }
 
   static async createOnFreePort(
+    command: string[],
     databaseName: string,
     serverSettings: Record<string, string>
   ): Promise<TestServer> {
-    return new TestServer(databaseName, {
+    return new TestServer(command, databaseName, {
       ...buildServerEnvironment(databaseName),
       HOST: '127.0.0.1',
       PORT: String(await getPort()),
@@ -37,7 +39,7 @@ export class TestServer {
   }
 
   async startProcess(): Promise<void> {
-    this.childProcess = spawn('uv', ['run', '--no-sync', 'squadgrid-server'], {
+    this.childProcess = spawn('uv', ['run', '--no-sync', ...this.command], {
       cwd: SERVER_DIRECTORY,
       env: this.environment,
       stdio: 'inherit',

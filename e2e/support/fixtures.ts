@@ -1,36 +1,42 @@
 /** Gives each test its own server and database, and fails it on an uncaught error in the app. */
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
 
-import type { GpsState } from '../../dev/browser/gpsState';
 import { createDatabase, dropDatabase } from '../../dev/setup/database';
-import type { AppConfig } from '../../src/services/device/types';
-import { launchDevice, type Device } from './Device';
-import { saveCallsign } from './flows';
+import type { UnitPath } from '../../dev/simulator/operationPlan';
+import type { Operation } from '../../src/services/api/schema.generated';
+import { launchDevice, type Device, type LaunchOptions } from './Device';
+import { joinAsCommander, saveCallsign } from './flows';
 import { Simulator } from './Simulator';
 import { generateDatabaseName, TestServer } from './TestServer';
 
-export interface DeviceOptions {
+export interface DeviceOptions extends LaunchOptions {
   /** With a callsign the device opens on the Lobby; without one, on the Callsign screen. */
   callsign?: string;
-  gps?: Partial<GpsState>;
-  config?: Partial<AppConfig>;
 }
 
 interface Fixtures {
+  /** What `uv run` starts: the production server, except in the stub's own test. */
+  serverCommand: string[];
   /** Environment variables for the server; set them with `test.use`. */
   serverSettings: Record<string, string>;
   server: TestServer;
   simulator: Simulator;
   openDevice: (options?: DeviceOptions) => Promise<Device>;
+  /** Opens a device on the Field Map as the commander of an operation that `simulator` created. */
+  openCommanderDevice: (
+    operation: Operation,
+    options?: DeviceOptions & { unit?: UnitPath }
+  ) => Promise<Device>;
 }
 
 export const test = baseTest.extend<Fixtures>({
+  serverCommand: [['squadgrid-server'], { option: true }],
   serverSettings: [{}, { option: true }],
 
-  server: async ({ serverSettings }, use, testInfo) => {
+  server: async ({ serverCommand, serverSettings }, use, testInfo) => {
     const databaseName = generateDatabaseName();
     await createDatabase(databaseName, process.env.E2E_TEMPLATE_DATABASE);
-    const server = await TestServer.createOnFreePort(databaseName, {
+    const server = await TestServer.createOnFreePort(serverCommand, databaseName, {
       UPLOAD_DIRECTORY: testInfo.outputPath('uploads'),
       ...serverSettings,
     });
@@ -53,11 +59,14 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await use(async ({ callsign, gps = {}, config } = {}) => {
+    await use(async ({ callsign, config, ...launchOptions } = {}) => {
       const context = await browser.newContext({ baseURL: process.env.E2E_APP_URL });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-      const device = await launchDevice(context, { apiUrl: server.url, ...config }, gps);
+      const device = await launchDevice(context, {
+        ...launchOptions,
+        config: { apiUrl: server.url, ...config },
+      });
       if (callsign !== undefined) {
         await saveCallsign(device.page, callsign);
       }
@@ -66,5 +75,14 @@ export const test = baseTest.extend<Fixtures>({
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors.map(({ stack }) => stack)).toEqual([]);
+  },
+
+  openCommanderDevice: async ({ openDevice, simulator }, use) => {
+    await use(async (operation, { unit, ...deviceOptions } = {}) => {
+      const { callsign, deviceId } = simulator.getCommander(operation);
+      const device = await openDevice({ callsign, deviceId, ...deviceOptions });
+      await joinAsCommander(device.page, { operationName: operation.name, unit });
+      return device;
+    });
   },
 });

@@ -46,6 +46,16 @@ export async function joinOperation(page: Page, options?: JoinOptions): Promise<
   await waitForFieldMap(page);
 }
 
+export async function joinAsCommander(
+  page: Page,
+  { operationName, unit = BLUE_ALPHA }: Omit<JoinOptions, 'password'>
+): Promise<void> {
+  await getOperationRow(page, operationName).click();
+  await selectUnit(page, unit);
+  await page.getByRole('button', { name: 'Join', exact: true }).click();
+  await waitForFieldMap(page);
+}
+
 export async function leaveOperation(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Leave' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();

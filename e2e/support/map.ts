@@ -66,7 +66,9 @@ export interface DrawnOverlay {
 /** Waits for the overlay on the visible map, and fails if its image cannot be decoded. */
 export function readOverlay(page: Page): Promise<DrawnOverlay> {
   return getOverlay(page).evaluate(async (element: SVGImageElement) => {
-    await element.decode();
+    const image = new Image();
+    image.src = element.href.baseVal;
+    await image.decode();
     const [[north, east], [south, west]] = JSON.parse(element.dataset.bounds!);
     const { opacity, rotate } = getComputedStyle(element);
     return {

@@ -1,0 +1,114 @@
+"""The HTTP routes, with the real server's request and response schemas."""
+
+from datetime import UTC, datetime
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, HTTPException, Response, UploadFile
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.schemas.auth import DeviceCredentials, DeviceRegistration
+from app.schemas.events import EndedEvent
+from app.schemas.operations import (
+    Operation,
+    OperationCreate,
+    OperationPage,
+    OperationStatus,
+    OperationSummary,
+)
+from app.schemas.overlays import Overlay, OverlayImage, OverlayUpdate
+from app.schemas.players import Player, PlayerCreate
+from app.schemas.unlocks import UnlockCreate, UnlockList
+
+from . import realtime, store
+
+
+def get_uid(credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]) -> UUID:
+    return UUID(credentials.credentials)
+
+
+def get_stored_operation(operation_id: UUID) -> store.StoredOperation:
+    if operation_id not in store.operation_by_id:
+        raise HTTPException(HTTPStatus.NOT_FOUND)
+    return store.operation_by_id[operation_id]
+
+
+Uid = Annotated[UUID, Depends(get_uid)]
+Stored = Annotated[store.StoredOperation, Depends(get_stored_operation)]
+
+router = APIRouter()
+
+
+@router.post("/auth/device")
+async def register_device(body: DeviceRegistration) -> DeviceCredentials:
+    return DeviceCredentials(uid=body.device_id, token=str(body.device_id))
+
+
+@router.get("/operations")
+async def list_operations(uid: Uid, search: str = "") -> OperationPage:
+    items: list[OperationSummary] = [
+        stored.describe_for(uid)
+        for stored in reversed(store.operation_by_id.values())
+        if stored.operation.status == OperationStatus.ACTIVE
+        and search.casefold() in stored.operation.name.casefold()
+    ]
+    return OperationPage(
+        items=items, next_cursor=None, total_count=len(items), server_time=datetime.now(UTC)
+    )
+
+
+@router.post("/operations")
+async def create_operation(body: OperationCreate, uid: Uid) -> Operation:
+    stored = store.add_operation(uid, body)
+    await realtime.server.emit("resync")
+    return stored.describe_for(uid)
+
+
+@router.get("/operations/{operation_id}")
+async def read_operation(stored: Stored, uid: Uid) -> Operation:
+    return stored.describe_for(uid)
+
+
+@router.post("/operations/{operation_id}/players")
+async def join_operation(stored: Stored, body: PlayerCreate, uid: Uid) -> Player:
+    player = stored.add_player(uid, body)
+    await realtime.emit_membership_change(stored)
+    return player
+
+
+@router.post("/operations/{operation_id}/unlocks")
+async def unlock_unit(body: UnlockCreate, uid: Uid) -> UnlockList:
+    store.unlocked_unit_ids_by_uid[uid].append(body.unit_id)
+    await realtime.server.emit("resync")
+    return UnlockList(unlocked_unit_ids=store.unlocked_unit_ids_by_uid[uid])
+
+
+@router.post("/operations/{operation_id}/overlay/image")
+async def upload_overlay_image(file: UploadFile) -> OverlayImage:
+    return store.add_image(await file.read())
+
+
+@router.get("/images/{file_name}")
+async def download_overlay_image(file_name: str) -> Response:
+    return Response(store.image_by_path[f"/images/{file_name}"])
+
+
+@router.put("/operations/{operation_id}/overlay")
+async def save_overlay(stored: Stored, body: OverlayUpdate) -> Overlay:
+    overlay = stored.set_overlay(body)
+    await realtime.emit_event("overlay", overlay, stored.operation.id)
+    return overlay
+
+
+@router.delete("/operations/{operation_id}/overlay", status_code=HTTPStatus.NO_CONTENT)
+async def remove_overlay(stored: Stored) -> None:
+    stored.operation.overlay = None
+    await realtime.emit_event("overlay", None, stored.operation.id)
+
+
+@router.post("/operations/{operation_id}/end", status_code=HTTPStatus.NO_CONTENT)
+async def end_operation(stored: Stored) -> None:
+    stored.operation.status = OperationStatus.ENDED
+    stored.player_by_uid.clear()
+    await realtime.emit_event("ended", EndedEvent(operation_id=stored.operation.id))
