@@ -10,16 +10,22 @@ export {
   type OverlayPlacement,
   type Pixel,
 } from './geometry';
+export { limitImageSize } from './imageSize';
+export {
+  addMatchPixel,
+  addMatchPosition,
+  EMPTY_MATCH,
+  isPixelExpected,
+  removeLastMatchPoint,
+  type LandmarkMatch,
+} from './landmarkMatch';
 export {
   calculateNudgedValue,
   formatPlacement,
-  placementSchema,
+  parsePlacementField,
+  validatePlacement,
+  type PlacementErrors,
   type PlacementField,
   type PlacementTexts,
 } from './placementFields';
-export {
-  arePixelsTooClose,
-  fitOverlayToLandmarks,
-  type FitError,
-  type Landmark,
-} from './twoPointFit';
+export type { FitError } from './twoPointFit';

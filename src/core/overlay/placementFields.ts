@@ -5,10 +5,12 @@ import { z } from 'zod';
 import { normalizeDegrees } from '../geo';
 import {
   getOverlayCenter,
+  isOverlayWithinMap,
   MAX_MAP_LATITUDE,
   MAX_WIDTH_METERS,
   MIN_WIDTH_METERS,
   offsetPosition,
+  type OverlayGeometry,
   type OverlayPlacement,
 } from './geometry';
 import { parseDegrees, parseMeters } from './numberParsing';
@@ -25,7 +27,7 @@ function createNumberSchema(
   return z.string().transform(parse).pipe(z.number(message).min(min, message).max(max, message));
 }
 
-export const placementSchema = z.object({
+const SCHEMA_BY_FIELD = {
   centerLat: createNumberSchema(
     (text) => parseDegrees(text, { N: 1, S: -1 }),
     -MAX_MAP_LATITUDE,
@@ -50,7 +52,33 @@ export const placementSchema = z.object({
     360,
     'Enter an angle from -360 to 360.'
   ).transform((degrees) => roundToHundredths(normalizeDegrees(degrees)) % 360),
-});
+};
+
+/** Returns either the value or a message for the user. */
+export function parsePlacementField(
+  field: PlacementField,
+  text: string
+): { value?: number; error?: string } {
+  const { data, error } = SCHEMA_BY_FIELD[field].safeParse(text);
+  return { value: data, error: error?.issues[0]?.message };
+}
+
+export type PlacementErrors = Partial<Record<PlacementField, string>>;
+
+/** Returns a message for each field that prevents saving. */
+export function validatePlacement(
+  geometry: OverlayGeometry,
+  typedTexts: Partial<PlacementTexts>
+): PlacementErrors {
+  const errors: PlacementErrors = isOverlayWithinMap(geometry)
+    ? {}
+    : { centerLng: "The image can't cross longitude 180° or latitude 85°." };
+  for (const [field, text] of Object.entries(typedTexts) as [PlacementField, string][]) {
+    const { error } = parsePlacementField(field, text);
+    if (error !== undefined) errors[field] = error;
+  }
+  return errors;
+}
 
 function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;

@@ -1,15 +1,15 @@
 /** Loads the operation and maps each refusal to a field error, a countdown, a state or a toast. */
 
-import { useEffect, type JSX } from 'react';
+import type { JSX } from 'react';
 
 import type { JoinFormValues } from '../../components/join';
 import { useJoinOperation } from '../../hooks/useJoinOperation';
 import { useOperation } from '../../hooks/useOperation';
 import { usePasswordRejection } from '../../hooks/usePasswordRejection';
+import { useRetryToast } from '../../hooks/useRetryToast';
 import { JoinScreen } from '../../screens/JoinScreen';
 import { getApiError, getErrorMessage } from '../../services/api/errors';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
-import { hideToast, showRetryToast } from '../../services/toasts';
 import type { RouteProps } from '../types';
 
 function isOperationEndedError(error: unknown): boolean {
@@ -22,13 +22,11 @@ export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Elem
   const { data: operation, error: loadError, refetch } = useOperation(operationId);
   const { mutate: joinOperation, error: joinError, isPending, isSuccess } = useJoinOperation();
   const { passwordError, lockoutSeconds, recordRejection, clearRejection } = usePasswordRejection();
-
-  // Retry must not outlive this screen.
-  useEffect(() => hideToast, []);
+  const { showFailure, hideFailure } = useRetryToast();
 
   function handleJoin(values: JoinFormValues): void {
     if (!operation) return;
-    hideToast();
+    hideFailure();
     clearRejection();
     joinOperation(
       { operation, ...values },
@@ -38,7 +36,7 @@ export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Elem
           if (recordRejection(error) || isOperationEndedError(error)) {
             playErrorHaptic();
           } else {
-            showRetryToast(getErrorMessage(error), () => handleJoin(values));
+            showFailure(getErrorMessage(error), () => handleJoin(values));
           }
         },
       }

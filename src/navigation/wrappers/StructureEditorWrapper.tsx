@@ -1,13 +1,13 @@
 /** The second step of creating an operation; Save creates it on the server. */
 
-import { useEffect, type JSX } from 'react';
+import type { JSX } from 'react';
 
 import { useCreateOperation } from '../../hooks/useCreateOperation';
+import { useRetryToast } from '../../hooks/useRetryToast';
 import { StructureEditorScreen } from '../../screens/StructureEditorScreen';
 import { getErrorMessage } from '../../services/api/errors';
 import type { Operation } from '../../services/api/schema.generated';
 import { playSuccessHaptic } from '../../services/haptics';
-import { hideToast, showRetryToast } from '../../services/toasts';
 import { useOperationDraftStore } from '../../state/operationDraftStore';
 import type { RouteProps } from '../types';
 
@@ -15,9 +15,7 @@ export function StructureEditorWrapper({ navigation }: RouteProps<'StructureEdit
   const forces = useOperationDraftStore((draft) => draft.forces);
   const setForces = useOperationDraftStore((draft) => draft.setForces);
   const { mutate: createOperation, isPending } = useCreateOperation();
-
-  // Retry must not outlive this screen.
-  useEffect(() => hideToast, []);
+  const { showFailure, hideFailure } = useRetryToast();
 
   function handleCreated(operation: Operation): void {
     playSuccessHaptic();
@@ -32,10 +30,10 @@ export function StructureEditorWrapper({ navigation }: RouteProps<'StructureEdit
   }
 
   function handleSave(): void {
-    hideToast();
+    hideFailure();
     createOperation(undefined, {
       onSuccess: handleCreated,
-      onError: (error) => showRetryToast(getErrorMessage(error), handleSave),
+      onError: (error) => showFailure(getErrorMessage(error), handleSave),
     });
   }
 

@@ -1,0 +1,95 @@
+/** The satellite map with the overlay's live preview, or with the landmarks of a match. */
+
+import type { JSX } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { Position } from '../../core/geo';
+import {
+  getOverlayCenter,
+  isOverlayWithinMap,
+  isPixelExpected,
+  type LandmarkMatch,
+} from '../../core/overlay';
+import type { OverlaySettings } from '../../hooks/useOverlayDraft';
+import { colors } from '../../styles';
+import { IconButton } from '../common';
+import { BitmapMarker, FieldOverlay, OwnMarker, SatelliteMap } from '../map';
+import { LandmarkPin, PIN_SIZE } from './LandmarkPin';
+import type { CalibrationCamera } from './useCalibrationCamera';
+import { useViewfinderInsets, Viewfinder } from './Viewfinder';
+import { ZoomButtons } from './ZoomButtons';
+
+export interface CalibrationMapProps {
+  camera: CalibrationCamera;
+  overlay: OverlaySettings | null;
+  imageUri: string | null;
+  ownPosition: Position | null;
+  /** During a match the overlay is hidden, because it would cover the landmarks. */
+  match: LandmarkMatch | null;
+}
+
+export function CalibrationMap({
+  camera,
+  overlay,
+  imageUri,
+  ownPosition,
+  match,
+}: CalibrationMapProps): JSX.Element {
+  const { bindings, frameOverlay, moveCamera, readCamera } = camera;
+  const { mapRef, onReady, onGestureStart, onVisibleHeightChange } = bindings;
+  const padding = useViewfinderInsets();
+
+  function handlePress(position: Position): void {
+    Keyboard.dismiss();
+    if (match) moveCamera(position);
+  }
+
+  return (
+    <View aria-hidden={match !== null && isPixelExpected(match)} style={StyleSheet.absoluteFill}>
+      <SatelliteMap
+        ref={mapRef}
+        testID="calibration-map"
+        initialCenter={overlay ? getOverlayCenter(overlay) : ownPosition}
+        padding={padding}
+        onReady={onReady}
+        onGestureStart={onGestureStart}
+        onPress={handlePress}
+      >
+        {ownPosition && <OwnMarker position={ownPosition} color={colors.primary} />}
+        {!match && overlay && imageUri !== null && isOverlayWithinMap(overlay) && (
+          <FieldOverlay imageUri={imageUri} overlay={overlay} hasOutline />
+        )}
+        {match?.positions.map((position, index) => (
+          <BitmapMarker
+            key={index}
+            testID="landmark-marker"
+            aria-label={`Point ${index + 1}`}
+            position={position}
+            width={PIN_SIZE}
+            height={PIN_SIZE}
+            zIndex={0}
+          >
+            <LandmarkPin landmarkNumber={index + 1} />
+          </BitmapMarker>
+        ))}
+      </SatelliteMap>
+      <Viewfinder onLayout={({ nativeEvent }) => onVisibleHeightChange(nativeEvent.layout.height)}>
+        {match && (
+          <ZoomButtons
+            onZoom={(levelCount) =>
+              readCamera((center, zoom) => moveCamera(center, zoom + levelCount))
+            }
+          />
+        )}
+        {!match && overlay && (
+          <IconButton
+            icon="expand-outline"
+            label="Show whole image"
+            variant="floating"
+            onPress={() => frameOverlay(overlay)}
+          />
+        )}
+      </Viewfinder>
+    </View>
+  );
+}

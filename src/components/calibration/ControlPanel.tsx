@@ -1,0 +1,43 @@
+/** The white panel under the map. Its content scrolls on a small screen; its buttons stay in view. */
+
+import type { JSX, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, radius, spacing } from '../../styles';
+import { FooterBar } from '../common';
+
+const MAX_HEIGHT_FRACTION = 0.58;
+
+export interface ControlPanelProps {
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+export function ControlPanel({ buttons, children }: ControlPanelProps): JSX.Element {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[styles.panel, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
+      <ScrollView
+        bounces={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <FooterBar>{buttons}</FooterBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    marginTop: -radius.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,84 @@
+/**
+ * The overlay being calibrated. Typed text is kept apart from the values, so the preview holds the
+ * last valid value while a field is invalid, and nudges are not rounded to the displayed digits.
+ */
+
+import { useState } from 'react';
+
+import type { Position } from '../core/geo';
+import {
+  calculateNudgedValue,
+  parsePlacementField,
+  type OverlayPlacement,
+  type PlacementField,
+  type PlacementTexts,
+} from '../core/overlay';
+import type { Overlay, OverlayImage } from '../services/api/schema.generated';
+
+const DEFAULT_SETTINGS = { widthMeters: 1000, rotationDeg: 0, opacity: 0.7 };
+
+export type OverlaySettings = Omit<Overlay, 'operationId' | 'updatedAt'>;
+
+export interface OverlayDraft {
+  /** Null until the operation has an overlay or an image has been staged. */
+  overlay: OverlaySettings | null;
+  /** The local file of an image that is staged but not saved. */
+  stagedImageUri: string | null;
+  /** The fields that are being typed in, or were left invalid. */
+  typedTexts: Partial<PlacementTexts>;
+  isDirty: boolean;
+  /** A replacement image keeps the settings; the first image is placed at `defaultCenter`. */
+  stageImage: (image: OverlayImage, localUri: string, defaultCenter: Position) => OverlaySettings;
+  setPlacement: (changes: Partial<OverlayPlacement>) => void;
+  setOpacity: (opacity: number) => void;
+  nudgeField: (field: PlacementField, stepCount: number) => void;
+  setFieldText: (field: PlacementField, text: string) => void;
+}
+
+export function useOverlayDraft(savedOverlay: Overlay | null): OverlayDraft {
+  const [editedOverlay, setEditedOverlay] = useState<OverlaySettings | null>(null);
+  const [stagedImageUri, setStagedImageUri] = useState<string | null>(null);
+  const [typedTexts, setTypedTexts] = useState<Partial<PlacementTexts>>({});
+
+  function updateOverlay(getChanges: (overlay: OverlaySettings) => Partial<OverlaySettings>): void {
+    setEditedOverlay((edited) => {
+      const overlay = edited ?? savedOverlay;
+      return overlay && { ...overlay, ...getChanges(overlay) };
+    });
+  }
+
+  function clearTypedTexts(fields: string[]): void {
+    setTypedTexts((texts) =>
+      Object.fromEntries(Object.entries(texts).filter(([field]) => !fields.includes(field)))
+    );
+  }
+
+  return {
+    overlay: editedOverlay ?? savedOverlay,
+    stagedImageUri,
+    typedTexts,
+    isDirty: editedOverlay !== null || Object.keys(typedTexts).length > 0,
+    stageImage: (image, localUri, { lat, lng }) => {
+      const settings = editedOverlay ??
+        savedOverlay ?? { ...DEFAULT_SETTINGS, centerLat: lat, centerLng: lng };
+      const overlay = { ...settings, ...image };
+      setStagedImageUri(localUri);
+      setEditedOverlay(overlay);
+      return overlay;
+    },
+    setPlacement: (changes) => {
+      clearTypedTexts(Object.keys(changes));
+      updateOverlay(() => changes);
+    },
+    setOpacity: (opacity) => updateOverlay(() => ({ opacity })),
+    nudgeField: (field, stepCount) => {
+      clearTypedTexts([field]);
+      updateOverlay((overlay) => ({ [field]: calculateNudgedValue(overlay, field, stepCount) }));
+    },
+    setFieldText: (field, text) => {
+      setTypedTexts((texts) => ({ ...texts, [field]: text }));
+      const { value } = parsePlacementField(field, text);
+      if (value !== undefined) updateOverlay(() => ({ [field]: value }));
+    },
+  };
+}
