@@ -18,6 +18,7 @@ import { FieldMapWrapper } from './wrappers/FieldMapWrapper';
 import { JoinWrapper } from './wrappers/JoinWrapper';
 import { LobbyWrapper } from './wrappers/LobbyWrapper';
 import { OperationInfoWrapper } from './wrappers/OperationInfoWrapper';
+import { OverlayCalibrationWrapper } from './wrappers/OverlayCalibrationWrapper';
 import { PrivacyWrapper } from './wrappers/PrivacyWrapper';
 import { SettingsWrapper } from './wrappers/SettingsWrapper';
 import { StructureEditorWrapper } from './wrappers/StructureEditorWrapper';
@@ -61,6 +62,7 @@ export function RootNavigator(): JSX.Element {
       {stage === 'operation' && (
         <Stack.Group>
           <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+          <Stack.Screen name="OverlayCalibration" component={OverlayCalibrationWrapper} />
           <Stack.Screen name="OperationInfo" component={OperationInfoWrapper} />
           <Stack.Screen name="UnlockSubgroup" component={UnlockSubgroupWrapper} />
         </Stack.Group>
