@@ -10,6 +10,7 @@ from pydantic import ValidationError
 from starlette.types import ASGIApp
 
 from app.config import Settings
+from app.error_reporting import start_error_reporting
 from app.main import create_app
 
 # Each batch allocates several objects per socket, so the default of 700 collects constantly.
@@ -48,6 +49,8 @@ def main() -> None:
     logging.basicConfig(
         level=settings.log_level.upper(), format="%(asctime)s %(levelname)s %(message)s"
     )
+    if settings.sentry_dsn:
+        start_error_reporting(settings.sentry_dsn)
     config = build_server_config(create_app(settings), settings)
     gc.freeze()
     gc.set_threshold(_GC_ALLOCATION_THRESHOLD)

@@ -1,5 +1,6 @@
 """Settings, each read from the environment variable of the same name in uppercase."""
 
+from pathlib import Path
 from typing import Annotated, Literal
 
 import limits
@@ -39,11 +40,19 @@ class Settings(DatabaseSettings):
     port: int = Field(default=8000, ge=0, le=65535)
     cors_origins: list[str] = []
     log_level: Literal["debug", "info", "warning", "error"] = "info"
+    upload_directory: Path = Path("uploads")
+    sentry_dsn: str | None = None
 
     batch_interval_seconds: PositiveFloat = 0.5
     position_save_interval_seconds: PositiveFloat = 1
     presence_check_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 60
+
+    cleanup_interval_seconds: PositiveFloat = 60
+    auto_end_timeout_seconds: PositiveFloat = 12 * 3600
+    position_retention_seconds: PositiveFloat = 3600
+    staged_image_retention_seconds: PositiveFloat = 24 * 3600
+    ended_operation_retention_seconds: PositiveFloat = 24 * 3600
 
     max_failed_attempts: PositiveInt = 5
     lockout_seconds: PositiveFloat = 60
@@ -53,6 +62,8 @@ class Settings(DatabaseSettings):
     max_active_operations_per_commander: PositiveInt = 10
     max_json_body_bytes: PositiveInt = 64 * 1024
     max_socket_message_bytes: PositiveInt = 4 * 1024
+    max_upload_bytes: PositiveInt = 20 * 1024 * 1024
+    max_image_side_px: PositiveInt = 2048
 
     # Each rate limit applies per client address.
     failed_password_rate_limit: RateLimit = "100/10 minutes"

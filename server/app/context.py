@@ -3,7 +3,9 @@
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import datetime, timedelta
 
+from anyio import CapacityLimiter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.clock import Clock
@@ -11,9 +13,12 @@ from app.config import Settings
 from app.database import create_engine, is_database_outage
 from app.errors import ServiceError
 from app.schemas.errors import ErrorCode
+from app.services.image_storage import ImageStorage
 from app.services.rate_limits import RateLimits
 
 logger = logging.getLogger(__name__)
+
+_MAX_CONCURRENT_IMAGE_DECODES = 2  # Bounds the memory that uploads can take.
 
 
 class AppContext:
@@ -22,6 +27,12 @@ class AppContext:
         self.get_time = clock
         self.engine = create_engine(settings)
         self.rate_limits = RateLimits(settings)
+        self.image_storage = ImageStorage(settings.upload_directory)
+        self.image_workers = CapacityLimiter(_MAX_CONCURRENT_IMAGE_DECODES)
+
+    def get_cutoff(self, age_seconds: float) -> datetime:
+        """Return the time `age_seconds` ago."""
+        return self.get_time() - timedelta(seconds=age_seconds)
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:

@@ -32,7 +32,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> ASGIApp:
         await hub.server.shutdown()
         await context.engine.dispose()
 
-    api = create_api(run_lifespan)
+    api = create_api(run_lifespan, settings.max_upload_bytes)
     api.state.context = context
     api.state.hub = hub
     api.add_middleware(BodyLimitMiddleware, max_body_size=settings.max_json_body_bytes)

@@ -6,11 +6,13 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from app.api.error_responses import register_error_handlers
-from app.api.routes import auth, health, operations, players
+from app.api.routes import auth, health, operations, overlays, players, unlocks, uploads
 from app.schemas.errors import ErrorResponse
 
 
-def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+def create_api(
+    lifespan: Lifespan[FastAPI] | None = None, max_upload_bytes: int | None = None
+) -> FastAPI:
     api = FastAPI(
         title="Squadgrid",
         version=version("squadgrid-server"),
@@ -25,6 +27,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         },
     )
     register_error_handlers(api)
-    for module in (health, auth, operations, players):
+    for module in (health, auth, operations, players, unlocks, overlays):
         api.include_router(module.router)
+    api.include_router(uploads.router, max_body_size=max_upload_bytes)
     return api

@@ -9,7 +9,9 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
+from app.models import OperationRecord
 from app.realtime.hub import RealtimeHub
+from app.services.access import Member, require_active_operation, require_commander, require_member
 from app.services.devices import Device
 from app.services.tokens import verify_token
 
@@ -50,3 +52,23 @@ async def authenticate_device(
 Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
 CurrentDevice = Annotated[Device, Depends(authenticate_device)]
 OperationId = Annotated[UUID, Path(alias="id")]
+
+
+async def authorize_commander(
+    device: CurrentDevice, operation_id: OperationId, session: Session
+) -> OperationRecord:
+    operation = await require_active_operation(session, operation_id, lock=True)
+    require_commander(operation, device.uid)
+    return operation
+
+
+async def authorize_member(
+    device: CurrentDevice, operation_id: OperationId, session: Session
+) -> Member:
+    operation = await require_active_operation(session, operation_id, lock=True)
+    return await require_member(session, operation, device.uid)
+
+
+# Both lock the operation, so a route's write cannot race with its end.
+CommandedOperation = Annotated[OperationRecord, Depends(authorize_commander)]
+CurrentMember = Annotated[Member, Depends(authorize_member)]

@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from app.errors import ServiceError, describe_validation_errors
 from app.schemas.errors import ErrorCode
@@ -18,6 +19,7 @@ STATUS_BY_CODE = {
     ErrorCode.NOT_COMMANDER: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.UNIT_NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.IMAGE_NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
     ErrorCode.OPERATION_ENDED: HTTPStatus.CONFLICT,
     ErrorCode.OPERATION_FULL: HTTPStatus.CONFLICT,
@@ -25,6 +27,9 @@ STATUS_BY_CODE = {
     ErrorCode.ID_CONFLICT: HTTPStatus.CONFLICT,
     ErrorCode.PAYLOAD_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.VALIDATION_FAILED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.INVALID_IMAGE: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.IMAGE_TOO_LARGE: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.OVERLAY_OUT_OF_BOUNDS: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.LOCKED_OUT: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
@@ -65,6 +70,10 @@ def register_error_handlers(api: FastAPI) -> None:
         response = build_error_response(ServiceError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    @api.exception_handler(ClientDisconnect)
+    async def handle_aborted_upload(_: Request, _error: ClientDisconnect) -> JSONResponse:
+        return build_error_response(ServiceError(ErrorCode.VALIDATION_FAILED, "body is incomplete"))
 
     @api.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, _error: Exception) -> JSONResponse:

@@ -2,13 +2,17 @@
 
 from app.models.devices import DeviceRecord, PasswordFailureRecord
 from app.models.operations import ForceRecord, OperationRecord, UnitRecord
-from app.models.players import PlayerRecord
+from app.models.overlays import OverlayImageRecord, OverlayRecord
+from app.models.players import PlayerRecord, UnlockRecord
 
 __all__ = [
     "DeviceRecord",
     "ForceRecord",
     "OperationRecord",
+    "OverlayImageRecord",
+    "OverlayRecord",
     "PasswordFailureRecord",
     "PlayerRecord",
     "UnitRecord",
+    "UnlockRecord",
 ]

@@ -35,3 +35,12 @@ class PlayerRecord(Record, table=True):
     lng: float | None = Field(default=None, repr=False)
     accuracy_m: int | None = None
     last_seen: datetime
+
+
+class UnlockRecord(Record, table=True):
+    __tablename__ = "unlocks"
+
+    player_id: int = Field(
+        primary_key=True, foreign_key="players.id", ondelete="CASCADE", sa_type=BigInteger
+    )
+    unit_id: UUID = Field(primary_key=True, foreign_key="units.id", ondelete="CASCADE", index=True)

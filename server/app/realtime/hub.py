@@ -11,6 +11,9 @@ from app.realtime.connections import ConnectionRegistry
 from app.realtime.operation_feed import OperationFeed
 from app.realtime.player_feed import PlayerFeed
 from app.realtime.position_buffer import PositionBuffer
+from app.realtime.rooms import LOBBY_ROOM, get_operation_room
+from app.schemas.events import EndedEvent
+from app.schemas.overlays import Overlay
 from app.services.players import MembershipChange
 
 
@@ -36,6 +39,9 @@ class RealtimeHub:
         for change in changes:
             self.player_feed.queue_membership_change(change)
             self.operation_feed.queue_count(change.player.operation_id)
+        await self.sync_device(uid)
+
+    async def sync_device(self, uid: UUID) -> None:
         await self.connections.sync_rooms(
             [connection for connection in self.connections.list_joined() if connection.uid == uid]
         )
@@ -44,3 +50,28 @@ class RealtimeHub:
         for player in players:
             self.player_feed.queue_update(player)
             self.operation_feed.queue_count(player.operation_id)
+
+    def refresh_counts(self) -> None:
+        for connection in self.connections.list_joined():
+            if connection.membership:
+                self.operation_feed.queue_count(connection.membership.operation_id)
+
+    async def publish_overlay(self, operation_id: UUID, overlay: Overlay | None) -> None:
+        payload = overlay.model_dump(mode="json") if overlay else None
+        # A bare None would be sent as no argument instead of null.
+        await self.server.emit("overlay", (payload,), to=get_operation_room(operation_id))
+
+    async def publish_end(self, operation_id: UUID) -> None:
+        payload = EndedEvent(operation_id=operation_id).model_dump(mode="json")
+        for room in (get_operation_room(operation_id), LOBBY_ROOM):
+            await self.server.emit("ended", payload, to=room)
+        await self.sync_operation(operation_id)
+
+    async def sync_operation(self, operation_id: UUID) -> None:
+        await self.connections.sync_rooms(
+            [
+                connection
+                for connection in self.connections.list_joined()
+                if connection.requested_operation_id == operation_id
+            ]
+        )

@@ -15,6 +15,11 @@ def get_force_room(force_id: UUID) -> str:
     return f"force:{force_id}"
 
 
+def get_unit_room(unit_id: UUID) -> str:
+    """Return the room of the players of other forces who unlocked the unit."""
+    return f"unit:{unit_id}"
+
+
 def get_subscribed_rooms(membership: Membership | None) -> set[str]:
     """Return the rooms of a socket that has `membership`."""
     if membership is None:
@@ -22,6 +27,7 @@ def get_subscribed_rooms(membership: Membership | None) -> set[str]:
     return {
         get_operation_room(membership.operation_id),
         *map(get_force_room, membership.visible_force_ids),
+        *map(get_unit_room, membership.unlocked_unit_ids),
     }
 
 
@@ -29,4 +35,4 @@ def get_recipient_rooms(assignment: Assignment | None) -> set[str]:
     """Return the rooms that receive the position of a player who has `assignment`."""
     if assignment is None:
         return set()
-    return {get_force_room(assignment.force_id)}
+    return {get_force_room(assignment.force_id), get_unit_room(assignment.unit_id)}

@@ -17,6 +17,7 @@ from app.schemas.fields import (
     Salt,
     require_unique,
 )
+from app.schemas.overlays import Overlay
 
 
 class OperationStatus(StrEnum):
@@ -93,6 +94,8 @@ class Operation(OperationSummary):
     status: OperationStatus
     salt: str
     forces: list[Force]
+    overlay: Overlay | None
+    """Null for a device that is neither a member nor the commander."""
 
 
 class OperationPage(Schema):

@@ -5,17 +5,26 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, select
+from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ServiceError
-from app.models import OperationRecord, PlayerRecord
+from app.models import OperationRecord, PlayerRecord, UnitRecord, UnlockRecord
 from app.schemas.errors import ErrorCode
 from app.schemas.operations import OperationStatus
 from app.schemas.players import PlayerState
 
 IS_MEMBER = col(PlayerRecord.state) != PlayerState.LEFT
 IS_ACTIVE_OPERATION = col(OperationRecord.status) == OperationStatus.ACTIVE
+
+# A correlated subquery, for use in a SELECT from `players`. After a change of force, a player's
+# unlocks in the new force have no effect.
+_UNLOCKED_UNIT_IDS = (
+    select(func.array_agg(UnlockRecord.unit_id))
+    .join(UnitRecord)
+    .where(UnlockRecord.player_id == PlayerRecord.id, UnitRecord.force_id != PlayerRecord.force_id)
+    .scalar_subquery()
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,6 +45,15 @@ class Membership:
     player_number: int
     assignment: Assignment
     visible_force_ids: frozenset[UUID]
+    unlocked_unit_ids: frozenset[UUID]
+
+
+@dataclass(frozen=True)
+class Member:
+    """The records of a request's sender, locked until the transaction ends."""
+
+    operation: OperationRecord
+    player: PlayerRecord
 
 
 def is_commander(operation: OperationRecord, uid: UUID) -> bool:
@@ -54,14 +72,17 @@ def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:
     return and_(
         PlayerRecord.operation_id == membership.operation_id,
         IS_MEMBER,
-        col(PlayerRecord.force_id).in_(membership.visible_force_ids),
+        or_(
+            col(PlayerRecord.force_id).in_(membership.visible_force_ids),
+            col(PlayerRecord.unit_id).in_(membership.unlocked_unit_ids),
+        ),
     )
 
 
 async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dict[UUID, Membership]:
     """Return the membership of each of `uids` that has one, in a single query."""
-    players = await session.exec(
-        select(PlayerRecord)
+    rows = await session.exec(
+        select(PlayerRecord, _UNLOCKED_UNIT_IDS)
         .join(OperationRecord)
         .where(col(PlayerRecord.uid).in_(uids), IS_MEMBER, IS_ACTIVE_OPERATION)
     )
@@ -73,8 +94,9 @@ async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dic
             player_number=player.player_number,
             assignment=Assignment(player.force_id, player.unit_id),
             visible_force_ids=frozenset({player.force_id}),
+            unlocked_unit_ids=frozenset(unlocked_unit_ids or ()),
         )
-        for player in players
+        for player, unlocked_unit_ids in rows
     }
 
 
@@ -99,7 +121,46 @@ async def require_active_operation(
     return operation
 
 
+def require_commander(operation: OperationRecord, uid: UUID) -> None:
+    if not is_commander(operation, uid):
+        raise ServiceError(
+            ErrorCode.NOT_COMMANDER, f"device is not the commander of operation {operation.id}"
+        )
+
+
+async def lock_player(
+    session: AsyncSession, uid: UUID, *filters: ColumnElement[bool]
+) -> PlayerRecord | None:
+    player_query = select(PlayerRecord).where(PlayerRecord.uid == uid, *filters)
+    return (await session.exec(player_query.with_for_update(key_share=True))).first()
+
+
+async def require_member(session: AsyncSession, operation: OperationRecord, uid: UUID) -> Member:
+    player = await lock_player(
+        session, uid, col(PlayerRecord.operation_id) == operation.id, IS_MEMBER
+    )
+    if player is None:
+        raise build_not_member_error(operation.id)
+    return Member(operation, player)
+
+
+async def may_see_overlay(session: AsyncSession, operation: OperationRecord, uid: UUID) -> bool:
+    """The overlay reveals where the game is, so only members and the commander get it."""
+    if operation.status is OperationStatus.ENDED:
+        return False
+    if is_commander(operation, uid):
+        return True
+    member_query = select(PlayerRecord.id).where(
+        PlayerRecord.operation_id == operation.id, PlayerRecord.uid == uid, IS_MEMBER
+    )
+    return (await session.exec(member_query)).first() is not None
+
+
 async def explain_missing_membership(session: AsyncSession, operation_id: UUID) -> ServiceError:
     """Return `not_member`, unless the operation is missing or has ended, which raises."""
     await require_active_operation(session, operation_id)
+    return build_not_member_error(operation_id)
+
+
+def build_not_member_error(operation_id: UUID) -> ServiceError:
     return ServiceError(ErrorCode.NOT_MEMBER, f"device is not a member of operation {operation_id}")

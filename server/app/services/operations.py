@@ -3,18 +3,25 @@
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import func, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
 from app.errors import ServiceError
-from app.models import OperationRecord, PlayerRecord
+from app.models import OperationRecord, OverlayImageRecord, PlayerRecord
 from app.schemas.errors import ErrorCode
 from app.schemas.operations import Operation, OperationCreate
-from app.services.access import IS_ACTIVE_OPERATION, is_commander, require_operation
+from app.services.access import (
+    IS_ACTIVE_OPERATION,
+    is_commander,
+    may_see_overlay,
+    require_operation,
+)
 from app.services.devices import Device, lock_device
 from app.services.digests import compute_digest
 from app.services.lobby import build_search_key, summarize_operation
+from app.services.overlay_images import delete_images
+from app.services.overlays import load_overlay
 from app.services.structure import create_structure, load_structure
 
 
@@ -32,6 +39,7 @@ async def create_operation(
             raise _build_id_conflict(request.id)
         if stored.salt == request.salt or await _has_players(session, request.id):
             return
+        await delete_images(context, session, col(OverlayImageRecord.operation_id) == stored.id)
         await session.delete(stored)
         await session.flush()
 
@@ -62,11 +70,13 @@ async def describe_operation(session: AsyncSession, uid: UUID, operation_id: UUI
     operation = await require_operation(session, operation_id)
     forces = await load_structure(session, operation_id)
     active_count = sum(unit.active_count for force in forces for unit in force.units)
+    is_overlay_visible = await may_see_overlay(session, operation, uid)
     return Operation(
         **dict(summarize_operation(operation, uid, active_count)),
         status=operation.status,
         salt=operation.salt,
         forces=forces,
+        overlay=await load_overlay(session, operation_id) if is_overlay_visible else None,
     )
 
 

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.config import Settings
 from app.context import AppContext
 from app.errors import ServiceError
-from app.models import OperationRecord, PasswordFailureRecord
+from app.models import OperationRecord, PasswordFailureRecord, UnitRecord
 from app.schemas.errors import ErrorCode
 from app.services.devices import Device
 from app.services.digests import matches_digest
@@ -17,17 +17,18 @@ async def verify_password(
     context: AppContext,
     session: AsyncSession,
     device: Device,
-    target: OperationRecord,
+    target: OperationRecord | UnitRecord,
     password_hash: str | None,
     *,
     is_address_limited: bool,
 ) -> None:
     """Raise unless `password_hash` is that of `target`. A failure commits the transaction.
 
-    The caller holds the device and operation locks, so parallel attempts are counted in turn.
+    The caller holds the operation lock, so parallel attempts are counted in turn.
     """
     now = context.get_time()
-    failure = await session.get(PasswordFailureRecord, (target.id, target.id, device.uid))
+    operation_id = target.operation_id if isinstance(target, UnitRecord) else target.id
+    failure = await session.get(PasswordFailureRecord, (operation_id, target.id, device.uid))
     if failure:
         _require_no_lockout(failure, now)
 
@@ -36,13 +37,14 @@ async def verify_password(
     if is_address_limited:
         await address_limit.require_capacity(*address_keys)
 
-    if password_hash and matches_digest(password_hash, target.password_digest):
+    digest = target.password_digest  # Nothing unlocks a unit that has no password.
+    if password_hash and digest and matches_digest(password_hash, digest):
         if failure:
             await session.delete(failure)
         return
 
     failure = failure or PasswordFailureRecord(
-        operation_id=target.id, target_id=target.id, uid=device.uid
+        operation_id=operation_id, target_id=target.id, uid=device.uid
     )
     _count_failed_attempt(context.settings, failure, now)
     session.add(failure)

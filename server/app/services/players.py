@@ -5,12 +5,12 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
 from app.errors import ServiceError
-from app.models import PlayerRecord, UnitRecord
+from app.models import PlayerRecord, UnitRecord, UnlockRecord
 from app.schemas.errors import ErrorCode
 from app.schemas.players import Player, PlayerCreate, PlayerState
 from app.services.access import (
@@ -18,6 +18,7 @@ from app.services.access import (
     Assignment,
     get_assignment,
     is_commander,
+    lock_player,
     require_active_operation,
 )
 from app.services.callsigns import choose_display_callsign
@@ -55,7 +56,7 @@ async def join_operation(
     await lock_device(session, device.uid)
     operation = await require_active_operation(session, operation_id, lock=True)
     unit = await require_unit(session, operation_id, request.unit_id)
-    player = await _lock_player(session, device.uid, col(PlayerRecord.operation_id) == operation_id)
+    player = await lock_player(session, device.uid, col(PlayerRecord.operation_id) == operation_id)
     previous_assignment = get_assignment(player) if player else None
 
     if not is_commander(operation, device.uid):
@@ -103,13 +104,6 @@ async def leave_operation(
     return departures
 
 
-async def _lock_player(
-    session: AsyncSession, uid: UUID, *filters: ColumnElement[bool]
-) -> PlayerRecord | None:
-    player_query = select(PlayerRecord).where(PlayerRecord.uid == uid, *filters)
-    return (await session.exec(player_query.with_for_update(key_share=True))).first()
-
-
 async def _get_next_player_number(session: AsyncSession, operation_id: UUID) -> int:
     last_number = await session.exec(
         select(func.max(PlayerRecord.player_number)).where(
@@ -145,13 +139,13 @@ def _rejoin_player(
 async def _mark_left(
     session: AsyncSession, uid: UUID, operation_filter: ColumnElement[bool]
 ) -> list[MembershipChange]:
-    player = await _lock_player(session, uid, operation_filter, IS_MEMBER)
+    player = await lock_player(session, uid, operation_filter, IS_MEMBER)
     if player is None:
         return []
     change = MembershipChange(player, get_assignment(player))
     player.state = PlayerState.LEFT
     _erase_position(player)
-    await session.flush()
+    await session.exec(delete(UnlockRecord).where(col(UnlockRecord.player_id) == player.id))
     return [change]
 
 

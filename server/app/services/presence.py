@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, DateTime, Double, Integer, literal
@@ -35,7 +35,7 @@ class ReceivedPosition:
 
 def get_presence_cutoff(context: AppContext) -> datetime:
     """Return the oldest `last_seen` with which a player is active."""
-    return context.get_time() - timedelta(seconds=context.settings.presence_timeout_seconds)
+    return context.get_cutoff(context.settings.presence_timeout_seconds)
 
 
 async def save_positions(

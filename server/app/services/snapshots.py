@@ -24,6 +24,6 @@ async def load_snapshot(
         operation=operation,
         own_player_number=membership.player_number,
         players=[describe_player(player) for player in players],
-        unlocked_unit_ids=[],
+        unlocked_unit_ids=sorted(membership.unlocked_unit_ids),
         server_time=context.get_time(),
     )

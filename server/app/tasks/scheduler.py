@@ -10,6 +10,7 @@ from functools import partial
 from app.context import AppContext
 from app.errors import ServiceError
 from app.realtime.hub import RealtimeHub
+from app.tasks.cleanup import run_cleanup
 from app.tasks.presence import check_presence, save_buffered_positions
 
 logger = logging.getLogger(__name__)
@@ -34,6 +35,9 @@ def list_tasks(context: AppContext, hub: RealtimeHub) -> list[PeriodicTask]:
             "check_presence",
             settings.presence_check_interval_seconds,
             partial(check_presence, context, hub),
+        ),
+        PeriodicTask(
+            "run_cleanup", settings.cleanup_interval_seconds, partial(run_cleanup, context, hub)
         ),
         # Counts need the database and positions must not wait for it, hence two tasks.
         PeriodicTask("flush_players", settings.batch_interval_seconds, hub.player_feed.flush),

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query
@@ -5,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.api.dependencies import Context, CurrentDevice, Hub, OperationId, Session
 from app.schemas.fields import SearchText
 from app.schemas.operations import Operation, OperationCreate, OperationPage
-from app.services import lobby, operations
+from app.services import lifecycle, lobby, operations
 
 router = APIRouter(prefix="/operations", tags=["operations"])
 
@@ -38,3 +39,12 @@ async def read_operation(
     operation_id: OperationId, device: CurrentDevice, session: Session
 ) -> Operation:
     return await operations.describe_operation(session, device.uid, operation_id)
+
+
+@router.post("/{id}/end", status_code=HTTPStatus.NO_CONTENT)
+async def end_operation(
+    operation_id: OperationId, device: CurrentDevice, context: Context, session: Session, hub: Hub
+) -> None:
+    """End the operation for everyone. Commander only; a repeated request also succeeds."""
+    await lifecycle.end_operation(context, session, device.uid, operation_id)
+    await hub.publish_end(operation_id)
