@@ -13,6 +13,7 @@ interface NativeFiles {
 const config = JSON.parse(
   runExpo(['config', '--type', 'introspect', '--json'], {
     API_URL: 'https://squadgrid.example.com',
+    APP_SENTRY_DSN: 'https://key@sentry.example.com/1',
     GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
     GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
   })
@@ -58,4 +59,25 @@ void it('should keep the device identity out of Android backups', () => {
     application?.$['android:dataExtractionRules'],
     '@xml/secure_store_data_extraction_rules'
   );
+});
+
+void it('should pass APP_SENTRY_DSN to the app', () => {
+  assert.equal(config.extra.sentryDsn, 'https://key@sentry.example.com/1');
+});
+
+void it('should explain the use of the photo library on iOS', () => {
+  assert.match(String(ios.infoPlist.NSPhotoLibraryUsageDescription), /field map/);
+});
+
+void it('should leave no default permission text of a plugin in Info.plist', () => {
+  const defaultEntries = Object.entries(ios.infoPlist).filter(([, value]) =>
+    String(value).startsWith('Allow $(PRODUCT_NAME)')
+  );
+
+  assert.deepEqual(defaultEntries, []);
+});
+
+void it('should not ask for the microphone', () => {
+  assert.equal(hasAndroidPermission('RECORD_AUDIO'), false);
+  assert.equal(ios.infoPlist.NSMicrophoneUsageDescription, undefined);
 });
