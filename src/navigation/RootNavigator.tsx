@@ -62,7 +62,11 @@ export function RootNavigator(): JSX.Element {
       {stage === 'operation' && (
         <Stack.Group>
           <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
-          <Stack.Screen name="OverlayCalibration" component={OverlayCalibrationWrapper} />
+          <Stack.Screen
+            name="OverlayCalibration"
+            component={OverlayCalibrationWrapper}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="OperationInfo" component={OperationInfoWrapper} />
           <Stack.Screen name="UnlockSubgroup" component={UnlockSubgroupWrapper} />
         </Stack.Group>
