@@ -65,7 +65,8 @@ async def handle_join(sid: str, payload: object) -> dict[str, Any]:
     uid = (await server.get_session(sid))["uid"]
     stored = store.operation_by_id.get(operation_id)
     if stored is None or uid not in stored.player_by_uid:
-        error = ErrorResponse(code=ErrorCode.NOT_MEMBER, detail=f"no player in {operation_id}")
+        code = ErrorCode.NOT_MEMBER if stored else ErrorCode.OPERATION_ENDED
+        error = ErrorResponse(code=code, detail=f"no player in operation {operation_id}")
         return error.model_dump(mode="json")
 
     await server.save_session(sid, {"uid": uid, "stored_operation": stored})

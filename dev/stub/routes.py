@@ -14,7 +14,6 @@ from app.schemas.operations import (
     Operation,
     OperationCreate,
     OperationPage,
-    OperationStatus,
     OperationSummary,
 )
 from app.schemas.overlays import Overlay, OverlayImage, OverlayUpdate
@@ -50,8 +49,7 @@ async def list_operations(uid: Uid, search: str = "") -> OperationPage:
     items: list[OperationSummary] = [
         stored.describe_for(uid)
         for stored in reversed(store.operation_by_id.values())
-        if stored.operation.status == OperationStatus.ACTIVE
-        and search.casefold() in stored.operation.name.casefold()
+        if search.casefold() in stored.operation.name.casefold()
     ]
     return OperationPage(
         items=items, next_cursor=None, total_count=len(items), server_time=datetime.now(UTC)
@@ -109,6 +107,5 @@ async def remove_overlay(stored: Stored) -> None:
 
 @router.post("/operations/{operation_id}/end", status_code=HTTPStatus.NO_CONTENT)
 async def end_operation(stored: Stored) -> None:
-    stored.operation.status = OperationStatus.ENDED
-    stored.player_by_uid.clear()
+    del store.operation_by_id[stored.operation.id]
     await realtime.emit_event("ended", EndedEvent(operation_id=stored.operation.id))
