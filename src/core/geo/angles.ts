@@ -12,3 +12,8 @@ export function convertToDegrees(radians: number): number {
 export function normalizeDegrees(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
+
+/** Returns the equivalent of `lng` in [-180, 180). */
+export function normalizeLongitude(lng: number): number {
+  return normalizeDegrees(lng + 180) - 180;
+}

@@ -1,5 +1,6 @@
-export { convertToRadians } from './angles';
+export { convertToDegrees, convertToRadians, normalizeDegrees } from './angles';
 export { calculateBearingDegrees } from './bearing';
 export { calculateDistanceMeters, formatDistance } from './distance';
 export { formatMgrs } from './mgrs';
+export { parseCoordinates } from './parseCoordinates';
 export type { Position } from './position';
