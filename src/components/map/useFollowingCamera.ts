@@ -19,6 +19,8 @@ export interface FollowingCamera {
   /** Call when the map is ready, and again to recenter. */
   startFollowing: () => void;
   stopFollowing: () => void;
+  /** Stops following and fits `positions` into the view. */
+  showPositions: (positions: readonly Position[]) => void;
   /** Call when the camera has stopped, to update `zoom`. */
   readCamera: () => void;
 }
@@ -29,10 +31,11 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
   const [isFollowing, setIsFollowing] = useState(false);
   const [zoom, setZoom] = useState(FIELD_ZOOM);
   const isMotionReduced = useReducedMotion();
+  const { lat, lng } = position ?? {};
 
   useEffect(() => {
-    if (!isFollowing || position === null) return;
-    const center = convertToLatLng(position);
+    if (!isFollowing || lat === undefined || lng === undefined) return;
+    const center = convertToLatLng({ lat, lng });
     if (hasFieldZoom.current) {
       const duration = isMotionReduced ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
       mapRef.current?.animateCamera({ center }, { duration });
@@ -44,7 +47,14 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
       );
       hasFieldZoom.current = true;
     }
-  }, [isFollowing, isMotionReduced, position]);
+  }, [isFollowing, isMotionReduced, lat, lng]);
+
+  const showPositions = (positions: readonly Position[]): void => {
+    setIsFollowing(false);
+    mapRef.current?.fitToCoordinates(positions.map(convertToLatLng), {
+      animated: !isMotionReduced,
+    });
+  };
 
   const readCamera = (): void => {
     mapRef.current?.getCamera().then(
@@ -60,6 +70,7 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
+    showPositions,
     readCamera,
   };
 }
