@@ -3,6 +3,7 @@ import {
   BLUE_BETA,
   captureScreen,
   expect,
+  getOverlay,
   getPlayerMarkers,
   joinOperation,
   offsetPosition,
@@ -55,6 +56,28 @@ test('Field Map during a game', async ({ openDevice, simulator }) => {
   await setGps({ access: 'denied' });
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   await captureScreen(page, 'map/permission-revoked');
+});
+
+test('Field Map with an overlay', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  await simulator.publishOverlay(operation);
+  for (const teammate of TEAMMATES) await simulator.addPlayer(operation, teammate);
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await page.route('**/overlay/images/*', (route) => route.abort());
+  await joinOperation(page);
+  await expect(page.getByText('Loading the field map')).toBeVisible();
+  await captureScreen(page, 'map/overlay-loading');
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'map/overlay-failed');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(getOverlay(page)).toBeVisible();
+  await captureScreen(page, 'map/overlay-shown');
+
+  await page.getByRole('button', { name: 'Show whole field' }).click();
+  await captureScreen(page, 'map/overlay-whole-field');
 });
 
 test('Field Map with a distant target', async ({ openDevice, simulator }) => {

@@ -3,16 +3,18 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../components/common';
 import {
+  CameraButton,
   FieldPanels,
   FieldStatus,
   FieldToolbar,
   GpsSearchCover,
   PositionBar,
   TargetCard,
+  type ToolbarCallbacks,
 } from '../components/field';
 import {
+  FieldOverlay,
   OwnMarker,
   PlayerMarkers,
   SatelliteMap,
@@ -22,12 +24,15 @@ import {
 } from '../components/map';
 import type { Position } from '../core/geo';
 import { isLinkInterrupted, type LinkStatus, type LocationFix } from '../core/location';
-import type { Force, Player } from '../services/api/schema.generated';
+import { calculateOverlayCorners, getOverlayCenter } from '../core/overlay';
+import type { OverlayImageState } from '../hooks/useOverlayImage';
+import type { Operation, Player } from '../services/api/schema.generated';
 import { colors } from '../styles';
 
-export interface FieldMapScreenProps {
-  forces: readonly Force[];
-  /** Null until the server's first snapshot. */
+export interface FieldMapScreenProps extends ToolbarCallbacks {
+  /** Null, like `ownPlayer`, until the server's first snapshot. */
+  operation: Operation | null;
+  overlayImage: OverlayImageState;
   ownPlayer: Player | null;
   ownFix: LocationFix | null;
   /** False when `ownFix` is only the last known position. */
@@ -36,11 +41,11 @@ export interface FieldMapScreenProps {
   target: Position | null;
   linkStatus: LinkStatus;
   onTargetChange: (target: Position | null) => void;
-  onLeave: () => void;
 }
 
 export function FieldMapScreen({
-  forces,
+  operation,
+  overlayImage,
   ownPlayer,
   ownFix,
   isFixCurrent,
@@ -48,11 +53,13 @@ export function FieldMapScreen({
   target,
   linkStatus,
   onTargetChange,
-  onLeave,
+  ...toolbarCallbacks
 }: FieldMapScreenProps): JSX.Element {
-  // Before the first fix, a teammate's position is the best estimate of where the field is.
-  const cameraPosition = ownFix ?? otherPlayers[0] ?? null;
-  const { mapRef, zoom, isFollowing, startFollowing, stopFollowing, readCamera } =
+  const { forces = [], overlay = null } = operation ?? {};
+  // Before the first fix, the overlay or a teammate shows where the field is.
+  const cameraPosition =
+    ownFix ?? (overlay && getOverlayCenter(overlay)) ?? otherPlayers[0] ?? null;
+  const { mapRef, zoom, isFollowing, startFollowing, stopFollowing, showPositions, readCamera } =
     useFollowingCamera(cameraPosition);
   const [cardHeight, setCardHeight] = useState(0);
   const ownForce = forces.find((force) => force.id === ownPlayer?.forceId);
@@ -72,6 +79,9 @@ export function FieldMapScreen({
           onCameraIdle={readCamera}
           onPress={onTargetChange}
         >
+          {overlay && overlayImage.uri !== null && (
+            <FieldOverlay overlay={overlay} imageUri={overlayImage.uri} />
+          )}
           {ownFix && target && <TargetLine from={ownFix} to={target} />}
           {target && <TargetMarker position={target} />}
           {ownFix && <OwnMarker position={ownFix} color={ownColor} />}
@@ -97,17 +107,21 @@ export function FieldMapScreen({
                 isFixCurrent={isFixCurrent}
                 linkStatus={linkStatus}
               />
-              <FieldStatus linkStatus={linkStatus} hasOtherPlayers={otherPlayers.length > 0} />
+              <FieldStatus
+                linkStatus={linkStatus}
+                overlayImage={overlayImage}
+                hasOtherPlayers={otherPlayers.length > 0}
+              />
             </>
           }
           buttons={
             cameraPosition && (
-              <IconButton
-                icon="locate"
-                label="Recenter"
-                variant="floating"
-                color={isFollowing ? colors.successOnDark : undefined}
-                onPress={startFollowing}
+              <CameraButton
+                isFollowing={isFollowing}
+                onRecenter={startFollowing}
+                onShowField={
+                  overlay ? () => showPositions(calculateOverlayCorners(overlay)) : undefined
+                }
               />
             )
           }
@@ -123,7 +137,7 @@ export function FieldMapScreen({
           onCardHeightChange={setCardHeight}
         />
       </View>
-      <FieldToolbar actions={[{ icon: 'exit-outline', label: 'Leave', onPress: onLeave }]} />
+      <FieldToolbar operation={operation} {...toolbarCallbacks} />
     </View>
   );
 }

@@ -3,15 +3,22 @@
 import type { JSX } from 'react';
 
 import { isLinkInterrupted, type LinkStatus } from '../../core/location';
+import type { OverlayImageState } from '../../hooks/useOverlayImage';
 import { MapBanner } from './MapBanner';
 import { MapHint } from './MapHint';
+import { OverlayImageNotice } from './OverlayImageNotice';
 
 export interface FieldStatusProps {
   linkStatus: LinkStatus;
+  overlayImage: OverlayImageState;
   hasOtherPlayers: boolean;
 }
 
-export function FieldStatus({ linkStatus, hasOtherPlayers }: FieldStatusProps): JSX.Element | null {
+export function FieldStatus({
+  linkStatus,
+  overlayImage,
+  hasOtherPlayers,
+}: FieldStatusProps): JSX.Element | null {
   if (isLinkInterrupted(linkStatus)) {
     return (
       <MapBanner
@@ -21,6 +28,9 @@ export function FieldStatus({ linkStatus, hasOtherPlayers }: FieldStatusProps): 
     );
   }
 
+  if (overlayImage.status === 'loading' || overlayImage.status === 'failed') {
+    return <OverlayImageNotice {...overlayImage} />;
+  }
   if (linkStatus === 'live' && !hasOtherPlayers) {
     return <MapHint icon="people-outline" message="No teammates on the map yet" />;
   }

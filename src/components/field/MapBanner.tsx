@@ -3,15 +3,16 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows, spacing } from '../../styles';
-import { AppText, Icon, type IconName } from '../common';
+import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
+import { AppText, Icon, Touchable, type IconName } from '../common';
 
 export interface MapBannerProps {
   icon: IconName;
   message: string;
+  onRetry?: () => void;
 }
 
-export function MapBanner({ icon, message }: MapBannerProps): JSX.Element {
+export function MapBanner({ icon, message, onRetry }: MapBannerProps): JSX.Element {
   return (
     <View style={styles.banner}>
       <Icon name={icon} color={colors.navy} />
@@ -24,6 +25,13 @@ export function MapBanner({ icon, message }: MapBannerProps): JSX.Element {
       >
         {message}
       </AppText>
+      {onRetry && (
+        <Touchable style={styles.retry} onPress={() => onRetry()}>
+          <AppText variant="heading" color={colors.navy} style={styles.retryLabel}>
+            Retry
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -36,9 +44,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+
     borderRadius: radius.card,
     backgroundColor: colors.target,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xs },
+  retry: {
+    minWidth: touchTarget.map,
+    minHeight: touchTarget.map,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  retryLabel: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,13 @@
+export { CameraButton, type CameraButtonProps } from './CameraButton';
 export { FieldPanels, type FieldPanelsProps } from './FieldPanels';
 export { FieldStatus, type FieldStatusProps } from './FieldStatus';
-export { FieldToolbar, type FieldToolbarProps } from './FieldToolbar';
+export { FieldToolbar, type FieldToolbarProps, type ToolbarCallbacks } from './FieldToolbar';
 export { GpsSearchCover } from './GpsSearchCover';
 export { LeaveDialog, type LeaveDialogProps } from './LeaveDialog';
+export { MapBanner, type MapBannerProps } from './MapBanner';
+export { MapHint, type MapHintProps } from './MapHint';
+export { MapPanel, type MapPanelProps } from './MapPanel';
+export { OverlayImageNotice } from './OverlayImageNotice';
 export { PositionBar, type PositionBarProps } from './PositionBar';
+export { StatusBarScrim } from './StatusBarScrim';
 export { TargetCard, type TargetCardProps } from './TargetCard';

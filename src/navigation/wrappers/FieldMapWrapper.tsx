@@ -12,14 +12,17 @@ import { useLeaveOperation } from '../../hooks/useLeaveOperation';
 import { useLinkStatus } from '../../hooks/useLinkStatus';
 import { useLiveOperation, useMarkerPlayers, useOwnPlayer } from '../../hooks/useLiveOperation';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useOverlayImage } from '../../hooks/useOverlayImage';
 import { useOwnFix } from '../../hooks/useOwnFix';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useLocationStore } from '../../state/locationStore';
 import { useSessionStore } from '../../state/sessionStore';
+import type { RouteProps } from '../types';
 
-export function FieldMapWrapper(): JSX.Element {
+export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Element {
   const operation = useLiveOperation();
+  const overlayImage = useOverlayImage(operation?.overlay ?? null);
   const ownPlayer = useOwnPlayer();
   const ownFix = useOwnFix();
   const isFixCurrent = useLocationStore((state) => state.gpsStatus === 'tracking');
@@ -43,7 +46,8 @@ export function FieldMapWrapper(): JSX.Element {
     <>
       <View aria-hidden={isLocationBlocked(access)} style={StyleSheet.absoluteFill}>
         <FieldMapScreen
-          forces={operation?.forces ?? []}
+          operation={operation}
+          overlayImage={overlayImage}
           ownPlayer={ownPlayer}
           ownFix={ownFix}
           isFixCurrent={isFixCurrent}
@@ -51,6 +55,9 @@ export function FieldMapWrapper(): JSX.Element {
           target={target}
           linkStatus={linkStatus}
           onTargetChange={handleTargetChange}
+          onOpenUnlock={() => navigation.navigate('UnlockSubgroup')}
+          onOpenCalibration={() => navigation.navigate('OverlayCalibration')}
+          onOpenInfo={() => navigation.navigate('OperationInfo')}
           onLeave={handleLeaveRequest}
         />
       </View>

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildFix, buildOperation, buildPlayer } from '../../tests/factories';
+import { buildFix, buildOperation, buildOverlay, buildPlayer } from '../../tests/factories';
 import { renderWithServices } from '../../tests/renderWithServices';
 import { FieldMapScreen } from '../FieldMapScreen';
 
@@ -18,7 +18,8 @@ const TARGET = { lat: 49.610333, lng: 14.213382 };
 
 async function renderScreen(overrides = {}) {
   const props = {
-    forces: buildOperation().forces,
+    operation: buildOperation(),
+    overlayImage: { status: 'none', uri: null },
     ownPlayer: buildPlayer(),
     ownFix: buildFix(),
     isFixCurrent: true,
@@ -33,7 +34,7 @@ async function renderScreen(overrides = {}) {
   await act(async () => fireEvent(screen.getByTestId('field-map'), 'mapReady'));
   return {
     ...props,
-    animateCamera: device.map.mapHandle.animateCamera,
+    ...device.map.mapHandle,
     updateProps: (changes) => screen.rerender(<FieldMapScreen {...props} {...changes} />),
   };
 }
@@ -175,6 +176,73 @@ describe('target', () => {
       left: 0,
       right: 0,
     });
+  });
+});
+
+describe('overlay', () => {
+  const operation = buildOperation({ overlay: buildOverlay({ centerLat: 50 }) });
+
+  it('should draw the downloaded image', async () => {
+    await renderScreen({ operation, overlayImage: { status: 'ready', uri: 'file:///map.png' } });
+
+    expect(screen.getByTestId('map-overlay')).toHaveProp('image', { uri: 'file:///map.png' });
+  });
+
+  it('should show the progress of the download', async () => {
+    await renderScreen({
+      operation,
+      overlayImage: { status: 'loading', uri: null, progress: 0.454 },
+    });
+
+    expect(screen.getByText('Loading the field map · 45%')).toBeOnTheScreen();
+  });
+
+  it('should offer Retry after a failed download', async () => {
+    const retry = jest.fn();
+    await renderScreen({ operation, overlayImage: { status: 'failed', uri: null, retry } });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(retry).toHaveBeenCalledTimes(1);
+  });
+
+  it('should center on the overlay before the first fix', async () => {
+    const { animateCamera } = await renderScreen({ operation, ownFix: null });
+
+    expect(animateCamera.mock.lastCall[0].center).toEqual({ latitude: 50, longitude: 14.2 });
+  });
+
+  it('should fit the corners of the overlay on Show whole field', async () => {
+    const { fitToCoordinates } = await renderScreen({ operation });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show whole field' }));
+
+    expect(fitToCoordinates.mock.lastCall[0].map(({ latitude }) => latitude.toFixed(4))).toEqual([
+      '50.0017',
+      '50.0017',
+      '49.9983',
+      '49.9983',
+    ]);
+  });
+});
+
+describe('toolbar', () => {
+  it('should offer Calibrate to the commander', async () => {
+    await renderScreen({ operation: buildOperation({ isCommander: true }) });
+
+    expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
+  });
+
+  it('should not offer Calibrate to a player', async () => {
+    await renderScreen();
+
+    expect(screen.queryByRole('button', { name: 'Calibrate' })).toBeNull();
+  });
+
+  it.each(['Unlock', 'Info'])('should disable %s until the operation has loaded', async (name) => {
+    await renderScreen({ operation: null, ownPlayer: null });
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 });
 

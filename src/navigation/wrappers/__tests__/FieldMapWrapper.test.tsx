@@ -4,10 +4,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
-import { useLocationStore } from '../../../state/locationStore';
 import { useSessionStore } from '../../../state/sessionStore';
 import { advanceTime } from '../../../tests/advanceTime';
-import { buildFix, buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
+import { enterOperation } from '../../../tests/enterOperation';
+import { buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
 import { createFakeDevice, createFakeLocationService } from '../../../tests/fakeDevice';
 import { renderWithServices } from '../../../tests/renderWithServices';
 import { pressButton } from '../../../tests/userActions';
@@ -16,10 +16,7 @@ import { FieldMapWrapper } from '../FieldMapWrapper';
 const Stack = createNativeStackNavigator();
 
 async function renderFieldMap({ snapshot = buildSnapshot(), device = createFakeDevice() } = {}) {
-  useSessionStore.getState().startSession('operation-1', 'blue-alpha');
-  useLiveOperationStore.getState().applySnapshot(snapshot);
-  useLiveOperationStore.getState().setConnectionStatus('joined');
-  useLocationStore.getState().recordFix(buildFix());
+  enterOperation(snapshot);
   renderWithServices(
     <NavigationContainer>
       <Stack.Navigator>

@@ -1,0 +1,69 @@
+import {
+  BLUE_BETA,
+  captureScreen,
+  DEMO_OPERATION,
+  expect,
+  joinOperation,
+  offsetPosition,
+  RED_BETA,
+  test,
+} from '../support';
+import { openUnlockForm, submitUnitPassword } from '../support/unlock';
+
+test.use({ serverSettings: { LOCKOUT_SECONDS: '5' } });
+
+test('Unlock Subgroup', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  await simulator.addPlayer(operation, { callsign: 'Jackal', unit: RED_BETA });
+  await simulator.addPlayer(operation, { callsign: 'Ghost', position: offsetPosition(20, -60) });
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await joinOperation(page);
+  await openUnlockForm(page, RED_BETA);
+  await captureScreen(page, 'map/unlock-list');
+
+  await submitUnitPassword(page, 'rubi');
+  await expect(page.getByText('Wrong password')).toBeVisible();
+  await captureScreen(page, 'map/unlock-wrong-password');
+
+  for (let attempt = 2; attempt <= 5; attempt += 1) await submitUnitPassword(page, 'rubi');
+  await expect(page.getByText('Try again in')).toBeVisible();
+  await captureScreen(page, 'map/unlock-locked');
+
+  await submitUnitPassword(page, 'ruby');
+  await expect(page.getByText('Unlocked', { exact: true })).toBeVisible();
+  await captureScreen(page, 'map/unlock-unlocked');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Jackal')).toBeVisible();
+  await captureScreen(page, 'map/unlocked-unit');
+});
+
+test('Unlock Subgroup with nothing to unlock', async ({ openDevice, simulator }) => {
+  await simulator.createOperation({ forces: DEMO_OPERATION.forces.slice(0, 1) });
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await joinOperation(page);
+
+  await page.getByRole('button', { name: 'Unlock' }).click();
+  await captureScreen(page, 'map/unlock-empty');
+});
+
+test('Operation Info', async ({ openDevice, openCommanderDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  await simulator.addPlayer(operation, { callsign: 'Ghost' });
+  await simulator.addPlayer(operation, { callsign: 'Talon', unit: BLUE_BETA });
+  await simulator.addPlayer(operation, { callsign: 'Jackal', unit: RED_BETA });
+  const commander = await openCommanderDevice(operation);
+  const player = await openDevice({ callsign: 'Viper-1', gps: offsetPosition(-40, 50) });
+  await joinOperation(player.page);
+
+  await player.page.getByRole('button', { name: 'Info' }).click();
+  await captureScreen(player.page, 'map/info-player');
+  await player.setOffline(true);
+  await expect(player.page.getByText("You're offline")).toBeVisible();
+  await captureScreen(player.page, 'map/info-offline');
+
+  await commander.page.getByRole('button', { name: 'Info' }).click();
+  await captureScreen(commander.page, 'map/info-commander');
+  await commander.page.getByRole('button', { name: 'End Operation' }).click();
+  await captureScreen(commander.page, 'map/info-end-confirmation');
+});

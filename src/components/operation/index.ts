@@ -1,0 +1,2 @@
+export { ForceCard, type ForceCardProps } from './ForceCard';
+export { LockedUnitRow, type LockedUnitRowProps } from './LockedUnitRow';
