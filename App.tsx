@@ -32,7 +32,10 @@ export function App({ device }: AppProps): JSX.Element | null {
   const { apiUrl, hasMapsKey } = device.config;
   return (
     <SafeAreaProvider>
-      <ErrorBoundary FallbackComponent={CrashedApp}>
+      <ErrorBoundary
+        FallbackComponent={CrashedApp}
+        onError={(error, { componentStack }) => device.reportCrash(error, componentStack ?? null)}
+      >
         {apiUrl !== null && hasMapsKey ? (
           <ConfiguredApp device={device} apiUrl={apiUrl} />
         ) : (

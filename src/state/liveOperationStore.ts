@@ -5,8 +5,10 @@ import { create } from 'zustand';
 import type { ConnectionStatus } from '../core/location';
 import { applyPlayerBatch, indexPlayers } from '../core/players';
 import type {
+  MemberCountEvent,
   Operation,
   OperationSnapshot,
+  Overlay,
   Player,
   PlayersEvent,
 } from '../services/api/schema.generated';
@@ -20,9 +22,22 @@ interface LiveOperationState {
   isEchoOverdue: boolean;
   applySnapshot: (snapshot: OperationSnapshot) => void;
   applyPlayersEvent: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
+  applyCountEvent: (event: MemberCountEvent) => void;
+  setOverlay: (overlay: Overlay | null) => void;
   setConnectionStatus: (connectionStatus: ConnectionStatus) => void;
   setEchoOverdue: (isEchoOverdue: boolean) => void;
   clearOperation: () => void;
+}
+
+function replaceCounts(
+  operation: Operation,
+  { activeCount, activeCountByUnitId }: MemberCountEvent
+): Operation {
+  const forces = operation.forces.map((force) => ({
+    ...force,
+    units: force.units.map((unit) => ({ ...unit, activeCount: activeCountByUnitId[unit.id] ?? 0 })),
+  }));
+  return { ...operation, activeCount, forces };
 }
 
 export const useLiveOperationStore = create<LiveOperationState>()((set, get, store) => ({
@@ -39,6 +54,10 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
     set({ players });
     return { hasUnknownPlayer };
   },
+  applyCountEvent: (event) =>
+    set(({ operation }) => ({ operation: operation && replaceCounts(operation, event) })),
+  setOverlay: (overlay) =>
+    set(({ operation }) => ({ operation: operation && { ...operation, overlay } })),
   setConnectionStatus: (connectionStatus) => set({ connectionStatus }),
   setEchoOverdue: (isEchoOverdue) => set({ isEchoOverdue }),
   clearOperation: () => set(store.getInitialState()),

@@ -8,3 +8,8 @@ export const operationKeys = {
 } as const;
 
 export const LOCATION_ACCESS_KEY = ['locationAccess'] as const;
+
+export const overlayImageKeys = {
+  all: ['overlayImages'],
+  detail: (imagePath: string | null) => ['overlayImages', imagePath] as const,
+} as const;

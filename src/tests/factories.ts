@@ -9,6 +9,7 @@ import type {
   OperationPage,
   OperationSnapshot,
   OperationSummary,
+  Overlay,
   Player,
   PlayersEvent,
   Unit,
@@ -56,6 +57,22 @@ export function buildOperation(overrides: Partial<Operation> = {}): Operation {
     status: 'active',
     salt: 'a'.repeat(32),
     forces: [buildForce(), redForce],
+    overlay: null,
+    ...overrides,
+  };
+}
+
+export function buildOverlay(overrides: Partial<Overlay> = {}): Overlay {
+  return {
+    imagePath: '/operations/operation-1/overlay/images/image-1.png',
+    imageWidthPx: 2048,
+    imageHeightPx: 1536,
+    centerLat: 49.6,
+    centerLng: 14.2,
+    widthMeters: 500,
+    opacity: 0.5,
+    rotationDeg: 0,
+    updatedAt: SERVER_TIME,
     ...overrides,
   };
 }

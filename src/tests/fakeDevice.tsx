@@ -38,6 +38,25 @@ export function createFakeSecureStorage() {
   };
 }
 
+export function createFakeImageCache() {
+  let fileNames: string[] = [];
+  const getUri = (fileName: string) => `file:///cache/${fileName}`;
+  return {
+    findImage: jest.fn(async (fileName) =>
+      fileNames.includes(fileName) ? getUri(fileName) : null
+    ),
+    writeImage: jest.fn(async (fileName) => {
+      fileNames.push(fileName);
+      return getUri(fileName);
+    }),
+    deleteImagesExcept: jest.fn(async (keptFileName) => {
+      fileNames = fileNames.filter((fileName) => fileName === keptFileName);
+    }),
+
+    getFileNames: () => fileNames,
+  };
+}
+
 function createFakePrimitive(testID: string, handle = {}) {
   return function FakePrimitive({ ref, ...props }) {
     useImperativeHandle(ref, () => handle);
@@ -66,6 +85,9 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     map: createFakeMap(),
     location: createFakeLocationService(),
     secureStorage: createFakeSecureStorage(),
+    createFilePart: jest.fn(async ({ uri, type }) => new Blob([uri], { type })),
+    imageCache: createFakeImageCache(),
+    reportCrash: jest.fn(),
     ...overrides,
   };
 }

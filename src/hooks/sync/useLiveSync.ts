@@ -6,6 +6,7 @@ import { useLeaveDelivery } from './useLeaveDelivery';
 import { useLobbyUpdates } from './useLobbyUpdates';
 import { useLocationTracking } from './useLocationTracking';
 import { useOperationChannel } from './useOperationChannel';
+import { useOverlayImageSync } from './useOverlayImageSync';
 import { usePositionPublisher } from './usePositionPublisher';
 import { useRealtimeConnection } from './useRealtimeConnection';
 
@@ -16,6 +17,7 @@ export function useLiveSync(): void {
 
   useLobbyUpdates();
   useOperationChannel(operationId, isForeground);
+  useOverlayImageSync(operationId);
   useLeaveDelivery();
   useLocationTracking(operationId, isForeground);
   usePositionPublisher(isForeground);

@@ -6,6 +6,7 @@ import {
   openOperationChannel,
   type OperationListener,
 } from '../../services/realtime/operationChannel';
+import { exitOperation } from '../../state/exitOperation';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { recordServerTime } from '../../state/serverClockStore';
 import { useServices } from '../../state/ServicesContext';
@@ -25,11 +26,9 @@ const storeListener: OperationListener = {
   },
 
   onPlayers: (event) => useLiveOperationStore.getState().applyPlayersEvent(event),
-
-  onExit(reason) {
-    const operationName = useLiveOperationStore.getState().operation?.name ?? null;
-    useSessionStore.getState().closeSession({ reason, operationName });
-  },
+  onCount: (event) => useLiveOperationStore.getState().applyCountEvent(event),
+  onOverlay: (overlay) => useLiveOperationStore.getState().setOverlay(overlay),
+  onExit: exitOperation,
 };
 
 export function useOperationChannel(operationId: string | null, isForeground: boolean): void {

@@ -11,7 +11,12 @@ const DEFAULT_API_PORT = '8000';
 interface ExtraConfig {
   apiUrl?: string;
   apiPort?: string;
+  sentryDsn?: string;
   hasMapsKey?: Partial<Record<typeof Platform.OS, boolean>>;
+}
+
+function readExtraConfig(): ExtraConfig {
+  return Constants.expoConfig?.extra ?? {};
 }
 
 function parseApiUrl(text: string): string | null {
@@ -23,8 +28,12 @@ function getDevelopmentApiUrl(hostUri: string | undefined, apiPort: string): str
   return hostUri ? `http://${new URL(`http://${hostUri}`).hostname}:${apiPort}` : null;
 }
 
+export function readSentryDsn(): string | null {
+  return readExtraConfig().sentryDsn?.trim() || null;
+}
+
 export function readAppConfig(): AppConfig {
-  const { apiUrl, apiPort, hasMapsKey }: ExtraConfig = Constants.expoConfig?.extra ?? {};
+  const { apiUrl, apiPort, hasMapsKey } = readExtraConfig();
   return {
     apiUrl: apiUrl
       ? parseApiUrl(apiUrl)

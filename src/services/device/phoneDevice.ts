@@ -3,6 +3,8 @@
 import MapView, { Circle, Marker, Overlay, Polyline } from 'react-native-maps';
 
 import { readAppConfig } from './appConfig';
+import { reportCrash } from './crashReporting';
+import { imageCache } from './imageCache';
 import { locationService } from './locationService';
 import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
@@ -13,5 +15,9 @@ export function createPhoneDevice(): DeviceServices {
     map: { MapView, Marker, Polyline, Circle, Overlay },
     location: locationService,
     secureStorage,
+    // React Native's FormData takes the descriptor itself and streams the file from disk.
+    createFilePart: async (file) => file as unknown as Blob,
+    imageCache,
+    reportCrash,
   };
 }

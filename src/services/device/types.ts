@@ -44,6 +44,22 @@ export interface SecureStorage {
   setItem(key: string, value: string): Promise<void>;
 }
 
+/** Image files that outlive a restart. A URI from it loads in `Overlay` and `Image`. */
+export interface ImageCache {
+  /** Resolves to the file's URI, or to null if it is not cached. */
+  findImage(fileName: string): Promise<string | null>;
+  /** Resolves to the file's URI. An interrupted write leaves no file under `fileName`. */
+  writeImage(fileName: string, content: ArrayBuffer): Promise<string>;
+  deleteImagesExcept(keptFileName: string | null): Promise<void>;
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  /** The MIME type. */
+  type: string;
+}
+
 export interface AppConfig {
   apiUrl: string | null;
   hasMapsKey: boolean;
@@ -55,4 +71,9 @@ export interface DeviceServices {
   map: MapPrimitives;
   location: LocationService;
   secureStorage: SecureStorage;
+  imageCache: ImageCache;
+  /** Resolves to what `FormData.append` takes in order to upload `file`. */
+  createFilePart(file: LocalFile): Promise<Blob>;
+  /** Reports an error that the error boundary caught. */
+  reportCrash(error: unknown, componentStack: string | null): void;
 }

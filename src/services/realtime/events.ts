@@ -11,12 +11,15 @@ import type {
   LeaveRequest,
   MemberCountEvent,
   OperationSnapshot,
+  Overlay,
   PlayersEvent,
   PositionReport,
 } from '../api/schema.generated';
 
 interface ServerEvents {
   players: (event: PlayersEvent) => void;
+  /** python-socketio sends a null payload as no argument. */
+  overlay: (overlay?: Overlay | null) => void;
   count: (event: CountEvent | MemberCountEvent) => void;
   ended: (event: EndedEvent) => void;
   resync: () => void;

@@ -3,7 +3,13 @@
 import type { ConnectionStatus } from '../../core/location';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { getExitReason, type ExitReason } from '../api/errors';
-import type { ErrorResponse, OperationSnapshot, PlayersEvent } from '../api/schema.generated';
+import type {
+  ErrorResponse,
+  MemberCountEvent,
+  OperationSnapshot,
+  Overlay,
+  PlayersEvent,
+} from '../api/schema.generated';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
 import { createRetryTimer } from './retryTimer';
@@ -15,6 +21,8 @@ export interface OperationListener {
   onStatusChange: (status: ConnectionStatus) => void;
   onSnapshot: (snapshot: OperationSnapshot) => void;
   onPlayers: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
+  onCount: (event: MemberCountEvent) => void;
+  onOverlay: (overlay: Overlay | null) => void;
   /** The server has ended the membership. The channel is closed by then. */
   onExit: (reason: ExitReason) => void;
 }
@@ -71,7 +79,7 @@ export function openOperationChannel(
     if ('code' in response) {
       const exitReason = getExitReason(response.code);
       if (exitReason) {
-        exitOperation(exitReason);
+        handleExit(exitReason);
         return;
       }
       // The status stays: a joined socket keeps its rooms while the database is unavailable.
@@ -104,7 +112,7 @@ export function openOperationChannel(
     }
   }
 
-  function exitOperation(reason: ExitReason): void {
+  function handleExit(reason: ExitReason): void {
     closeChannel();
     listener.onExit(reason);
   }
@@ -121,8 +129,13 @@ export function openOperationChannel(
     connect: requestSnapshot,
     resync: requestSnapshot,
     players: (event) => runAfterSnapshot(() => handlePlayers(event)),
+    overlay: (overlay) => runAfterSnapshot(() => listener.onOverlay(overlay ?? null)),
+    count: (event) => {
+      // Until `join` is handled, the socket receives the lobby's counts of every operation.
+      if ('activeCountByUnitId' in event) runAfterSnapshot(() => listener.onCount(event));
+    },
     ended: (event) => {
-      if (event.operationId === operationId) exitOperation('ended');
+      if (event.operationId === operationId) handleExit('ended');
     },
     disconnect: () => {
       pendingJoin = null;

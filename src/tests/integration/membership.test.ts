@@ -74,6 +74,37 @@ describe('markers after GPS is lost', () => {
   });
 });
 
+describe('counts', () => {
+  it("should follow a member's count event in every unit", async () => {
+    const { socket, getOperation } = await renderLiveSession();
+    const activeCountByUnitId = { 'blue-alpha': 2, 'red-alpha': 5 };
+
+    act(() =>
+      socket.deliverEvent('count', {
+        operationId: 'operation-1',
+        activeCount: 7,
+        activeCountByUnitId,
+      })
+    );
+
+    expect(getOperation()).toMatchObject({
+      activeCount: 7,
+      forces: [
+        { units: [{ activeCount: 2 }, { activeCount: 0 }] },
+        { units: [{ activeCount: 5 }] },
+      ],
+    });
+  });
+
+  it("should ignore the lobby's count of another operation", async () => {
+    const { socket, getOperation } = await renderLiveSession();
+
+    act(() => socket.deliverEvent('count', { operationId: 'operation-2', activeCount: 7 }));
+
+    expect(getOperation().activeCount).toBe(0);
+  });
+});
+
 describe('the session', () => {
   it('should take its unit and unlocks from each snapshot', async () => {
     const { socket } = await renderLiveSession();

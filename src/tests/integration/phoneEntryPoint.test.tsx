@@ -11,6 +11,7 @@ import { advanceTime } from '../advanceTime';
 import { buildSnapshot } from '../factories';
 import { getFakeSocket } from '../fakeSocket';
 
+jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-location');
 jest.mock('expo-secure-store');
 jest.mock('expo-constants', () => ({
@@ -49,7 +50,7 @@ describe('the phone entry point', () => {
   });
 
   it("should draw a teammate's marker on the native map", () => {
-    expect(screen.getByText('Juno')).toBeOnTheScreen();
+    expect(screen.getByTestId('player-marker')).toHaveAccessibleName('Juno');
   });
 
   it('should publish the position from expo-location', () => {

@@ -89,6 +89,18 @@ describe('when GPS fails', () => {
 
     expect(getSentLatitudes()).toEqual([49.6]);
   });
+
+  it('should publish again when the permission is granted again', async () => {
+    const { location, getSentLatitudes } = await renderLiveSession();
+    location.getAccess.mockResolvedValue('denied');
+    await advanceTime(4_000);
+
+    location.getAccess.mockResolvedValue('granted');
+    location.getCurrentFix.mockResolvedValue(buildFix({ lat: 49.6001 }));
+    await advanceTime(3_000);
+
+    expect(getSentLatitudes()).toEqual([49.6, 49.6001]);
+  });
 });
 
 describe('when the connection fails', () => {

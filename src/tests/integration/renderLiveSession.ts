@@ -4,7 +4,8 @@ import { act } from '@testing-library/react-native';
 
 import { useLiveSync } from '../../hooks/sync/useLiveSync';
 import { useLinkStatus } from '../../hooks/useLinkStatus';
-import { useMarkerPlayers } from '../../hooks/useLiveOperation';
+import { useLiveOperation, useMarkerPlayers } from '../../hooks/useLiveOperation';
+import { useOverlayImage } from '../../hooks/useOverlayImage';
 import { useSessionStore } from '../../state/sessionStore';
 import { advanceTime } from '../advanceTime';
 import { buildPlayersEvent, buildSnapshot } from '../factories';
@@ -15,11 +16,21 @@ const OWN_POSITION_ECHO = buildPlayersEvent({ positions: [[1, 49_600_000, 14_200
 
 function useLiveSession() {
   useLiveSync();
-  return { linkStatus: useLinkStatus(), markerPlayers: useMarkerPlayers() };
+  const operation = useLiveOperation();
+  const overlayImage = useOverlayImage(operation?.overlay ?? null);
+  return {
+    operation,
+    overlayImage,
+    linkStatus: useLinkStatus(),
+    markerPlayers: useMarkerPlayers(),
+  };
 }
 
 /** Requires fake timers. The server echoes each position until `setEchoEnabled(false)`. */
-export async function renderLiveSession({ device = createFakeDevice() } = {}) {
+export async function renderLiveSession({
+  device = createFakeDevice(),
+  snapshot = buildSnapshot(),
+} = {}) {
   useSessionStore.getState().startSession('operation-1', 'blue-alpha');
   const { result, socket } = renderHookWithServices(useLiveSession, { device });
 
@@ -28,7 +39,7 @@ export async function renderLiveSession({ device = createFakeDevice() } = {}) {
     if (eventName === 'pos' && isEchoEnabled) socket.deliverEvent('players', OWN_POSITION_ECHO);
   };
 
-  function completeJoin(response = buildSnapshot()) {
+  function completeJoin(response = snapshot) {
     act(() => socket.acceptConnection());
     act(() => socket.acknowledgeRequest('join', response));
   }
@@ -41,6 +52,8 @@ export async function renderLiveSession({ device = createFakeDevice() } = {}) {
     location: device.location,
     completeJoin,
     setEchoEnabled: (isEnabled) => (isEchoEnabled = isEnabled),
+    getOperation: () => result.current.operation,
+    getOverlayImage: () => result.current.overlayImage,
     getLinkStatus: () => result.current.linkStatus,
     getMarkerCallsigns: () => result.current.markerPlayers.map((player) => player.displayCallsign),
     getMarkerLatitudes: () => result.current.markerPlayers.map((player) => player.lat),
