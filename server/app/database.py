@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from app.config import DatabaseSettings
 
 _OUTAGE_ERRORS = (
-    OSError,
+    ConnectionError,
+    TimeoutError,
     exc.TimeoutError,
     asyncpg.PostgresConnectionError,
     asyncpg.OperatorInterventionError,
@@ -26,8 +27,8 @@ def create_engine(settings: DatabaseSettings, *, has_query_timeout: bool = True)
                 timeout=timeout_seconds,
                 command_timeout=timeout_seconds if has_query_timeout else None,
             )
-        except asyncpg.PostgresError as error:
-            raise ConnectionRefusedError(f"PostgreSQL refused the connection: {error}") from error
+        except (OSError, asyncpg.PostgresError) as error:
+            raise ConnectionError(f"cannot connect to PostgreSQL: {error!r}") from error
 
     return create_async_engine(
         "postgresql+asyncpg://",

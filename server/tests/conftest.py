@@ -23,10 +23,10 @@ async def database_url(migrated_database_url):
 
 
 @pytest.fixture
-async def start_server(database_url):
+async def start_server(database_url, tmp_path):
     async with AsyncExitStack() as exit_stack:
         yield lambda **settings: exit_stack.enter_async_context(
-            run_server(database_url, **settings)
+            run_server(database_url, upload_directory=tmp_path, **settings)
         )
 
 

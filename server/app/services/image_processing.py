@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from app.errors import ServiceError
 from app.schemas.errors import ErrorCode
@@ -41,15 +41,26 @@ def _decode_image(file: BinaryIO, max_side_px: int) -> tuple[Image.Image, bool]:
         source = Image.open(file, formats=("JPEG", "PNG"))
         if max(source.size) > max_side_px:  # Only the header has been read so far.
             raise size_error
-        image = _convert_to_srgb(ImageOps.exif_transpose(source))
+        image = _convert_to_srgb(_rotate_upright(source))
     except Image.DecompressionBombError as error:
         raise size_error from error
-    except (OSError, SyntaxError, ValueError) as error:  # Pillow raises all three for bad data.
+    except (OSError, SyntaxError, ValueError, IndexError) as error:  # All mean corrupt data.
         raise ServiceError(
             ErrorCode.INVALID_IMAGE, "file must be a complete JPEG or PNG image"
         ) from error
     image.info = {key: value for key, value in image.info.items() if key == "transparency"}
     return image, source.format == "PNG"
+
+
+def _rotate_upright(image: Image.Image) -> Image.Image:
+    # exif_transpose writes every EXIF tag back and fails on a malformed one, so it gets only one.
+    exif = Image.Exif()
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    if orientation in range(1, 9):
+        exif[ExifTags.Base.Orientation] = int(orientation)
+    copy = image.copy()
+    copy.info["exif"] = exif.tobytes()
+    return ImageOps.exif_transpose(copy)
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:

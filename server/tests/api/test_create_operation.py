@@ -32,6 +32,7 @@ async def test_create_returns_operation_with_structure(device):
         "activeCount": 0,
         "createdAt": "2030-06-01T10:00:00Z",
         "status": "active",
+        "overlay": None,
         "salt": SALT,
         "forces": [
             {

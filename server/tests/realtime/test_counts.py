@@ -54,3 +54,12 @@ async def test_new_operation_is_not_announced_to_players(server, game, device):
     await server.flush_events()
 
     assert member.socket.events == []
+
+
+async def test_cleanup_repeats_count_of_operation_in_play(server, game, device):
+    lobby_socket = await device.open_socket()
+    await game.connect_players("BLUE/Alpha")
+
+    await server.run_cleanup_after(seconds=60)
+
+    assert lobby_socket.get_active_counts() == [1]

@@ -31,3 +31,14 @@ def build_operation(**overrides):
         "forces": [build_force(), build_force("RED", "#CF2E2E")],
         **overrides,
     }
+
+
+def build_overlay(image_path, **overrides):
+    return {
+        "imagePath": image_path,
+        "centerLat": 49.6,
+        "centerLng": 14.2,
+        "widthMeters": 500,
+        "opacity": 0.5,
+        **overrides,
+    }

@@ -1,7 +1,8 @@
 """One operation, with shortcuts that put players into it through the public API."""
 
 from tests.support.device_client import get_body
-from tests.support.factories import OPERATION_PASSWORD, hash_password
+from tests.support.factories import OPERATION_PASSWORD, UNIT_PASSWORD, build_overlay, hash_password
+from tests.support.images import build_image
 
 
 class Game:
@@ -45,8 +46,34 @@ class Game:
         await self.server.discard_events()
         return players
 
+    async def exchange_positions(self, *players):
+        """Have each of `players` send a position, and return whose positions each one receives."""
+        await self.server.discard_events()
+        for player in players:
+            await player.socket.send_position()
+        await self.server.flush_events()
+        return [sorted(row[0] for row in player.socket.get_position_rows()) for player in players]
+
+    async def unlock(self, device, unit, password=UNIT_PASSWORD):
+        body = {"unitId": self.unit_ids[unit], "passwordHash": hash_password(password)}
+        return await device.http.post(f"{self.path}/unlocks", json=body)
+
+    async def upload_image(self, content):
+        files = {"file": ("map.jpg", content, "image/jpeg")}
+        return await self.commander.http.post(f"{self.path}/overlay/image", files=files)
+
+    async def stage_image(self):
+        return get_body(await self.upload_image(build_image()))["imagePath"]
+
+    async def save_overlay(self, image_path, **overrides):
+        body = build_overlay(image_path, **overrides)
+        return await self.commander.http.put(f"{self.path}/overlay", json=body)
+
+    async def publish_overlay(self, **overrides):
+        return get_body(await self.save_overlay(await self.stage_image(), **overrides))
+
     async def end(self):
-        await self.server.run_sql(f"UPDATE operations SET status = 'ended' WHERE id = '{self.id}'")
+        (await self.commander.http.post(f"{self.path}/end")).raise_for_status()
 
 
 async def create_game(server, **overrides):

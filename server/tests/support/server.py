@@ -12,6 +12,7 @@ from app.cli import build_server_config
 from app.config import Settings
 from app.main import create_app
 from app.services.tokens import issue_token
+from app.tasks.cleanup import run_cleanup
 from app.tasks.presence import check_presence, save_buffered_positions
 from tests.support.clock import FakeClock
 from tests.support.database import run_sql
@@ -25,6 +26,7 @@ MANUAL_TASK_SETTINGS = {
     "batch_interval_seconds": 3600,
     "position_save_interval_seconds": 3600,
     "presence_check_interval_seconds": 3600,
+    "cleanup_interval_seconds": 3600,
 }
 
 
@@ -60,9 +62,10 @@ class InProcessServer:
         transport = httpx.ASGITransport(self.app, client=(client_address, 1234))
         return httpx.AsyncClient(transport=transport, base_url="http://testserver")
 
-    async def register_device(self, client_address="127.0.0.1"):
+    async def register_device(self, client_address="127.0.0.1", device_id=None):
         http = self.create_http_client(client_address)
-        credentials = get_body(await http.post("/auth/device", json={"deviceId": str(uuid4())}))
+        body = {"deviceId": device_id or str(uuid4())}
+        credentials = get_body(await http.post("/auth/device", json=body))
         http.headers["Authorization"] = f"Bearer {credentials['token']}"
         return DeviceClient(self, http, credentials["token"])
 
@@ -93,6 +96,16 @@ class InProcessServer:
     async def check_presence(self):
         await check_presence(self.context, self.hub)
         await self.flush_events()
+
+    async def run_cleanup_after(self, **duration):
+        await self.save_positions()
+        self.clock.advance(**duration)
+        await self.check_presence()
+        await run_cleanup(self.context, self.hub)
+        await self.flush_events()
+
+    def count_image_files(self):
+        return len(list(self.context.settings.upload_directory.iterdir()))
 
     async def run_sql(self, *statements):
         return await run_sql(self.context.settings.database_url.get_secret_value(), *statements)
