@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   searchField: { flex: 1 },
-  content: { gap: spacing.lg, padding: spacing.lg },
+  content: { gap: spacing.xl, padding: spacing.lg },
 });
