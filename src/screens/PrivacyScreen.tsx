@@ -88,7 +88,8 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: 'bug-outline',
         title: 'Crash reports',
-        description: 'A crash may be reported to Sentry. Positions and passwords are left out.',
+        description:
+          'A crash may be reported to Sentry, with the error, the app version and your phone model. The app adds no position or password.',
       },
     ],
   },
