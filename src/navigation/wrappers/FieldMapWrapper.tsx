@@ -1,6 +1,6 @@
 /** Connects the Field Map to the live operation, location access and the Leave confirmation. */
 
-import { useState, type JSX } from 'react';
+import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common';
@@ -34,6 +34,12 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
   const { access, requestAccess, openSettings } = useLocationAccess();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
+  const isBlocked = isLocationBlocked(access);
+  useEffect(() => {
+    // Publishing has stopped, so the location card must not stay hidden under another screen.
+    if (isBlocked) navigation.popTo('FieldMap');
+  }, [isBlocked, navigation]);
+
   const handleLeaveRequest = (): void => setIsConfirmingLeave(true);
   useHardwareBack(handleLeaveRequest);
 
@@ -44,7 +50,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
 
   return (
     <>
-      <View aria-hidden={isLocationBlocked(access)} style={StyleSheet.absoluteFill}>
+      <View aria-hidden={isBlocked} style={StyleSheet.absoluteFill}>
         <FieldMapScreen
           operation={operation}
           overlayImage={overlayImage}

@@ -12,6 +12,7 @@ import { createFakeDevice, createFakeLocationService } from '../../../tests/fake
 import { renderWithServices } from '../../../tests/renderWithServices';
 import { pressButton } from '../../../tests/userActions';
 import { FieldMapWrapper } from '../FieldMapWrapper';
+import { OperationInfoWrapper } from '../OperationInfoWrapper';
 
 const Stack = createNativeStackNavigator();
 
@@ -21,6 +22,7 @@ async function renderFieldMap({ snapshot = buildSnapshot(), device = createFakeD
     <NavigationContainer>
       <Stack.Navigator>
         <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+        <Stack.Screen name="OperationInfo" component={OperationInfoWrapper} />
       </Stack.Navigator>
     </NavigationContainer>,
     { device }
@@ -132,6 +134,17 @@ describe('without location access', () => {
 
     expect(screen.getByText('Location is needed to play')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Recenter' })).toBeNull();
+  });
+
+  it('should close a screen above the map when access is revoked', async () => {
+    const device = createFakeDevice();
+    await renderFieldMap({ device });
+    await pressButton('Info');
+
+    device.location.getAccess.mockResolvedValue('denied');
+    await advanceTime(3_100);
+
+    expect(screen.getByText('Location is needed to play')).toBeVisible();
   });
 
   it('should still offer to leave', async () => {
