@@ -1,4 +1,5 @@
-import type { JSX } from 'react';
+import { latLngBounds, type SVGOverlay as SvgOverlayLayer } from 'leaflet';
+import { useEffect, useRef, type JSX } from 'react';
 import type { ImageURISource } from 'react-native';
 import { SVGOverlay } from 'react-leaflet';
 import type { MapOverlayProps } from 'react-native-maps';
@@ -9,6 +10,12 @@ export function LeafletOverlay({
   opacity = 1,
   bearing = 0,
 }: MapOverlayProps): JSX.Element {
+  const layerRef = useRef<SvgOverlayLayer>(null);
+  // react-leaflet applies the bounds of an SVGOverlay only when it creates the layer.
+  useEffect(() => {
+    layerRef.current?.setBounds(latLngBounds(bounds));
+  }, [bounds]);
+
   const [[north], [south]] = bounds;
   // Leaflet takes the corners in any order; Android throws unless the north-east one is first.
   if (!bounds.flat().every(Number.isFinite) || north < south) {
@@ -16,7 +23,13 @@ export function LeafletOverlay({
   }
 
   return (
-    <SVGOverlay bounds={bounds} pane="tilePane" zIndex={2} attributes={{ overflow: 'visible' }}>
+    <SVGOverlay
+      ref={layerRef}
+      bounds={bounds}
+      pane="tilePane"
+      zIndex={2}
+      attributes={{ overflow: 'visible' }}
+    >
       <image
         data-testid="map-overlay"
         data-bounds={JSON.stringify(bounds)}
