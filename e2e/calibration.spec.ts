@@ -59,6 +59,23 @@ test('check 9: should show a player the saved overlay within 5 s', async ({
   });
 });
 
+test('should resize the preview while a width is typed', async ({
+  openCommanderDevice,
+  simulator,
+}) => {
+  const operation = await simulator.createOperation();
+  const { page } = await openCommanderDevice(operation);
+  await simulator.publishOverlay(operation, { widthMeters: 800 });
+  await openCalibration(page);
+  await page.getByRole('tab', { name: 'Size and angle' }).click();
+  const readDrawnWidth = async () => (await getOverlay(page).boundingBox())!.width;
+  const initialWidth = await readDrawnWidth();
+
+  await page.getByRole('textbox', { name: 'Width' }).fill('400');
+
+  await expect.poll(async () => (await readDrawnWidth()) / initialWidth).toBeCloseTo(0.5, 1);
+});
+
 test('should fit the rotated map from two landmarks', async ({
   openCommanderDevice,
   simulator,

@@ -67,6 +67,10 @@ test('Overlay Calibration', async ({ openCommanderDevice, simulator }) => {
   await page.getByRole('textbox', { name: 'Width' }).fill('20001');
   await captureScreen(page, 'calibration/invalid-value');
 
+  await page.getByRole('tab', { name: 'Position' }).click();
+  await page.getByRole('textbox', { name: 'Latitude' }).fill('50');
+  await captureScreen(page, 'calibration/image-out-of-view');
+
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'calibration/discard-confirmation');
 });

@@ -15,8 +15,6 @@ import {
 } from '../core/overlay';
 import type { Overlay, OverlayImage } from '../services/api/schema.generated';
 
-const DEFAULT_SETTINGS = { widthMeters: 1000, rotationDeg: 0, opacity: 0.7 };
-
 export type OverlaySettings = Omit<Overlay, 'operationId' | 'updatedAt'>;
 
 export interface OverlayDraft {
@@ -27,12 +25,23 @@ export interface OverlayDraft {
   /** The fields that are being typed in, or were left invalid. */
   typedTexts: Partial<PlacementTexts>;
   isDirty: boolean;
-  /** A replacement image keeps the settings; the first image is placed at `defaultCenter`. */
-  stageImage: (image: OverlayImage, localUri: string, defaultCenter: Position) => OverlaySettings;
+  /** A replacement image keeps the current settings; the first image gets the default ones. */
+  stageImage: (image: OverlayImage, localUri: string, defaultCenter: Position) => void;
   setPlacement: (changes: Partial<OverlayPlacement>) => void;
   setOpacity: (opacity: number) => void;
   nudgeField: (field: PlacementField, stepCount: number) => void;
   setFieldText: (field: PlacementField, text: string) => void;
+}
+
+export function createDefaultOverlay(image: OverlayImage, { lat, lng }: Position): OverlaySettings {
+  return {
+    ...image,
+    centerLat: lat,
+    centerLng: lng,
+    widthMeters: 1000,
+    rotationDeg: 0,
+    opacity: 0.7,
+  };
 }
 
 export function useOverlayDraft(savedOverlay: Overlay | null): OverlayDraft {
@@ -58,13 +67,12 @@ export function useOverlayDraft(savedOverlay: Overlay | null): OverlayDraft {
     stagedImageUri,
     typedTexts,
     isDirty: editedOverlay !== null || Object.keys(typedTexts).length > 0,
-    stageImage: (image, localUri, { lat, lng }) => {
-      const settings = editedOverlay ??
-        savedOverlay ?? { ...DEFAULT_SETTINGS, centerLat: lat, centerLng: lng };
-      const overlay = { ...settings, ...image };
+    stageImage: (image, localUri, defaultCenter) => {
       setStagedImageUri(localUri);
-      setEditedOverlay(overlay);
-      return overlay;
+      setEditedOverlay((edited) => {
+        const overlay = edited ?? savedOverlay;
+        return overlay ? { ...overlay, ...image } : createDefaultOverlay(image, defaultCenter);
+      });
     },
     setPlacement: (changes) => {
       clearTypedTexts(Object.keys(changes));

@@ -6,6 +6,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   CalibrationMap,
   CalibrationTopBar,
+  DistantOverlayHint,
   MatchPanel,
   NoImagePanel,
   SettingsPanel,
@@ -15,8 +16,7 @@ import {
   type CalibrationCamera,
   type ZoomableImageHandle,
 } from '../components/calibration';
-import { StatusBarScrim } from '../components/field';
-import { OverlayImageNotice } from '../components/field/OverlayImageNotice';
+import { OverlayImageNotice, StatusBarScrim } from '../components/field';
 import type { Position } from '../core/geo';
 import {
   addMatchPixel,
@@ -148,6 +148,9 @@ export function OverlayCalibrationScreen({
           onReplaceImage={overlay && !match && !isBusy ? upload.chooseImage : undefined}
         >
           {stagedImageUri === null && <OverlayImageNotice {...savedImage} />}
+          {overlay && !match && camera.idleCenter && (
+            <DistantOverlayHint overlay={overlay} cameraCenter={camera.idleCenter} />
+          )}
         </CalibrationTopBar>
       </View>
       {renderPanel()}

@@ -24,7 +24,7 @@ export interface CalibrationMapProps {
   overlay: OverlaySettings | null;
   imageUri: string | null;
   ownPosition: Position | null;
-  /** During a match the overlay is hidden, because it would cover the landmarks. */
+  /** A match hides the overlay and the own marker, which would cover the landmarks. */
   match: LandmarkMatch | null;
 }
 
@@ -36,7 +36,7 @@ export function CalibrationMap({
   match,
 }: CalibrationMapProps): JSX.Element {
   const { bindings, frameOverlay, moveCamera, readCamera } = camera;
-  const { mapRef, onReady, onGestureStart, onVisibleHeightChange } = bindings;
+  const { mapRef, onVisibleHeightChange, ...mapCallbacks } = bindings;
   const padding = useViewfinderInsets();
 
   function handlePress(position: Position): void {
@@ -51,11 +51,10 @@ export function CalibrationMap({
         testID="calibration-map"
         initialCenter={overlay ? getOverlayCenter(overlay) : ownPosition}
         padding={padding}
-        onReady={onReady}
-        onGestureStart={onGestureStart}
         onPress={handlePress}
+        {...mapCallbacks}
       >
-        {ownPosition && <OwnMarker position={ownPosition} color={colors.primary} />}
+        {!match && ownPosition && <OwnMarker position={ownPosition} color={colors.primary} />}
         {!match && overlay && imageUri !== null && isOverlayWithinMap(overlay) && (
           <FieldOverlay imageUri={imageUri} overlay={overlay} hasOutline />
         )}

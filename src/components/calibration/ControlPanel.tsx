@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radius, spacing } from '../../styles';
 import { FooterBar } from '../common';
 
-const MAX_HEIGHT_FRACTION = 0.58;
+const MAX_HEIGHT_FRACTION = 0.625;
 
 export interface ControlPanelProps {
   buttons: ReactNode;

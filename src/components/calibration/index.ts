@@ -1,5 +1,6 @@
 export { CalibrationMap, type CalibrationMapProps } from './CalibrationMap';
 export { CalibrationTopBar, type CalibrationTopBarProps } from './CalibrationTopBar';
+export { DistantOverlayHint, type DistantOverlayHintProps } from './DistantOverlayHint';
 export { MatchPanel, type MatchPanelProps } from './MatchPanel';
 export { NoImagePanel, type NoImagePanelProps } from './NoImagePanel';
 export { SettingsPanel, type SettingsPanelProps } from './SettingsPanel';

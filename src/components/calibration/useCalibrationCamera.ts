@@ -1,4 +1,4 @@
-/** The calibration map's camera. A framed overlay stays framed while the panel resizes the map. */
+/** The calibration map's camera. It keeps its subject in view until the user moves the map. */
 
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
@@ -11,6 +11,8 @@ import {
 import type { MapViewHandle } from '../../services/device/types';
 import { convertToLatLng, convertToPosition, FIELD_ZOOM } from '../map';
 
+/** Lets the center be read right after a move. A duration of 0 would mean the default of 500 ms. */
+const INSTANT_MOVE = { duration: 1 };
 const FRAME_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
 /** Android throws if the padding leaves no area to fit into, as under a keyboard. */
 const MIN_FRAME_HEIGHT = 64;
@@ -20,50 +22,62 @@ export interface CameraBindings {
   mapRef: RefObject<MapViewHandle | null>;
   onReady: () => void;
   onGestureStart: () => void;
+  onCameraIdle: () => void;
   onVisibleHeightChange: (height: number) => void;
 }
 
 export interface CalibrationCamera {
   bindings: CameraBindings;
+  /** Where the camera last stopped. */
+  idleCenter: Position | null;
   frameOverlay: (geometry: OverlayGeometry) => void;
   moveCamera: (center: Position, zoom?: number) => void;
   /** Does not call `onRead` if the map is unmounted before it answers. */
   readCamera: (onRead: (center: Position, zoom: number) => void) => void;
 }
 
-export function useCalibrationCamera(initialGeometry: OverlayGeometry | null): CalibrationCamera {
+export function useCalibrationCamera(
+  initialSubject: OverlayGeometry | Position | null
+): CalibrationCamera {
   const mapRef = useRef<MapViewHandle>(null);
-  const [framedGeometry, setFramedGeometry] = useState(initialGeometry);
+  const [subject, setSubject] = useState(initialSubject);
+  const [idleCenter, setIdleCenter] = useState<Position | null>(null);
   const [isReady, setIsReady] = useState(false);
   const [visibleHeight, setVisibleHeight] = useState(0);
 
   useEffect(() => {
-    if (!isReady || visibleHeight < MIN_FRAME_HEIGHT) return;
-    if (framedGeometry && isOverlayWithinMap(framedGeometry)) {
-      const corners = calculateOverlayCorners(framedGeometry).map(convertToLatLng);
+    if (!isReady || !subject || visibleHeight < MIN_FRAME_HEIGHT) return;
+    if ('lat' in subject) {
+      mapRef.current?.animateCamera({ center: convertToLatLng(subject) }, INSTANT_MOVE);
+    } else if (isOverlayWithinMap(subject)) {
+      const corners = calculateOverlayCorners(subject).map(convertToLatLng);
       mapRef.current?.fitToCoordinates(corners, { edgePadding: FRAME_PADDING, animated: false });
     }
-  }, [framedGeometry, isReady, visibleHeight]);
+  }, [subject, isReady, visibleHeight]);
+
+  function readCamera(onRead: (center: Position, zoom: number) => void): void {
+    mapRef.current?.getCamera().then(
+      ({ center, zoom = FIELD_ZOOM }) => onRead(convertToPosition(center), zoom),
+      () => undefined
+    );
+  }
 
   return {
     bindings: {
       mapRef,
       onReady: () => setIsReady(true),
-      onGestureStart: () => setFramedGeometry(null),
+      onGestureStart: () => setSubject(null),
+      onCameraIdle: () => readCamera((center) => setIdleCenter(center)),
       onVisibleHeightChange: setVisibleHeight,
     },
-    frameOverlay: (geometry) => setFramedGeometry({ ...geometry }),
+    idleCenter,
+    frameOverlay: (geometry) => setSubject({ ...geometry }),
     moveCamera: (center, zoom) => {
-      setFramedGeometry(null);
-      // Android reads `zoom` if the key exists. The move is instant so that the center can be read at once.
+      setSubject(null);
+      // Android reads `zoom` if the key exists.
       const camera = { center: convertToLatLng(center), ...(zoom !== undefined && { zoom }) };
-      mapRef.current?.animateCamera(camera, { duration: 1 });
+      mapRef.current?.animateCamera(camera, INSTANT_MOVE);
     },
-    readCamera: (onRead) => {
-      mapRef.current?.getCamera().then(
-        ({ center, zoom = FIELD_ZOOM }) => onRead(convertToPosition(center), zoom),
-        () => undefined
-      );
-    },
+    readCamera,
   };
 }

@@ -10,7 +10,7 @@ import { removeLastMatchPoint, type LandmarkMatch } from '../../core/overlay';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLiveOperation } from '../../hooks/useLiveOperation';
-import { useOverlayDraft } from '../../hooks/useOverlayDraft';
+import { createDefaultOverlay, useOverlayDraft } from '../../hooks/useOverlayDraft';
 import { useOverlayImage } from '../../hooks/useOverlayImage';
 import { useOverlayUpload } from '../../hooks/useOverlayUpload';
 import { useOwnFix } from '../../hooks/useOwnFix';
@@ -38,9 +38,12 @@ function LoadedCalibration({
   const ownFix = useOwnFix();
   const savedImage = useOverlayImage(operation.overlay);
   const draft = useOverlayDraft(operation.overlay);
-  const camera = useCalibrationCamera(operation.overlay);
+  const camera = useCalibrationCamera(operation.overlay ?? ownFix);
   const upload = useOverlayUpload(operation.id, (image, localUri) =>
-    camera.readCamera((center) => camera.frameOverlay(draft.stageImage(image, localUri, center)))
+    camera.readCamera((center) => {
+      draft.stageImage(image, localUri, center);
+      if (!draft.overlay) camera.frameOverlay(createDefaultOverlay(image, center));
+    })
   );
   const { mutate: publishOverlay, isPending } = usePublishOverlay(operation.id);
   const { showFailure, hideFailure } = useRetryToast(draft.isDirty && draft.overlay);

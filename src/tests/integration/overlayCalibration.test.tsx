@@ -83,6 +83,12 @@ describe('editing the calibration', () => {
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('50.000000');
   });
 
+  it('should say where the overlay is after the camera has left it', async () => {
+    fireEvent(screen.getByTestId('calibration-map'), 'regionChangeComplete');
+
+    expect(await screen.findByText(/^Your image is 72\.\d\d km away/)).toBeOnTheScreen();
+  });
+
   it('should not give the map an overlay that crosses the antimeridian', async () => {
     await fillField('Longitude', '180');
 

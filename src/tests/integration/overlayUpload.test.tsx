@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { encodeOverlayImage, pickImage } from '../../services/imagePicking';
 import { apiMock, getRequests } from '../apiMock';
 import { buildErrorResponse } from '../factories';
-import { pressButton } from '../userActions';
+import { fillField, pressButton } from '../userActions';
 import {
   getPreviewProps,
   getSavedBodies,
@@ -138,6 +138,20 @@ describe('uploading an overlay image', () => {
       uri: 'file:///encoded.png',
     });
     expect(pickImage).toHaveBeenCalledTimes(1);
+  });
+
+  it('should keep edits made between a failure and Retry', async () => {
+    apiMock.onPost(UPLOAD_URL).networkError();
+    await renderCalibration();
+    await pressButton('Replace image');
+    await screen.findByText(/^Upload failed/);
+    await fillField('Latitude', '48');
+    apiMock.onPost(UPLOAD_URL).reply(200, STAGED_IMAGE);
+
+    await pressButton('Retry');
+    await waitFor(() => expect(getPreviewProps().image.uri).toBe('file:///encoded.png'));
+
+    expect(await screen.findByLabelText('Latitude')).toHaveDisplayValue('48.000000');
   });
 
   it('should open the picker on Retry after the server refused the file', async () => {
