@@ -6,6 +6,8 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.squadgrid';
 const BRAND_NAVY = '#0D2137';
+const LOCATION_PURPOSE =
+  'Squadgrid shows your position to your team while you are in an operation.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
@@ -23,6 +25,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // expo-task-manager schedules persisted jobs, which crash without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_NAVY },
   },
   experiments: { reactCompiler: true },
@@ -36,11 +40,13 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Squadgrid shows your position to your team while you are in an operation.',
-        locationAlwaysAndWhenInUsePermission: false,
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        // Never requested, but the App Store requires a description for every API that is linked.
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        motionUsagePermission: 'Squadgrid does not use your motion or fitness data.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        isAndroidForegroundServiceEnabled: true,
+        isIosBackgroundLocationEnabled: true,
       },
     ],
     [
