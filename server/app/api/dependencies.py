@@ -11,7 +11,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.context import AppContext
 from app.models import OperationRecord
 from app.realtime.hub import RealtimeHub
-from app.services.access import Member, require_active_operation, require_commander, require_member
+from app.services.access import (
+    Member,
+    Membership,
+    require_active_operation,
+    require_commander,
+    require_member,
+    require_membership,
+)
 from app.services.devices import Device
 from app.services.tokens import verify_token
 
@@ -69,6 +76,14 @@ async def authorize_member(
     return await require_member(session, operation, device.uid)
 
 
-# Both lock the operation, so a route's write cannot race with its end.
+async def load_membership(
+    device: CurrentDevice, operation_id: OperationId, session: Session
+) -> Membership:
+    return await require_membership(session, device.uid, operation_id)
+
+
+CurrentMembership = Annotated[Membership, Depends(load_membership)]
+
+# These two lock the operation, so a route's write cannot race with its end.
 CommandedOperation = Annotated[OperationRecord, Depends(authorize_commander)]
 CurrentMember = Annotated[Member, Depends(authorize_member)]

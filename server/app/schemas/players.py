@@ -37,8 +37,14 @@ class Player(Schema):
 
 
 class PositionReport(Schema):
-    """Payload of `pos`."""
+    """Payload of `pos`, and of a position sent over HTTP."""
 
     lat: Latitude
     lng: Longitude
     accuracy_m: float = Field(strict=True, ge=0, le=1_000_000)
+
+
+class PositionReceipt(Schema):
+    """Response to a position sent over HTTP."""
+
+    server_time: datetime

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,6 +24,17 @@ _UNLOCKED_UNIT_IDS = (
     .join(UnitRecord)
     .where(UnlockRecord.player_id == PlayerRecord.id, UnitRecord.force_id != PlayerRecord.force_id)
     .scalar_subquery()
+)
+
+# Built once, because it runs for every position that arrives over HTTP.
+_MEMBERSHIP_QUERY = (
+    select(PlayerRecord, _UNLOCKED_UNIT_IDS)
+    .join(OperationRecord)
+    .where(
+        PlayerRecord.uid == any_(bindparam("uids", type_=ARRAY(Uuid))),
+        IS_MEMBER,
+        IS_ACTIVE_OPERATION,
+    )
 )
 
 
@@ -81,11 +92,7 @@ def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:
 
 async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dict[UUID, Membership]:
     """Return the membership of each of `uids` that has one, in a single query."""
-    rows = await session.exec(
-        select(PlayerRecord, _UNLOCKED_UNIT_IDS)
-        .join(OperationRecord)
-        .where(col(PlayerRecord.uid).in_(uids), IS_MEMBER, IS_ACTIVE_OPERATION)
-    )
+    rows = await session.exec(_MEMBERSHIP_QUERY, params={"uids": list(uids)})
     return {
         player.uid: Membership(
             uid=player.uid,
@@ -154,6 +161,14 @@ async def may_see_overlay(session: AsyncSession, operation: OperationRecord, uid
         PlayerRecord.operation_id == operation.id, PlayerRecord.uid == uid, IS_MEMBER
     )
     return (await session.exec(member_query)).first() is not None
+
+
+async def require_membership(session: AsyncSession, uid: UUID, operation_id: UUID) -> Membership:
+    """Return the membership of `uid` in `operation_id`, without locking anything."""
+    membership = (await load_memberships(session, [uid])).get(uid)
+    if membership is None or membership.operation_id != operation_id:
+        raise await explain_missing_membership(session, operation_id)
+    return membership
 
 
 async def explain_missing_membership(session: AsyncSession, operation_id: UUID) -> ServiceError:

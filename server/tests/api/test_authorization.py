@@ -9,7 +9,7 @@ from app.openapi import build_document
 from tests.support.device_client import get_error
 
 OPEN_ROUTES = ["GET ", "POST /players"]
-MEMBER_ROUTES = ["POST /unlocks", "GET /overlay/images/{fileName}"]
+MEMBER_ROUTES = ["PUT /players/me/position", "POST /unlocks", "GET /overlay/images/{fileName}"]
 COMMANDER_ROUTES = ["POST /overlay/image", "PUT /overlay", "DELETE /overlay"]
 END_ROUTE = "POST /end"
 

@@ -109,3 +109,14 @@ async def test_background_task_emits_batches(game):
     await player.socket.wait_until(player.socket.get_position_rows)
 
     assert player.socket.get_position_rows() == [[1, 1_000_000, 2_000_000, 5]]
+
+
+async def test_timestamp_from_phone_is_ignored(game):
+    player = await game.connect_player()
+
+    await player.socket.call(
+        "pos", {"lat": 1, "lng": 2, "accuracyM": 5, "lastSeen": "2030-06-01T12:00:00Z"}
+    )
+
+    [stored_player] = (await player.socket.join(game.id))["players"]
+    assert (stored_player["lat"], stored_player["lastSeen"]) == (1, "2030-06-01T10:00:00Z")

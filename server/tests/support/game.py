@@ -54,6 +54,10 @@ class Game:
         await self.server.flush_events()
         return [sorted(row[0] for row in player.socket.get_position_rows()) for player in players]
 
+    async def put_position(self, device, lat=49.6, lng=14.2):
+        body = {"lat": lat, "lng": lng, "accuracyM": 5}
+        return await device.http.put(f"{self.path}/players/me/position", json=body)
+
     async def unlock(self, device, unit, password=UNIT_PASSWORD):
         body = {"unitId": self.unit_ids[unit], "passwordHash": hash_password(password)}
         return await device.http.post(f"{self.path}/unlocks", json=body)

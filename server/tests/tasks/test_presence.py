@@ -80,3 +80,28 @@ async def test_rejoin_does_not_present_stale_position_as_current(server, game):
     rejoined_player = get_body(await game.join(player))
 
     assert (rejoined_player["state"], rejoined_player["lat"]) == ("active", None)
+
+
+async def test_player_who_resends_one_position_stays_active_for_5_minutes(server, game):
+    [player] = await game.connect_players("BLUE/Alpha")
+
+    for _ in range(10):
+        await player.socket.send_position(49.6, 14.2)
+        server.clock.advance(seconds=30)
+        await server.check_presence()
+
+    assert get_states(player.socket, player) == []
+
+
+async def test_last_known_position_reaches_only_those_who_may_see_it(server, game):
+    stale_player, *viewers = await game.connect_players(
+        "BLUE/Beta", "BLUE/Alpha", "RED/Alpha", "RED/Alpha"
+    )
+    await game.unlock(viewers[1], "BLUE/Beta")
+    await stale_player.socket.send_position(49.654321, 14.2)
+    server.clock.advance(minutes=4)
+    await server.check_presence()
+
+    traffic = [str([await viewer.socket.join(game.id), viewer.socket.events]) for viewer in viewers]
+
+    assert ["49.654321" in text for text in traffic] == [True, True, False]

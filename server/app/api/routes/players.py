@@ -1,7 +1,14 @@
 from fastapi import APIRouter
 
-from app.api.dependencies import Context, CurrentDevice, Hub, OperationId, Session
-from app.schemas.players import Player, PlayerCreate
+from app.api.dependencies import (
+    Context,
+    CurrentDevice,
+    CurrentMembership,
+    Hub,
+    OperationId,
+    Session,
+)
+from app.schemas.players import Player, PlayerCreate, PositionReceipt, PositionReport
 from app.services import players
 
 router = APIRouter(prefix="/operations/{id}/players", tags=["players"])
@@ -20,3 +27,12 @@ async def join_operation(
     result = await players.join_operation(context, session, device, operation_id, body)
     await hub.publish_membership_changes(device.uid, result.changes)
     return players.describe_player(result.player)
+
+
+@router.put("/me/position")
+async def report_position(
+    membership: CurrentMembership, body: PositionReport, context: Context, hub: Hub
+) -> PositionReceipt:
+    """Publish a position like `pos`, for a phone that shares in the background without a socket."""
+    hub.player_feed.queue_position(membership, body)
+    return PositionReceipt(server_time=context.get_time())
