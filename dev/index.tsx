@@ -4,6 +4,7 @@ import './browser/phoneText.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
+import { registerBackgroundSharing } from '../src/state/backgroundSharing';
 import { browserDevice } from './browser/browserDevice';
 import { PreviewPage } from './browser/PreviewPage';
 
@@ -11,4 +12,9 @@ const MAX_PHONE_SHORT_SIDE = 500;
 
 const isPhoneSize = Math.min(window.innerWidth, window.innerHeight) <= MAX_PHONE_SHORT_SIDE;
 
-registerRootComponent(() => (isPhoneSize ? <App device={browserDevice} /> : <PreviewPage />));
+if (isPhoneSize) {
+  registerBackgroundSharing(browserDevice);
+  registerRootComponent(() => <App device={browserDevice} />);
+} else {
+  registerRootComponent(PreviewPage);
+}

@@ -25,6 +25,7 @@ const CHOICE_GROUPS = [
       servicesOff: 'Switched off',
     },
   },
+  { field: 'screen', title: 'Screen', labels: { on: 'On', off: 'Off, in a pocket' } },
 ] as const;
 
 export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
@@ -55,6 +56,18 @@ export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
           <div className="gps-position" />
         </LeafletMarker>
       </LeafletMapView>
+      <fieldset>
+        <legend>Compass</legend>
+        <input
+          type="range"
+          aria-label="Heading"
+          max={355}
+          step={5}
+          defaultValue={gpsState.headingDegrees ?? 0}
+          onChange={({ target }) => onChange({ headingDegrees: target.valueAsNumber })}
+        />
+        {gpsState.headingDegrees}°
+      </fieldset>
       {CHOICE_GROUPS.map(({ field, title, labels }) => (
         <fieldset key={field}>
           <legend>{title}</legend>
@@ -63,6 +76,7 @@ export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
               <input
                 type="radio"
                 name={field}
+                value={value}
                 checked={gpsState[field] === value}
                 onChange={() => onChange({ [field]: value })}
               />

@@ -46,3 +46,8 @@
   border-radius: 50%;
   background: #c05621;
 }
+
+.preview-page:has([name='screen'][value='off']:checked) iframe {
+  filter: brightness(0.1);
+  pointer-events: none;
+}

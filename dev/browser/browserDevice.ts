@@ -5,7 +5,7 @@ import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletOverlay } from './map/LeafletOverlay';
 import { LeafletCircle, LeafletPolyline } from './map/LeafletShapes';
-import { simulatedLocationService } from './simulatedLocationService';
+import { createSimulatedLocationTask, simulatedLocationService } from './simulatedLocationService';
 import { CONFIG_STORAGE_KEY, readStoredObject } from './storedObject';
 
 export const browserDevice: DeviceServices = {
@@ -22,6 +22,7 @@ export const browserDevice: DeviceServices = {
     Overlay: LeafletOverlay,
   },
   location: simulatedLocationService,
+  locationTask: createSimulatedLocationTask(),
   imageCache: browserImageCache,
   createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
   // React already logs the error to the browser's console.

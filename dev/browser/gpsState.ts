@@ -5,9 +5,12 @@ export interface GpsState {
   lat: number;
   lng: number;
   accuracyM: number;
+  headingDegrees: number | null;
   /** `lost` is silent, as under trees. `failed` also ends the watcher with an error. */
   signal: 'available' | 'lost' | 'failed';
   access: LocationAccess;
+  /** With the screen off the app is in the background, where only the location task gets fixes. */
+  screen: 'on' | 'off';
 }
 
 declare global {
@@ -21,8 +24,10 @@ export const DEFAULT_GPS_STATE: GpsState = {
   lat: 49.6002,
   lng: 14.1987,
   accuracyM: 4,
+  headingDegrees: 40,
   signal: 'available',
   access: 'granted',
+  screen: 'on',
 };
 
 export function readGpsState(): GpsState {

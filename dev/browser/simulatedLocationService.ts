@@ -1,13 +1,20 @@
 import type { LocationFix } from '../../src/core/location';
-import type { LocationService } from '../../src/services/device/types';
+import type { LocationService, LocationTask } from '../../src/services/device/types';
 import { readGpsState, writeGpsState } from './gpsState';
 
 const FIX_INTERVAL_MS = 1_000;
+const HEADING_INTERVAL_MS = 250;
+
+// `AppState` is derived from this property in a browser.
+Object.defineProperty(document, 'visibilityState', {
+  get: () => (readGpsState().screen === 'on' ? 'visible' : 'hidden'),
+});
+writeGpsState({ screen: 'on' });
 
 window.updateGpsState = (changes) => {
   writeGpsState(changes);
-  if (changes.access !== undefined) {
-    // On a phone, access changes in the system settings, and the app then returns to the foreground.
+  // On a phone, access changes in the system settings, and the app then returns to the foreground.
+  if ('screen' in changes || 'access' in changes) {
     document.dispatchEvent(new Event('visibilitychange'));
   }
 };
@@ -35,7 +42,7 @@ export const simulatedLocationService: LocationService = {
   watchFixes: async (onFix, onError) => {
     const timer = setInterval(() => {
       const fix = measureFix();
-      if (fix !== null) {
+      if (fix !== null && readGpsState().screen === 'on') {
         onFix(fix);
       } else if (readGpsState().signal === 'failed') {
         clearInterval(timer);
@@ -44,7 +51,33 @@ export const simulatedLocationService: LocationService = {
     }, FIX_INTERVAL_MS);
     return { remove: () => clearInterval(timer) };
   },
+
+  watchHeading: async (onHeading) => {
+    const timer = setInterval(() => onHeading(readGpsState().headingDegrees), HEADING_INTERVAL_MS);
+    return { remove: () => clearInterval(timer) };
+  },
 };
+
+export function createSimulatedLocationTask(): LocationTask {
+  let runTask: (fixes: LocationFix[]) => Promise<void>;
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  return {
+    defineTask: (taskFunction) => {
+      runTask = taskFunction;
+    },
+    startTask: async () => {
+      clearInterval(timer);
+      timer = setInterval(() => {
+        const fix = measureFix();
+        if (fix !== null) {
+          void runTask([fix]);
+        }
+      }, FIX_INTERVAL_MS);
+    },
+    stopTask: async () => clearInterval(timer),
+  };
+}
 
 function measureFix(): LocationFix | null {
   const { lat, lng, accuracyM, signal, access } = readGpsState();

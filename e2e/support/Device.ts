@@ -16,13 +16,15 @@ export interface Device {
 export interface LaunchOptions {
   /** Makes the device the same account as a simulated player. */
   deviceId?: string;
+  /** Null means that the app has not asked yet, and asks on joining. The default is false. */
+  isBackgroundSharingEnabled?: boolean | null;
   gps?: Partial<GpsState>;
   config?: Partial<AppConfig>;
 }
 
 export async function launchDevice(
   context: BrowserContext,
-  { deviceId, gps = {}, config = {} }: LaunchOptions
+  { deviceId, isBackgroundSharingEnabled = false, gps = {}, config = {} }: LaunchOptions
 ): Promise<Device> {
   const setOffline = await installNetworkSwitch(context);
   await context.addInitScript(
@@ -37,6 +39,10 @@ export async function launchDevice(
     {
       [CONFIG_STORAGE_KEY]: config,
       [GPS_STORAGE_KEY]: gps,
+      'squadgrid.settings': {
+        version: 1,
+        state: { isBackgroundSharingEnabled, isKeepAwakeEnabled: false },
+      },
       ...(deviceId && {
         'squadgrid.profile': {
           version: 1,

@@ -44,11 +44,25 @@ void it('should put the Maps key in Info.plist', () => {
   assert.equal(ios.infoPlist.GMSApiKey, 'ios-maps-key');
 });
 
-for (const permission of ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']) {
+for (const permission of [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'RECEIVE_BOOT_COMPLETED',
+]) {
   void it(`should declare ${permission} on Android`, () => {
     assert.ok(hasAndroidPermission(permission));
   });
 }
+
+void it('should not declare ACCESS_BACKGROUND_LOCATION, which a foreground service does not need', () => {
+  assert.equal(hasAndroidPermission('ACCESS_BACKGROUND_LOCATION'), false);
+});
+
+void it('should declare the location background mode on iOS', () => {
+  assert.ok(ios.infoPlist.UIBackgroundModes?.includes('location'));
+});
 
 void it('should explain the use of location on iOS', () => {
   assert.match(String(ios.infoPlist.NSLocationWhenInUseUsageDescription), /position to your team/);
