@@ -8,6 +8,8 @@ import { useCallsignForm } from '../hooks/useCallsignForm';
 
 export interface EditCallsignScreenProps {
   callsign: string;
+  /** How the current operation shows the player; undefined outside an operation. */
+  displayCallsign?: string;
   onDirtyChange: (isDirty: boolean) => void;
   onSave: (callsign: string) => void;
   onBack: () => void;
@@ -15,6 +17,7 @@ export interface EditCallsignScreenProps {
 
 export function EditCallsignScreen({
   callsign,
+  displayCallsign,
   onDirtyChange,
   onSave,
   onBack,
@@ -32,10 +35,12 @@ export function EditCallsignScreen({
       onBack={onBack}
     >
       <CallsignField form={form} autoFocus />
-      <Notice
-        icon="information-circle-outline"
-        message="A new callsign is used from the next time you join an operation."
-      />
+      {displayCallsign !== undefined && (
+        <Notice
+          icon="information-circle-outline"
+          message={`You stay ${displayCallsign} in this operation. To use a new callsign here, leave and join again.`}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -46,8 +46,19 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: 'phone-portrait-outline',
         title: 'While the app is open',
+        description: 'On every screen, from joining until you leave or the operation ends.',
+      },
+      {
+        icon: 'radio-outline',
+        title: 'With the screen off, if you agree',
         description:
-          'Close the app or lock your phone, and your marker disappears after about a minute.',
+          '“Share with screen off” in Settings keeps sharing until you close the app, for at most 12 hours after you last had it open.',
+      },
+      {
+        icon: 'pin-outline',
+        title: 'If your phone stops sending',
+        description:
+          'Your marker disappears after about a minute. Those who saw it can look up your last position until it is deleted.',
       },
     ],
   },

@@ -1,12 +1,16 @@
-/** The player's profile and facts about the app. */
+/** The player's profile and preferences, and facts about the app. */
 
 import type { JSX } from 'react';
 
-import { Card, Icon, ListRow, ScreenLayout, Section } from '../components/common';
+import { Card, Icon, ListRow, ScreenLayout, Section, SwitchRow } from '../components/common';
 
 export interface SettingsScreenProps {
   callsign: string;
   version: string;
+  isBackgroundSharingEnabled: boolean;
+  isKeepAwakeEnabled: boolean;
+  onBackgroundSharingChange: (isEnabled: boolean) => void;
+  onKeepAwakeChange: (isEnabled: boolean) => void;
   onEditCallsign: () => void;
   onOpenPrivacy: () => void;
   onBack: () => void;
@@ -15,6 +19,10 @@ export interface SettingsScreenProps {
 export function SettingsScreen({
   callsign,
   version,
+  isBackgroundSharingEnabled,
+  isKeepAwakeEnabled,
+  onBackgroundSharingChange,
+  onKeepAwakeChange,
   onEditCallsign,
   onOpenPrivacy,
   onBack,
@@ -28,6 +36,24 @@ export function SettingsScreen({
             description={callsign}
             leading={<Icon name="person-outline" />}
             onPress={onEditCallsign}
+          />
+        </Card>
+      </Section>
+      <Section label="In the field">
+        <Card hasDividers>
+          <SwitchRow
+            title="Share with screen off"
+            description="Lets your team see you with the phone in your pocket."
+            leading={<Icon name="radio-outline" />}
+            value={isBackgroundSharingEnabled}
+            onValueChange={onBackgroundSharingChange}
+          />
+          <SwitchRow
+            title="Keep screen on"
+            description="While the field map is open."
+            leading={<Icon name="sunny-outline" />}
+            value={isKeepAwakeEnabled}
+            onValueChange={onKeepAwakeChange}
           />
         </Card>
       </Section>

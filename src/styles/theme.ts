@@ -15,6 +15,7 @@ export const colors = {
   tint: '#E6EDF6',
   divider: '#DDE4EC',
   inputBorder: '#B9C6D6',
+  switchTrack: '#8795A8',
   scrim: 'rgba(8, 18, 31, 0.62)',
 
   text: '#14202E',

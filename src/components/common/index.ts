@@ -17,6 +17,7 @@ export { Section, type SectionProps } from './Section';
 export { SectionLabel, type SectionLabelProps } from './SectionLabel';
 export { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export { StateMessage, type StateMessageProps } from './StateMessage';
+export { SwitchRow, type SwitchRowProps } from './SwitchRow';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable, type TouchableProps } from './Touchable';

@@ -1,3 +1,4 @@
+export { BackgroundSharingSheet, type BackgroundSharingSheetProps } from './BackgroundSharingSheet';
 export {
   isLocationBlocked,
   LocationAccessSheet,

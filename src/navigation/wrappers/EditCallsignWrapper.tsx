@@ -4,6 +4,7 @@ import { useState, type JSX } from 'react';
 
 import { DiscardDialog } from '../../components/form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOwnPlayer } from '../../hooks/useLiveOperation';
 import { EditCallsignScreen } from '../../screens/EditCallsignScreen';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useProfileStore } from '../../state/profileStore';
@@ -12,6 +13,7 @@ import type { RouteProps } from '../types';
 export function EditCallsignWrapper({ navigation }: RouteProps<'EditCallsign'>): JSX.Element {
   const callsign = useProfileStore((profile) => profile.callsign ?? '');
   const setCallsign = useProfileStore((profile) => profile.setCallsign);
+  const ownPlayer = useOwnPlayer();
   const [isDirty, setIsDirty] = useState(false);
   const discardGuard = useDiscardGuard(isDirty);
 
@@ -25,6 +27,7 @@ export function EditCallsignWrapper({ navigation }: RouteProps<'EditCallsign'>):
     <>
       <EditCallsignScreen
         callsign={callsign}
+        displayCallsign={ownPlayer?.displayCallsign}
         onDirtyChange={setIsDirty}
         onSave={handleSave}
         onBack={navigation.goBack}
