@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, joinOperation, test } from '../support';
 
 test('Callsign on first launch', async ({ openDevice }) => {
   const { page } = await openDevice();
@@ -31,6 +31,8 @@ test('Settings and its pages', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Who sees my position' }).click();
   await expect(page.getByRole('heading', { name: 'Who sees my position' })).toBeVisible();
   await captureScreen(page, 'settings/privacy');
+  await page.getByText('Crash reports').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/privacy-scrolled');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: /^Callsign/ }).click();
@@ -40,4 +42,24 @@ test('Settings and its pages', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
   await captureScreen(page, 'callsign/discard-confirmation');
+});
+
+test('background sharing question, then Settings in an operation', async ({
+  openDevice,
+  simulator,
+}) => {
+  await simulator.createOperation();
+  const { page } = await openDevice({ callsign: 'Viper-1', isBackgroundSharingEnabled: null });
+  await joinOperation(page);
+  await expect(page.getByRole('heading', { name: 'Share with screen off?' })).toBeVisible();
+  await captureScreen(page, 'settings/background-sharing-question');
+
+  await page.getByRole('button', { name: 'Share with screen off' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('switch', { name: 'Share with screen off' })).toBeChecked();
+  await captureScreen(page, 'settings/background-sharing-on');
+
+  await page.getByRole('button', { name: /^Callsign/ }).click();
+  await expect(page.getByText('You stay Viper-1 in this operation')).toBeVisible();
+  await captureScreen(page, 'callsign/editing-in-operation');
 });

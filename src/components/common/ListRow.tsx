@@ -13,6 +13,8 @@ export interface ListRowProps {
   description?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Set on a row that shows and hides the rows below it. */
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
@@ -21,6 +23,7 @@ export function ListRow({
   description,
   leading,
   trailing,
+  isExpanded,
   onPress,
 }: ListRowProps): JSX.Element {
   const content = (
@@ -39,7 +42,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={styles.row}>
       {content}
       {!trailing && <Icon name="chevron-forward" size={20} color={colors.textSecondary} />}
     </Touchable>

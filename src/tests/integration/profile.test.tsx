@@ -4,9 +4,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { useProfileStore } from '../../state/profileStore';
 import { apiMock } from '../apiMock';
-import { buildOperationPage } from '../factories';
+import { buildOperationPage, buildPlayer, buildSnapshot } from '../factories';
 import { renderWithServices } from '../renderWithServices';
 import { fillField, pressButton } from '../userActions';
 
@@ -73,6 +74,15 @@ describe('changing the callsign', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Callsign' })).toHaveTextContent(/Żubr/);
+  });
+
+  it('should say that the current operation keeps the old callsign', async () => {
+    const players = [buildPlayer({ displayCallsign: 'Viper-1-2' })];
+    useLiveOperationStore.getState().applySnapshot(buildSnapshot({ players }));
+
+    await openCallsignEditor();
+
+    expect(screen.getByText(/^You stay Viper-1-2 in this operation/)).toBeOnTheScreen();
   });
 
   it('should go back without a question when nothing was edited', async () => {
