@@ -1,4 +1,5 @@
 import type { ExitReason } from '../services/api/errors';
+import { deleteOperationCache } from '../services/storage/operationCache';
 import { useLiveOperationStore } from './liveOperationStore';
 import { useSessionStore } from './sessionStore';
 
@@ -8,5 +9,7 @@ export function exitOperation(reason: ExitReason): void {
   if (session !== null) {
     const operationName = useLiveOperationStore.getState().operation?.name ?? null;
     closeSession({ reason, operationName });
+    // The background task has no React tree in which `useOperationCache` could do this.
+    deleteOperationCache();
   }
 }

@@ -4,14 +4,15 @@ import { randomUUID } from 'expo-crypto';
 
 import { useProfileStore } from './profileStore';
 import { useSessionStore } from './sessionStore';
+import { useSettingsStore } from './settingsStore';
+import { useSharingLeaseStore } from './sharingLeaseStore';
 
-const PERSISTED_STORES = [useProfileStore, useSessionStore];
+// The profile is last, so a `deviceId` in memory means that every store is loaded.
+const PERSISTED_STORES = [useSessionStore, useSettingsStore, useSharingLeaseStore, useProfileStore];
 
-/**
- * Resolves to the `deviceId`, which the first launch generates. Rejects if storage cannot be
- * read, since continuing with defaults would overwrite the device's identity.
- */
-export async function loadPersistedState(): Promise<{ deviceId: string }> {
+let pendingLoad: Promise<{ deviceId: string }> | null = null;
+
+async function hydrateStores(): Promise<{ deviceId: string }> {
   for (const { persist } of PERSISTED_STORES) {
     await persist.rehydrate();
     if (!persist.hasHydrated()) {
@@ -26,4 +27,16 @@ export async function loadPersistedState(): Promise<{ deviceId: string }> {
   const deviceId = randomUUID();
   profile.setDeviceId(deviceId);
   return { deviceId };
+}
+
+/**
+ * Resolves to the `deviceId`, which the first launch generates. Rejects if storage cannot be
+ * read, since continuing with defaults would overwrite the device's identity.
+ */
+export function loadPersistedState(): Promise<{ deviceId: string }> {
+  // The app and the location task may call at once, and zustand abandons an overtaken hydration.
+  pendingLoad ??= hydrateStores().finally(() => {
+    pendingLoad = null;
+  });
+  return pendingLoad;
 }

@@ -12,6 +12,7 @@ import type {
   Overlay,
   Player,
   PlayersEvent,
+  PositionReceipt,
   Unit,
 } from '../services/api/schema.generated';
 
@@ -64,6 +65,7 @@ export function buildOperation(overrides: Partial<Operation> = {}): Operation {
 
 export function buildOverlay(overrides: Partial<Overlay> = {}): Overlay {
   return {
+    operationId: 'operation-1',
     imagePath: '/operations/operation-1/overlay/images/image-1.png',
     imageWidthPx: 2048,
     imageHeightPx: 1536,
@@ -122,6 +124,10 @@ export function buildPlayersEvent(overrides: Partial<PlayersEvent> = {}): Player
     removedPlayerNumbers: [],
     ...overrides,
   };
+}
+
+export function buildPositionReceipt(overrides: Partial<PositionReceipt> = {}): PositionReceipt {
+  return { serverTime: SERVER_TIME, ...overrides };
 }
 
 export function buildErrorResponse(code: ErrorCode): ErrorResponse {

@@ -10,6 +10,7 @@ import { buildFix } from './factories';
 /** A still phone with GPS reception: a request yields a new fix, and the watcher is silent. */
 export function createFakeLocationService(access: LocationAccess = 'granted') {
   const watchers = new Set<{ onFix: (fix: LocationFix) => void; onError: () => void }>();
+  const headingListeners = new Set<(headingDegrees: number | null) => void>();
   return {
     getAccess: jest.fn(async () => access),
     requestAccess: jest.fn(async () => access),
@@ -20,13 +21,32 @@ export function createFakeLocationService(access: LocationAccess = 'granted') {
       watchers.add(watcher);
       return { remove: () => watchers.delete(watcher) };
     }),
+    watchHeading: jest.fn(async (onHeading) => {
+      headingListeners.add(onHeading);
+      return { remove: () => headingListeners.delete(onHeading) };
+    }),
 
+    emitHeading: (degrees: number | null) =>
+      headingListeners.forEach((listener) => listener(degrees)),
     emitFix: (fix: LocationFix) => watchers.forEach(({ onFix }) => onFix(fix)),
     failWatchers() {
       watchers.forEach(({ onError }) => onError());
       watchers.clear();
     },
     getWatcherCount: () => watchers.size,
+  };
+}
+
+export function createFakeLocationTask() {
+  let isRunning = false;
+  let definedTask: (fixes: LocationFix[]) => Promise<void>;
+  return {
+    defineTask: jest.fn((runTask) => void (definedTask = runTask)),
+    startTask: jest.fn(async () => void (isRunning = true)),
+    stopTask: jest.fn(async () => void (isRunning = false)),
+
+    deliverFixes: (fixes: LocationFix[]) => definedTask(fixes),
+    isRunning: () => isRunning,
   };
 }
 
@@ -84,6 +104,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     config: { apiUrl: 'http://api.test', hasMapsKey: true, version: '1.2.3' },
     map: createFakeMap(),
     location: createFakeLocationService(),
+    locationTask: createFakeLocationTask(),
     secureStorage: createFakeSecureStorage(),
     createFilePart: jest.fn(async ({ uri, type }) => new Blob([uri], { type })),
     imageCache: createFakeImageCache(),

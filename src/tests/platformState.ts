@@ -17,6 +17,7 @@ export function setNetworkConnected(isConnected: boolean) {
 
 export function resetPlatformState() {
   AppState.currentState = 'active';
+  appStateListeners.clear();
   jest.mocked(AppState.addEventListener).mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -9,9 +9,11 @@ export interface LocationFix extends Position {
 }
 
 const FIX_LIFETIME_MS = 20_000;
+/** GPS is lost if a requested fix takes longer than this. */
+export const FIX_REQUEST_TIMEOUT_MS = 10_000;
 
 /**
- * Returns the time until `fix` must be replaced, or 0 if it has expired.
+ * Returns the time until `fix` must be replaced, or 0 if it has expired or is invalid.
  *
  * Receivers stamp a fix with either the phone's clock or satellite time. These differ on a phone
  * whose clock is wrong, so the age is measured against the nearer of the two clocks.
@@ -21,6 +23,10 @@ export function calculateRemainingLifetimeMs(
   deviceNowMs: number,
   serverNowMs: number
 ): number {
+  // iOS marks an invalid fix with a negative accuracy.
+  if (fix.accuracyM < 0) {
+    return 0;
+  }
   const ageMs = Math.min(
     Math.abs(deviceNowMs - fix.timestampMs),
     Math.abs(serverNowMs - fix.timestampMs)

@@ -1,5 +1,6 @@
 export type { LocationAccess } from './access';
-export { calculateRemainingLifetimeMs, type LocationFix } from './fix';
+export { calculateRemainingLifetimeMs, FIX_REQUEST_TIMEOUT_MS, type LocationFix } from './fix';
+export { applyJumpFilter, INITIAL_JUMP_FILTER_STATE } from './jumpFilter';
 export {
   getLinkStatus,
   isLinkInterrupted,
@@ -8,3 +9,4 @@ export {
   type LinkStatus,
 } from './linkStatus';
 export { calculatePublishDelayMs, type SentPosition } from './publishingRule';
+export { isLeaseRenewalDue, isLeaseValid, type SharingLease } from './sharingLease';

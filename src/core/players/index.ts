@@ -1,2 +1,2 @@
-export { applyPlayerBatch, indexPlayers } from './livePlayers';
-export { getMarkerPlayers } from './markerVisibility';
+export { applyPlayerBatch, indexPlayers, type LivePlayer } from './livePlayers';
+export { getMarkerPlayers, hasPosition } from './markerVisibility';

@@ -3,7 +3,9 @@
 import type { Position } from '../geo';
 import type { LivePlayer } from './livePlayers';
 
-function hasPosition<TPlayer extends LivePlayer>(player: TPlayer): player is TPlayer & Position {
+export function hasPosition<TPlayer extends LivePlayer>(
+  player: TPlayer
+): player is TPlayer & Position {
   return player.lat !== null && player.lng !== null;
 }
 

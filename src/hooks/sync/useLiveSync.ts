@@ -2,9 +2,11 @@
 
 import { useSessionStore } from '../../state/sessionStore';
 import { useIsForeground } from '../useIsForeground';
+import { useBackgroundSharing } from './useBackgroundSharing';
 import { useLeaveDelivery } from './useLeaveDelivery';
 import { useLobbyUpdates } from './useLobbyUpdates';
 import { useLocationTracking } from './useLocationTracking';
+import { useOperationCache } from './useOperationCache';
 import { useOperationChannel } from './useOperationChannel';
 import { useOverlayImageSync } from './useOverlayImageSync';
 import { usePositionPublisher } from './usePositionPublisher';
@@ -17,10 +19,12 @@ export function useLiveSync(): void {
 
   useLobbyUpdates();
   useOperationChannel(operationId, isForeground);
+  useOperationCache(operationId);
   useOverlayImageSync(operationId);
   useLeaveDelivery();
   useLocationTracking(operationId, isForeground);
   usePositionPublisher(isForeground);
+  useBackgroundSharing(operationId, isForeground);
   // Last, so that the hooks above have unsubscribed when it closes the socket deliberately.
   useRealtimeConnection(isForeground);
 }

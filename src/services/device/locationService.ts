@@ -6,7 +6,9 @@ import { Linking, Platform } from 'react-native';
 import type { LocationAccess, LocationFix } from '../../core/location';
 import type { LocationService } from './types';
 
-const LOCATION_OPTIONS: Location.LocationOptions = {
+const UNKNOWN_HEADING = -1;
+
+export const LOCATION_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   // Android combines the two intervals with AND, so the "5 s or 5 m" rule is applied in JavaScript.
   timeInterval: 1_000,
@@ -15,7 +17,7 @@ const LOCATION_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+export function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -66,6 +68,15 @@ export const locationService: LocationService = {
       LOCATION_OPTIONS,
       (location) => onFix(convertToFix(location)),
       onError
+    );
+  },
+
+  watchHeading(onHeading) {
+    return Location.watchHeadingAsync(
+      // Android reports a small negative angle where the magnetic declination is westerly.
+      ({ trueHeading }) =>
+        onHeading(trueHeading === UNKNOWN_HEADING ? null : (trueHeading + 360) % 360),
+      () => onHeading(null)
     );
   },
 };

@@ -6,6 +6,7 @@ import { readAppConfig } from './appConfig';
 import { reportCrash } from './crashReporting';
 import { imageCache } from './imageCache';
 import { locationService } from './locationService';
+import { locationTask } from './locationTask';
 import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
 
@@ -14,6 +15,7 @@ export function createPhoneDevice(): DeviceServices {
     config: readAppConfig(),
     map: { MapView, Marker, Polyline, Circle, Overlay },
     location: locationService,
+    locationTask,
     secureStorage,
     // React Native's FormData takes the descriptor itself and streams the file from disk.
     createFilePart: async (file) => file as unknown as Blob,

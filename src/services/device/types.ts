@@ -36,6 +36,18 @@ export interface LocationService {
   getCurrentFix(): Promise<LocationFix>;
   /** `onError` means that the watcher has ended and must be started again. */
   watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): Promise<Subscription>;
+  /** Reports degrees clockwise from true north, or null while unknown. */
+  watchHeading(onHeading: (headingDegrees: number | null) => void): Promise<Subscription>;
+}
+
+/** Location updates that continue in the background, with the system's indicator showing. */
+export interface LocationTask {
+  /** The system keeps JavaScript running until the promise of `runTask` settles. */
+  defineTask(runTask: (fixes: LocationFix[]) => Promise<void>): void;
+  /** Works only in the foreground. Restarts a task that is running. */
+  startTask(): Promise<void>;
+  /** Has no effect if the task is not running. */
+  stopTask(): Promise<void>;
 }
 
 export interface SecureStorage {
@@ -70,6 +82,7 @@ export interface DeviceServices {
   config: AppConfig;
   map: MapPrimitives;
   location: LocationService;
+  locationTask: LocationTask;
   secureStorage: SecureStorage;
   imageCache: ImageCache;
   /** Resolves to what `FormData.append` takes in order to upload `file`. */

@@ -1,9 +1,14 @@
 /** Turns the platform's location watcher into current fixes, and detects the loss of GPS. */
 
-import { calculateRemainingLifetimeMs, type LocationFix } from '../../core/location';
+import {
+  applyJumpFilter,
+  calculateRemainingLifetimeMs,
+  FIX_REQUEST_TIMEOUT_MS,
+  INITIAL_JUMP_FILTER_STATE,
+  type LocationFix,
+} from '../../core/location';
 import type { LocationService, Subscription } from '../device/types';
 
-const FIX_REQUEST_TIMEOUT_MS = 10_000;
 const RESTART_DELAY_MS = 2_000;
 
 export interface LocationTrackerOptions {
@@ -19,14 +24,18 @@ export function startLocationTracker(
   { getServerNowMs, onFix, onLoss }: LocationTrackerOptions
 ): () => void {
   let isStopped = false;
+  let filterState = INITIAL_JUMP_FILTER_STATE;
   let watcher: Promise<Subscription | void> | undefined;
   let fixTimer: ReturnType<typeof setTimeout> | undefined;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFix(fix: LocationFix): void {
     const remainingLifetimeMs = calculateRemainingLifetimeMs(fix, Date.now(), getServerNowMs());
-    // iOS marks an invalid fix with a negative accuracy.
-    if (isStopped || remainingLifetimeMs === 0 || fix.accuracyM < 0) {
+    if (isStopped || remainingLifetimeMs === 0) {
+      return;
+    }
+    filterState = applyJumpFilter(filterState, fix);
+    if (filterState.acceptedFix !== fix) {
       return;
     }
     clearTimeout(fixTimer);

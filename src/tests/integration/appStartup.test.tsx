@@ -66,7 +66,7 @@ describe('at the first launch', () => {
     const device = await launchApp();
 
     expect(device.reportCrash).toHaveBeenCalledWith(
-      new Error('Failed to read AsyncStorage key "squadgrid.profile"'),
+      new Error('Failed to read AsyncStorage key "squadgrid.session"'),
       expect.stringContaining('App.tsx')
     );
   });

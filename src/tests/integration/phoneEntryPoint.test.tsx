@@ -3,6 +3,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
+import * as TaskManager from 'expo-task-manager';
 import { AppRegistry, UIManager } from 'react-native';
 
 import { useProfileStore } from '../../state/profileStore';
@@ -14,6 +15,7 @@ import { getFakeSocket } from '../fakeSocket';
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-location');
 jest.mock('expo-secure-store');
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { apiUrl: 'http://api.test', hasMapsKey: { android: true, ios: true } } },
 }));
@@ -35,6 +37,7 @@ describe('the phone entry point', () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(true);
     Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
     Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+    Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
     Location.getCurrentPositionAsync.mockResolvedValue({
       coords: { latitude: 49.6, longitude: 14.2, accuracy: 4 },
       timestamp: Date.now(),
@@ -51,6 +54,12 @@ describe('the phone entry point', () => {
 
   it("should draw a teammate's marker on the native map", () => {
     expect(screen.getByTestId('player-marker')).toHaveAccessibleName('Juno');
+  });
+
+  it('should define the location task once, at import', () => {
+    expect(TaskManager.defineTask.mock.calls).toEqual([
+      ['squadgrid.backgroundSharing', expect.any(Function)],
+    ]);
   });
 
   it('should publish the position from expo-location', () => {

@@ -83,6 +83,19 @@ describe('locationService', () => {
     );
   });
 
+  it.each([
+    [40, 40],
+    [-8, 352],
+    [-1, null],
+  ])('should report a trueHeading of %i as %p', async (trueHeading, expectedHeading) => {
+    const onHeading = jest.fn();
+    Location.watchHeadingAsync.mockImplementationOnce((listener) => listener({ trueHeading }));
+
+    await locationService.watchHeading(onHeading);
+
+    expect(onHeading).toHaveBeenCalledWith(expectedHeading);
+  });
+
   it("should open the app's settings while location services are on", async () => {
     await locationService.openSettings();
 

@@ -73,6 +73,20 @@ describe('startLocationTracker', () => {
     expect(onFix).not.toHaveBeenCalled();
   });
 
+  it.each([
+    [1, 49.6],
+    [3, 49.69],
+  ])('should, after %i fixes 10 km away, report latitude %d', async (fixCount, expectedLat) => {
+    await startTracker();
+
+    for (let fixIndex = 0; fixIndex < fixCount; fixIndex += 1) {
+      await jest.advanceTimersByTimeAsync(1_000);
+      location.emitFix(buildFix({ lat: 49.69 }));
+    }
+
+    expect(onFix).toHaveBeenLastCalledWith(expect.objectContaining({ lat: expectedLat }));
+  });
+
   it('should report a watcher error as a loss', async () => {
     await startTracker();
 

@@ -1,0 +1,44 @@
+/** Shows the cached operation until the first snapshot, and keeps the cache current afterwards. */
+
+import { useEffect } from 'react';
+
+import { indexPlayers } from '../../core/players';
+import {
+  deleteOperationCache,
+  readOperationCache,
+  writeOperationCache,
+} from '../../services/storage/operationCache';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
+import { useSessionStore } from '../../state/sessionStore';
+
+async function restoreOperation(): Promise<void> {
+  const cache = await readOperationCache();
+  if (cache === null) return;
+  const { operation, ownPlayer } = cache;
+  // During the read, the player may have left or a snapshot may have arrived.
+  const isJoinedOperation = operation.id === useSessionStore.getState().session?.operationId;
+  if (isJoinedOperation && useLiveOperationStore.getState().operation === null) {
+    useLiveOperationStore.setState({
+      operation,
+      ownPlayerNumber: ownPlayer.playerNumber,
+      players: indexPlayers([ownPlayer]),
+    });
+  }
+}
+
+export function useOperationCache(operationId: string | null): void {
+  useEffect(() => {
+    if (operationId === null) {
+      // Also runs at each launch without a session, in case the app was killed right after Leave.
+      deleteOperationCache();
+      return;
+    }
+    void restoreOperation();
+    return useLiveOperationStore.subscribe(({ operation, ownPlayerNumber, players }, previous) => {
+      if (operation === previous.operation || operation === null || ownPlayerNumber === null)
+        return;
+      const ownPlayer = players.get(ownPlayerNumber);
+      if (ownPlayer) writeOperationCache({ operation, ownPlayer });
+    });
+  }, [operationId]);
+}

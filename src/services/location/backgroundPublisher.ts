@@ -1,0 +1,83 @@
+/**
+ * The publishing rule for the background. Android runs no timers there between two location
+ * tasks, so nothing is scheduled: each call decides from the clock what is due.
+ */
+
+import {
+  applyJumpFilter,
+  calculatePublishDelayMs,
+  calculateRemainingLifetimeMs,
+  FIX_REQUEST_TIMEOUT_MS,
+  INITIAL_JUMP_FILTER_STATE,
+  type LocationFix,
+  type SentPosition,
+} from '../../core/location';
+import type { LocationService } from '../device/types';
+
+export interface BackgroundPublisher {
+  /** Takes any new fixes, and sends the newest current one if it is due. */
+  publishIfDue: (
+    newFixes: readonly LocationFix[],
+    sendFix: (fix: LocationFix) => Promise<void>
+  ) => Promise<void>;
+}
+
+export function createBackgroundPublisher(
+  location: LocationService,
+  getServerNowMs: () => number
+): BackgroundPublisher {
+  let filterState = INITIAL_JUMP_FILTER_STATE;
+  let lastSent: SentPosition | null = null;
+  let lastRequestAtMs = -Infinity;
+  let isSending = false;
+
+  function isCurrent(fix: LocationFix): boolean {
+    return calculateRemainingLifetimeMs(fix, Date.now(), getServerNowMs()) > 0;
+  }
+
+  function getCurrentFix(): LocationFix | null {
+    const { acceptedFix } = filterState;
+    return acceptedFix !== null && isCurrent(acceptedFix) ? acceptedFix : null;
+  }
+
+  function addFixes(fixes: readonly LocationFix[]): void {
+    const newestTimestampMs = getCurrentFix()?.timestampMs ?? -Infinity;
+    filterState = fixes
+      .filter((fix) => isCurrent(fix) && fix.timestampMs > newestTimestampMs)
+      .sort((first, second) => first.timestampMs - second.timestampMs)
+      .reduce(applyJumpFilter, filterState);
+  }
+
+  function requestFix(): void {
+    if (Math.abs(Date.now() - lastRequestAtMs) >= FIX_REQUEST_TIMEOUT_MS) {
+      lastRequestAtMs = Date.now();
+      // A rejection means that GPS is lost. A later call requests again.
+      location.getCurrentFix().then(
+        (fix) => addFixes([fix]),
+        () => undefined
+      );
+    }
+  }
+
+  return {
+    async publishIfDue(newFixes, sendFix) {
+      addFixes(newFixes);
+      const fix = getCurrentFix();
+      if (fix === null) {
+        requestFix();
+        return;
+      }
+      // Concurrent requests could arrive out of order.
+      if (isSending || calculatePublishDelayMs(lastSent, fix, Date.now()) > 0) {
+        return;
+      }
+      lastSent = { position: fix, sentAtMs: Date.now() };
+      isSending = true;
+      try {
+        await sendFix(fix);
+      } finally {
+        isSending = false;
+      }
+    },
+  };
+}
