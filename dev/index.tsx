@@ -1,5 +1,5 @@
 /** Browser entry point: the phone's `App` with stand-ins for what only a phone has. */
-import './browser/phoneText.css';
+import './browser/phoneAppearance.css';
 
 import { registerRootComponent } from 'expo';
 

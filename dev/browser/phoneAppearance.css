@@ -1,4 +1,4 @@
-/* Makes the browser lay out text and inputs as a phone does. */
+/* Makes the browser draw text and inputs as a phone does. */
 
 input,
 textarea,
@@ -33,4 +33,9 @@ body [dir] {
   font-family: BarlowCondensed_700Bold;
   src: local('Arial Bold'), local('Liberation Sans Bold'), local('DejaVu Sans Bold');
   unicode-range: U+0370-052F;
+}
+
+/* react-native-web ignores thumbColor on a checked Switch. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
 }
