@@ -58,7 +58,7 @@ const SECTIONS: PrivacySection[] = [
         icon: 'pin-outline',
         title: 'If your phone stops sending',
         description:
-          'Your marker disappears after about a minute. Those who saw it can look up your last position until it is deleted.',
+          'Your marker disappears after about a minute. The players above can still look up your last position until it is deleted.',
       },
     ],
   },
