@@ -8,12 +8,12 @@ test('should update the active count of a unit as players join', async ({
   const { page } = await openDevice({ callsign: 'Viper-1' });
   await joinOperation(page);
   await page.getByRole('button', { name: 'Info' }).click();
-  const redForce = page.getByRole('group', { name: 'RED FORCE' });
-  await expect(redForce).toContainText('Beta0 active');
+  const redBetaRow = page.getByRole('group', { name: 'RED FORCE / Beta' });
+  await expect(redBetaRow).toContainText('0 active');
 
   await simulator.addPlayer(operation, { callsign: 'Jackal', unit: RED_BETA });
 
-  await expect(redForce).toContainText('Beta1 active');
+  await expect(redBetaRow).toContainText('1 active');
 });
 
 test('check 12: should return every client to a Lobby without the ended operation', async ({

@@ -25,7 +25,7 @@ test('Field Map during a game', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation();
   const { page, setGps, setOffline } = await openDevice({
     callsign: 'Viper-1',
-    gps: { signal: 'lost' },
+    gps: { signal: 'lost', accuracyM: 22 },
   });
   await joinOperation(page);
   await expect(page.getByText('NO FIX')).toBeVisible();
@@ -38,6 +38,11 @@ test('Field Map during a game', async ({ openDevice, simulator }) => {
   for (const teammate of TEAMMATES) await simulator.addPlayer(operation, teammate);
   await expect(getPlayerMarkers(page)).toHaveCount(TEAMMATES.length);
   await captureScreen(page, 'map/team');
+
+  await page.getByText('Talon').click();
+  await captureScreen(page, 'map/player-card');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await tapMap(page, offsetPosition(110, 90));
   await expect(page.getByTestId('target-card')).toBeVisible();

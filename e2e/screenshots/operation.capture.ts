@@ -10,7 +10,7 @@ import {
 } from '../support';
 import { openUnlockForm, submitUnitPassword } from '../support/unlock';
 
-test.use({ serverSettings: { LOCKOUT_SECONDS: '5' } });
+test.use({ serverSettings: { LOCKOUT_SECONDS: '5', PRESENCE_TIMEOUT_SECONDS: '7' } });
 
 test('Unlock Subgroup', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation();
@@ -52,12 +52,21 @@ test('Operation Info', async ({ openDevice, openCommanderDevice, simulator }) =>
   await simulator.addPlayer(operation, { callsign: 'Ghost' });
   await simulator.addPlayer(operation, { callsign: 'Talon', unit: BLUE_BETA });
   await simulator.addPlayer(operation, { callsign: 'Jackal', unit: RED_BETA });
+  const sable = await simulator.addPlayer(operation, {
+    callsign: 'Sable',
+    position: offsetPosition(250, 300),
+  });
   const commander = await openCommanderDevice(operation);
+  sable.closeSocket();
   const player = await openDevice({ callsign: 'Viper-1', gps: offsetPosition(-40, 50) });
   await joinOperation(player.page);
 
   await player.page.getByRole('button', { name: 'Info' }).click();
+  await expect(player.page.getByText('Last seen')).toBeVisible();
   await captureScreen(player.page, 'map/info-player');
+  await player.page.getByRole('button', { name: 'Sable' }).click();
+  await captureScreen(player.page, 'map/player-card-stale');
+  await player.page.getByRole('button', { name: 'Close' }).click();
   await player.setOffline(true);
   await expect(player.page.getByText("You're offline")).toBeVisible();
   await captureScreen(player.page, 'map/info-offline');

@@ -5,6 +5,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { unlockUnit } from '../services/api/unlocks';
 import { playErrorHaptic, playSuccessHaptic } from '../services/haptics';
 import { hashPassword } from '../services/passwordHashing';
+import { isCurrentOperation } from '../state/isCurrentOperation';
 import { useServices } from '../state/ServicesContext';
 import { useSessionStore } from '../state/sessionStore';
 
@@ -23,7 +24,8 @@ export function useUnlockUnit(): UseMutationResult<string[], Error, UnlockVariab
       const passwordHash = await hashPassword(unit.salt, password);
       return unlockUnit(apiClient, operationId, { unitId: unit.id, passwordHash });
     },
-    onSuccess: (unlockedUnitIds) => {
+    onSuccess: (unlockedUnitIds, { operationId }) => {
+      if (!isCurrentOperation(operationId)) return;
       playSuccessHaptic();
       updateSession({ unlockedUnitIds });
     },

@@ -3,6 +3,7 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../components/common';
 import {
   CameraButton,
   FieldPanels,
@@ -13,116 +14,80 @@ import {
   TargetCard,
   type ToolbarCallbacks,
 } from '../components/field';
-import {
-  FieldOverlay,
-  OwnMarker,
-  PlayerMarkers,
-  SatelliteMap,
-  TargetLine,
-  TargetMarker,
-  useFollowingCamera,
-} from '../components/map';
+import { FieldMap, useFollowingCamera } from '../components/map';
 import type { Position } from '../core/geo';
-import { isLinkInterrupted, type LinkStatus, type LocationFix } from '../core/location';
 import { calculateOverlayCorners, getOverlayCenter } from '../core/overlay';
-import type { OverlayImageState } from '../hooks/useOverlayImage';
-import type { Operation, Player } from '../services/api/schema.generated';
+import type { FieldState } from '../hooks/useFieldState';
 import { colors } from '../styles';
 
 export interface FieldMapScreenProps extends ToolbarCallbacks {
-  /** Null, like `ownPlayer`, until the server's first snapshot. */
-  operation: Operation | null;
-  overlayImage: OverlayImageState;
-  ownPlayer: Player | null;
-  ownFix: LocationFix | null;
-  /** False when `ownFix` is only the last known position. */
-  isFixCurrent: boolean;
-  otherPlayers: readonly (Player & Position)[];
-  target: Position | null;
-  linkStatus: LinkStatus;
+  field: FieldState;
   onTargetChange: (target: Position | null) => void;
+  onSelectPlayer: (playerNumber: number) => void;
+  onEnterGridReference: () => void;
 }
 
 export function FieldMapScreen({
-  operation,
-  overlayImage,
-  ownPlayer,
-  ownFix,
-  isFixCurrent,
-  otherPlayers,
-  target,
-  linkStatus,
+  field,
   onTargetChange,
+  onSelectPlayer,
+  onEnterGridReference,
   ...toolbarCallbacks
 }: FieldMapScreenProps): JSX.Element {
-  const { forces = [], overlay = null } = operation ?? {};
+  const { operation, ownFix, otherPlayers, target, linkStatus } = field;
+  const overlay = operation?.overlay ?? undefined;
   // Before the first fix, the overlay or a teammate shows where the field is.
   const cameraPosition =
     ownFix ?? (overlay && getOverlayCenter(overlay)) ?? otherPlayers[0] ?? null;
-  const { mapRef, zoom, isFollowing, startFollowing, stopFollowing, showPositions, readCamera } =
-    useFollowingCamera(cameraPosition);
+  const camera = useFollowingCamera(cameraPosition);
   const [cardHeight, setCardHeight] = useState(0);
-  const ownForce = forces.find((force) => force.id === ownPlayer?.forceId);
-  const ownColor = isFixCurrent ? (ownForce?.color ?? colors.primary) : colors.frozen;
 
   return (
     <View style={styles.screen}>
       <View style={styles.mapArea}>
-        <SatelliteMap
-          ref={mapRef}
-          testID="field-map"
-          initialCenter={cameraPosition}
+        <FieldMap
+          field={field}
+          camera={camera}
           // Equal padding lifts Google's logo above the card without shifting the map.
           padding={{ top: cardHeight, bottom: cardHeight, left: 0, right: 0 }}
-          onReady={startFollowing}
-          onGestureStart={stopFollowing}
-          onCameraIdle={readCamera}
-          onPress={onTargetChange}
-        >
-          {overlay && overlayImage.uri !== null && (
-            <FieldOverlay overlay={overlay} imageUri={overlayImage.uri} />
-          )}
-          {ownFix && target && <TargetLine from={ownFix} to={target} />}
-          {target && <TargetMarker position={target} />}
-          {ownFix && <OwnMarker position={ownFix} color={ownColor} />}
-          {ownPlayer && (
-            <PlayerMarkers
-              players={otherPlayers}
-              forces={forces}
-              ownPlayer={ownPlayer}
-              ownPosition={ownFix}
-              zoom={zoom}
-              isFrozen={isLinkInterrupted(linkStatus)}
-            />
-          )}
-        </SatelliteMap>
+          onPressGround={onTargetChange}
+          onPressPlayer={onSelectPlayer}
+        />
         {cameraPosition === null && <GpsSearchCover />}
         <FieldPanels
           header={
             <>
               <PositionBar
-                player={ownPlayer}
-                force={ownForce}
+                operation={operation}
+                player={field.ownPlayer}
                 fix={ownFix}
-                isFixCurrent={isFixCurrent}
+                isFixCurrent={field.isFixCurrent}
                 linkStatus={linkStatus}
               />
               <FieldStatus
                 linkStatus={linkStatus}
-                overlayImage={overlayImage}
+                overlayImage={field.overlayImage}
                 hasOtherPlayers={otherPlayers.length > 0}
               />
             </>
           }
           buttons={
             cameraPosition && (
-              <CameraButton
-                isFollowing={isFollowing}
-                onRecenter={startFollowing}
-                onShowField={
-                  overlay ? () => showPositions(calculateOverlayCorners(overlay)) : undefined
-                }
-              />
+              <>
+                <IconButton
+                  icon="keypad"
+                  label="Enter grid reference"
+                  variant="floating"
+                  onPress={() => onEnterGridReference()}
+                />
+                <CameraButton
+                  isFollowing={camera.isFollowing}
+                  onRecenter={camera.startFollowing}
+                  onShowField={
+                    overlay && (() => camera.showPositions(calculateOverlayCorners(overlay)))
+                  }
+                />
+              </>
             )
           }
           card={
@@ -130,6 +95,7 @@ export function FieldMapScreen({
               <TargetCard
                 target={target}
                 ownPosition={ownFix}
+                onShow={() => camera.centerOn(target)}
                 onClear={() => onTargetChange(null)}
               />
             )

@@ -12,6 +12,7 @@ export interface ToolbarCallbacks {
   onOpenUnlock: () => void;
   onOpenCalibration: () => void;
   onOpenInfo: () => void;
+  onOpenSettings: () => void;
   onLeave: () => void;
 }
 
@@ -25,6 +26,7 @@ export function FieldToolbar({
   onOpenUnlock,
   onOpenCalibration,
   onOpenInfo,
+  onOpenSettings,
   onLeave,
 }: FieldToolbarProps): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -48,6 +50,7 @@ export function FieldToolbar({
         isDisabled={!operation}
         onPress={onOpenInfo}
       />
+      <ToolbarButton icon="options-outline" label="Settings" onPress={onOpenSettings} />
       <ToolbarButton icon="exit-outline" label="Leave" onPress={onLeave} />
     </View>
   );

@@ -5,7 +5,8 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 
 import { formatDistance, formatMgrs } from '../../core/geo';
 import type { LinkStatus, LocationFix } from '../../core/location';
-import type { Force, Player } from '../../services/api/schema.generated';
+import { findAssignment } from '../../core/roster';
+import type { Operation, Player } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
 import { AppText } from '../common';
 import { LinkStatusLabel } from './LinkStatusLabel';
@@ -14,26 +15,24 @@ import { MapPanel } from './MapPanel';
 const NARROW_WINDOW_WIDTH = 360;
 
 export interface PositionBarProps {
+  operation: Operation | null;
   player: Player | null;
-  force: Force | undefined;
   fix: LocationFix | null;
   isFixCurrent: boolean;
   linkStatus: LinkStatus;
 }
 
 export function PositionBar({
+  operation,
   player,
-  force,
   fix,
   isFixCurrent,
   linkStatus,
 }: PositionBarProps): JSX.Element {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const unit = force?.units.find(({ id }) => id === player?.unitId);
+  const assignment = findAssignment(operation?.forces ?? [], player?.unitId);
   const identity =
-    player && force && unit
-      ? `${player.displayCallsign} · ${force.name} / ${unit.name}`
-      : 'Your position';
+    player && assignment ? `${player.displayCallsign} · ${assignment.label}` : 'Your position';
   return (
     <MapPanel testID="position-bar" style={styles.bar}>
       <View style={styles.row}>

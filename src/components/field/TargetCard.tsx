@@ -3,18 +3,26 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculateDistanceMeters, formatDistance, formatMgrs, type Position } from '../../core/geo';
+import {
+  calculateBearingDegrees,
+  calculateDistanceMeters,
+  formatBearing,
+  formatDistance,
+  formatMgrs,
+  type Position,
+} from '../../core/geo';
 import { colors, radius, spacing, touchTarget } from '../../styles';
-import { ActionButton, AppText } from '../common';
+import { ActionButton, AppText, Touchable } from '../common';
 import { MapPanel } from './MapPanel';
 
 export interface TargetCardProps {
   target: Position;
   ownPosition: Position | null;
+  onShow: () => void;
   onClear: () => void;
 }
 
-export function TargetCard({ target, ownPosition, onClear }: TargetCardProps): JSX.Element {
+export function TargetCard({ target, ownPosition, onShow, onClear }: TargetCardProps): JSX.Element {
   return (
     <MapPanel testID="target-card" stripeColor={colors.target} style={styles.card}>
       <View style={styles.row}>
@@ -34,21 +42,29 @@ export function TargetCard({ target, ownPosition, onClear }: TargetCardProps): J
         </AppText>
       </View>
       <View style={styles.row}>
-        {ownPosition ? (
-          <AppText
-            variant="display"
-            color={colors.textOnDark}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.mainText}
-          >
-            {formatDistance(calculateDistanceMeters(ownPosition, target))}
-          </AppText>
-        ) : (
-          <AppText color={colors.textSecondaryOnDark} style={styles.mainText}>
-            Distance needs a GPS fix
-          </AppText>
-        )}
+        <Touchable
+          accessibilityHint="Shows the target on the map"
+          style={styles.reading}
+          onPress={() => onShow()}
+        >
+          {ownPosition ? (
+            <>
+              <AppText
+                variant="display"
+                color={colors.textOnDark}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatDistance(calculateDistanceMeters(ownPosition, target))}
+              </AppText>
+              <AppText variant="bodyStrong" color={colors.textSecondaryOnDark}>
+                {formatBearing(calculateBearingDegrees(ownPosition, target))}
+              </AppText>
+            </>
+          ) : (
+            <AppText color={colors.textSecondaryOnDark}>Distance needs a GPS fix</AppText>
+          )}
+        </Touchable>
         <ActionButton label="Clear" variant="raised" style={styles.button} onPress={onClear} />
       </View>
     </MapPanel>
@@ -59,6 +75,15 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   mainText: { flex: 1 },
+  reading: {
+    flex: 1,
+    minHeight: touchTarget.map,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   badge: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

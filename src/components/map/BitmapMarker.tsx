@@ -21,6 +21,8 @@ export interface BitmapMarkerProps {
   height: number;
   /** The point that lies on `position`, in fractions of the size; defaults to the center. */
   anchor?: { x: number; y: number };
+  /** Degrees clockwise about `anchor`; needs no redraw. */
+  rotation?: number;
   zIndex: number;
   /** Must change whenever `children` look different, or the map keeps the previous bitmap. */
   appearanceKey?: string;
@@ -35,6 +37,7 @@ export function BitmapMarker({
   width,
   height,
   anchor = CENTER_ANCHOR,
+  rotation,
   zIndex,
   appearanceKey,
   children,
@@ -53,6 +56,7 @@ export function BitmapMarker({
       accessibilityLabel={ariaLabel}
       coordinate={convertToLatLng(position)}
       anchor={anchor}
+      rotation={rotation}
       zIndex={zIndex}
       tracksViewChanges={!hasLayout}
       // iOS centers the camera on a tapped marker.

@@ -1,4 +1,4 @@
-/** The user's own position, larger than a teammate's marker and without a label. */
+/** The user's position: an arrow along the compass heading, or a disc without one. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,49 +6,58 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../core/geo';
 import { OWN_SYMBOL_SIZE } from '../../core/markers';
 import { colors, radius } from '../../styles';
+import { Icon } from '../common';
 import { BitmapMarker } from './BitmapMarker';
 import { Z_INDEXES } from './zIndexes';
 
-const SIZE = 48;
+const BITMAP_SIZE = 56;
 
 export interface OwnMarkerProps {
   position: Position;
   color: string;
+  /** Clockwise from true north. */
+  headingDegrees?: number | null;
 }
 
-export function OwnMarker({ position, color }: OwnMarkerProps): JSX.Element {
+export function OwnMarker({ position, color, headingDegrees = null }: OwnMarkerProps): JSX.Element {
+  const hasHeading = headingDegrees !== null;
   return (
     <BitmapMarker
       testID="own-marker"
       aria-label="Your position"
       position={position}
-      width={SIZE}
-      height={SIZE}
+      width={BITMAP_SIZE}
+      height={BITMAP_SIZE}
+      rotation={headingDegrees ?? 0}
       zIndex={Z_INDEXES.ownMarker}
-      appearanceKey={color}
+      appearanceKey={[color, hasHeading].join()}
     >
-      <View style={[styles.circle, styles.halo]}>
+      {hasHeading ? (
+        <View testID="heading-arrow" style={styles.arrow}>
+          <Icon name="navigate" size={44} color={colors.surface} />
+          <View style={styles.arrowFill}>
+            <Icon name="navigate" size={28} color={color} />
+          </View>
+        </View>
+      ) : (
         <View style={[styles.circle, styles.disc, { backgroundColor: color }]}>
           <View style={[styles.circle, styles.center]} />
         </View>
-      </View>
+      )}
     </BitmapMarker>
   );
 }
 
 const styles = StyleSheet.create({
+  // The glyph points north-east.
+  arrow: { alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-45deg' }] },
+  arrowFill: { position: 'absolute', transform: [{ translateX: 1.8 }, { translateY: -1.8 }] },
   circle: {
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
-  halo: {
-    width: SIZE,
-    borderWidth: 1,
-    borderColor: colors.haloStroke,
-    backgroundColor: colors.haloFill,
-  },
-  disc: { width: OWN_SYMBOL_SIZE, borderWidth: 3, borderColor: colors.surface },
+  disc: { width: OWN_SYMBOL_SIZE, borderWidth: 4, borderColor: colors.surface },
   center: { width: 6, backgroundColor: colors.surface },
 });

@@ -1,37 +1,31 @@
-/** The markers of every other visible player. */
+/** The markers of the other visible players. */
 
 import type { JSX } from 'react';
 
 import type { Position } from '../../core/geo';
-import { placeLabels } from '../../core/markers';
+import type { PlacedMarker } from '../../core/markers';
 import type { Force, Player } from '../../services/api/schema.generated';
 import { colors } from '../../styles';
 import { PlayerMarker } from './PlayerMarker';
 import { Z_INDEXES } from './zIndexes';
 
 export interface PlayerMarkersProps {
-  players: readonly (Player & Position)[];
+  markers: readonly PlacedMarker<Player & Position>[];
   forces: readonly Force[];
-  ownPlayer: Player;
-  ownPosition: Position | null;
-  zoom: number;
+  ownForceId: string;
   /** True while positions may be outdated; greys every marker. */
   isFrozen: boolean;
 }
 
 export function PlayerMarkers({
-  players,
+  markers,
   forces,
-  ownPlayer,
-  ownPosition,
-  zoom,
+  ownForceId,
   isFrozen,
 }: PlayerMarkersProps): JSX.Element[] {
   const colorByForceId = new Map(forces.map((force) => [force.id, force.color]));
-  const labelSides = placeLabels(players, { zoom, ownUnitId: ownPlayer.unitId, ownPosition });
-  return players.map((player) => {
-    const zIndex =
-      player.unitId === ownPlayer.unitId ? Z_INDEXES.ownUnitMarker : Z_INDEXES.playerMarker;
+  return markers.map(({ player, isOwnUnit, label }) => {
+    const zIndex = isOwnUnit ? Z_INDEXES.ownUnitMarker : Z_INDEXES.playerMarker;
     return (
       <PlayerMarker
         // A different zIndex needs a new native marker.
@@ -40,8 +34,8 @@ export function PlayerMarkers({
         lat={player.lat}
         lng={player.lng}
         color={isFrozen ? colors.frozen : (colorByForceId.get(player.forceId) ?? colors.primary)}
-        shape={player.forceId === ownPlayer.forceId ? 'circle' : 'diamond'}
-        labelSide={labelSides.get(player.playerNumber)}
+        shape={player.forceId === ownForceId ? 'circle' : 'diamond'}
+        labelSide={label?.side}
         zIndex={zIndex}
       />
     );

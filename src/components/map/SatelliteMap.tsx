@@ -23,6 +23,8 @@ export interface SatelliteMapProps {
   padding: EdgePadding;
   onReady?: () => void;
   onPress?: (position: Position) => void;
+  /** Android only: on iOS a tap passes through markers to `onPress`. */
+  onMarkerPress?: (position: Position) => void;
   /** Called when the user starts to pan or zoom. */
   onGestureStart?: () => void;
   /** Called when the camera has stopped, after a gesture or an animation. */
@@ -37,6 +39,7 @@ export function SatelliteMap({
   padding,
   onReady,
   onPress,
+  onMarkerPress,
   onGestureStart,
   onCameraIdle,
   children,
@@ -58,7 +61,8 @@ export function SatelliteMap({
 
   const handlePress = ({ nativeEvent }: MapPressEvent): void => {
     // A marker's press event bubbles to the map.
-    if (nativeEvent.action !== 'marker-press') onPress?.(convertToPosition(nativeEvent.coordinate));
+    const callback = nativeEvent.action === 'marker-press' ? onMarkerPress : onPress;
+    callback?.(convertToPosition(nativeEvent.coordinate));
   };
 
   return (

@@ -1,43 +1,51 @@
 /** Keeps a `SatelliteMap` centered on a moving position until the user takes over the camera. */
 
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Position } from '../../core/geo';
+import { measureDistance, projectPosition } from '../../core/markers';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { MapViewHandle } from '../../services/device/types';
 import { convertToLatLng } from './coordinates';
-import { FIELD_ZOOM } from './SatelliteMap';
+import { FIELD_ZOOM, type SatelliteMapProps } from './SatelliteMap';
 
 const ANIMATION_DURATION_MS = 300;
 // react-native-maps replaces a duration of 0 with its default of 500 ms.
 const INSTANT_DURATION_MS = 1;
+/** Points around the map's center that no panel covers on the smallest phone. */
+const UNCOVERED_RADIUS = 120;
 
 export interface FollowingCamera {
-  mapRef: RefObject<MapViewHandle | null>;
+  /** Connects the camera to its map. */
+  mapProps: Pick<
+    SatelliteMapProps,
+    'ref' | 'initialCenter' | 'onReady' | 'onGestureStart' | 'onCameraIdle'
+  >;
+  /** Updated when the camera stops. */
   zoom: number;
   isFollowing: boolean;
-  /** Call when the map is ready, and again to recenter. */
   startFollowing: () => void;
-  stopFollowing: () => void;
+  /** Centers on the followed position, zoomed out as far as needed to show `otherPosition`. */
+  zoomOutTo: (otherPosition: Position) => void;
+  /** Stops following and moves to `center` at the same zoom. */
+  centerOn: (center: Position) => void;
   /** Stops following and fits `positions` into the view. */
   showPositions: (positions: readonly Position[]) => void;
-  /** Call when the camera has stopped, to update `zoom`. */
-  readCamera: () => void;
 }
 
 export function useFollowingCamera(position: Position | null): FollowingCamera {
   const mapRef = useRef<MapViewHandle>(null);
-  const hasFieldZoom = useRef(position !== null);
+  const hasFieldZoomRef = useRef(position !== null);
   const [isFollowing, setIsFollowing] = useState(false);
   const [zoom, setZoom] = useState(FIELD_ZOOM);
   const isMotionReduced = useReducedMotion();
+  const duration = isMotionReduced ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
   const { lat, lng } = position ?? {};
 
   useEffect(() => {
     if (!isFollowing || lat === undefined || lng === undefined) return;
     const center = convertToLatLng({ lat, lng });
-    if (hasFieldZoom.current) {
-      const duration = isMotionReduced ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
+    if (hasFieldZoomRef.current) {
       mapRef.current?.animateCamera({ center }, { duration });
     } else {
       // Not animated: the next position would interrupt the animation at an arbitrary zoom.
@@ -45,12 +53,34 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
         { center, zoom: FIELD_ZOOM },
         { duration: INSTANT_DURATION_MS }
       );
-      hasFieldZoom.current = true;
+      hasFieldZoomRef.current = true;
     }
-  }, [isFollowing, isMotionReduced, lat, lng]);
+  }, [isFollowing, duration, lat, lng]);
+
+  const startFollowing = (): void => setIsFollowing(true);
+  const stopFollowing = (): void => setIsFollowing(false);
+
+  const zoomOutTo = (otherPosition: Position): void => {
+    if (position === null) return;
+    const distance = measureDistance(
+      projectPosition(position, zoom),
+      projectPosition(otherPosition, zoom)
+    );
+    const levelCount = Math.max(0, Math.log2(distance / UNCOVERED_RADIUS));
+    mapRef.current?.animateCamera(
+      { center: convertToLatLng(position), zoom: zoom - levelCount },
+      { duration: INSTANT_DURATION_MS }
+    );
+  };
+
+  const centerOn = (center: Position): void => {
+    stopFollowing();
+    mapRef.current?.animateCamera({ center: convertToLatLng(center) }, { duration });
+  };
 
   const showPositions = (positions: readonly Position[]): void => {
-    setIsFollowing(false);
+    stopFollowing();
+    hasFieldZoomRef.current = false;
     mapRef.current?.fitToCoordinates(positions.map(convertToLatLng), {
       animated: !isMotionReduced,
     });
@@ -65,12 +95,18 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
   };
 
   return {
-    mapRef,
+    mapProps: {
+      ref: mapRef,
+      initialCenter: position,
+      onReady: startFollowing,
+      onGestureStart: stopFollowing,
+      onCameraIdle: readCamera,
+    },
     zoom,
     isFollowing,
-    startFollowing: () => setIsFollowing(true),
-    stopFollowing: () => setIsFollowing(false),
+    startFollowing,
+    zoomOutTo,
+    centerOn,
     showPositions,
-    readCamera,
   };
 }

@@ -1,8 +1,9 @@
 /** Drawing order. Android reads a marker's `zIndex` only at creation, so each kind has a constant. */
 
 export const Z_INDEXES = {
-  targetLineOutline: 1,
-  targetLine: 2,
+  accuracyCircle: 1,
+  targetLineOutline: 2,
+  targetLine: 3,
   targetMarker: 10,
   playerMarker: 20,
   ownUnitMarker: 21,

@@ -1,6 +1,7 @@
 export { convertToDegrees, convertToRadians, normalizeDegrees } from './angles';
-export { calculateBearingDegrees } from './bearing';
+export { calculateBearingDegrees, formatBearing, formatCompassPoint } from './bearing';
 export { calculateDistanceMeters, formatDistance } from './distance';
+export { parseGridReference, type GridTarget } from './gridReference';
 export { formatMgrs } from './mgrs';
 export { parseCoordinates } from './parseCoordinates';
 export type { Position } from './position';

@@ -3,7 +3,7 @@
 export const SYMBOL_SIZE = 18;
 /** A symbol with the gap that separates it from its label. */
 export const SYMBOL_FRAME_SIZE = 24;
-export const OWN_SYMBOL_SIZE = 26;
+export const OWN_SYMBOL_SIZE = 30;
 export const LABEL_HEIGHT = 21;
 export const LABEL_PADDING = 6;
 

@@ -6,4 +6,6 @@ export {
   SYMBOL_FRAME_SIZE,
   SYMBOL_SIZE,
 } from './dimensions';
-export { placeLabels, type LabelSide } from './labelPlacement';
+export { findMarkerAt } from './hitTest';
+export { layOutMarkers, type LabelSide, type PlacedMarker } from './markerLayout';
+export { measureDistance, projectPosition } from './projection';

@@ -18,3 +18,7 @@ export function projectPosition({ lat, lng }: Position, zoom: number): Point {
     y: -pointsPerRadian * Math.asinh(Math.tan(convertToRadians(lat))),
   };
 }
+
+export function measureDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}

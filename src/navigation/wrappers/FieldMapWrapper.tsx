@@ -1,38 +1,44 @@
-/** Connects the Field Map to the live operation, location access and the Leave confirmation. */
+/** Connects the Field Map to the live game, and opens its sheets and dialogs one at a time. */
 
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common';
 import { LeaveDialog } from '../../components/field';
 import { isLocationBlocked, LocationAccessSheet } from '../../components/location';
+import { GridReferenceSheet } from '../../components/target';
 import type { Position } from '../../core/geo';
+import { useFieldState } from '../../hooks/useFieldState';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLeaveOperation } from '../../hooks/useLeaveOperation';
-import { useLinkStatus } from '../../hooks/useLinkStatus';
-import { useLiveOperation, useMarkerPlayers, useOwnPlayer } from '../../hooks/useLiveOperation';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
-import { useOverlayImage } from '../../hooks/useOverlayImage';
-import { useOwnFix } from '../../hooks/useOwnFix';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
-import { useLocationStore } from '../../state/locationStore';
 import { useSessionStore } from '../../state/sessionStore';
+import { useSettingsStore } from '../../state/settingsStore';
 import type { RouteProps } from '../types';
+import { BackgroundSharingPrompt } from './BackgroundSharingPrompt';
+import { PlayerSheetWrapper } from './PlayerSheetWrapper';
+
+type FieldModal =
+  { name: 'leave' } | { name: 'gridReference' } | { name: 'player'; playerNumber: number };
+
+/** Keeps the screen on for as long as it is mounted. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Element {
-  const operation = useLiveOperation();
-  const overlayImage = useOverlayImage(operation?.overlay ?? null);
-  const ownPlayer = useOwnPlayer();
-  const ownFix = useOwnFix();
-  const isFixCurrent = useLocationStore((state) => state.gpsStatus === 'tracking');
-  const otherPlayers = useMarkerPlayers();
-  const linkStatus = useLinkStatus();
-  const target = useSessionStore((state) => state.session?.target ?? null);
+  const field = useFieldState();
+  const isFocused = useIsFocused();
+  const isKeepAwakeEnabled = useSettingsStore((settings) => settings.isKeepAwakeEnabled);
   const setTarget = useSessionStore((state) => state.setTarget);
   const leaveOperation = useLeaveOperation();
   const { access, requestAccess, openSettings } = useLocationAccess();
-  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const [modal, setModal] = useState<FieldModal | null>(null);
 
   const isBlocked = isLocationBlocked(access);
   useEffect(() => {
@@ -40,30 +46,29 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
     if (isBlocked) navigation.popTo('FieldMap');
   }, [isBlocked, navigation]);
 
-  const handleLeaveRequest = (): void => setIsConfirmingLeave(true);
+  const closeModal = (): void => setModal(null);
+  const handleLeaveRequest = (): void => setModal({ name: 'leave' });
   useHardwareBack(handleLeaveRequest);
 
   const handleTargetChange = (position: Position | null): void => {
     playSelectionHaptic();
     setTarget(position);
+    closeModal();
   };
 
   return (
     <>
+      {isKeepAwakeEnabled && isFocused && <KeepAwake />}
       <View aria-hidden={isBlocked} style={StyleSheet.absoluteFill}>
         <FieldMapScreen
-          operation={operation}
-          overlayImage={overlayImage}
-          ownPlayer={ownPlayer}
-          ownFix={ownFix}
-          isFixCurrent={isFixCurrent}
-          otherPlayers={otherPlayers}
-          target={target}
-          linkStatus={linkStatus}
+          field={field}
           onTargetChange={handleTargetChange}
+          onSelectPlayer={(playerNumber) => setModal({ name: 'player', playerNumber })}
+          onEnterGridReference={() => setModal({ name: 'gridReference' })}
           onOpenUnlock={() => navigation.navigate('UnlockSubgroup')}
           onOpenCalibration={() => navigation.navigate('OverlayCalibration')}
           onOpenInfo={() => navigation.navigate('OperationInfo')}
+          onOpenSettings={() => navigation.navigate('Settings')}
           onLeave={handleLeaveRequest}
         />
       </View>
@@ -74,11 +79,25 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
       >
         <ActionButton label="Leave Operation" variant="secondary" onPress={handleLeaveRequest} />
       </LocationAccessSheet>
+      {!isBlocked && modal === null && <BackgroundSharingPrompt />}
+      <GridReferenceSheet
+        isVisible={modal?.name === 'gridReference'}
+        ownPosition={field.ownFix}
+        onSubmit={handleTargetChange}
+        onClose={closeModal}
+      />
+      {modal?.name === 'player' && (
+        <PlayerSheetWrapper
+          playerNumber={modal.playerNumber}
+          onSetTarget={handleTargetChange}
+          onClose={closeModal}
+        />
+      )}
       <LeaveDialog
-        isVisible={isConfirmingLeave}
-        operationName={operation?.name}
+        isVisible={modal?.name === 'leave'}
+        operationName={field.operation?.name}
         onConfirm={leaveOperation}
-        onCancel={() => setIsConfirmingLeave(false)}
+        onCancel={closeModal}
       />
     </>
   );

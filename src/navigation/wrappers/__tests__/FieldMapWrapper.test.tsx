@@ -1,10 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
 import { useSessionStore } from '../../../state/sessionStore';
+import { useSettingsStore } from '../../../state/settingsStore';
 import { advanceTime } from '../../../tests/advanceTime';
 import { enterOperation } from '../../../tests/enterOperation';
 import { buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
@@ -13,6 +16,8 @@ import { renderWithServices } from '../../../tests/renderWithServices';
 import { pressButton } from '../../../tests/userActions';
 import { FieldMapWrapper } from '../FieldMapWrapper';
 import { OperationInfoWrapper } from '../OperationInfoWrapper';
+
+jest.mock('expo-keep-awake');
 
 const Stack = createNativeStackNavigator();
 
@@ -38,6 +43,7 @@ function pressMap() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  useSettingsStore.getState().setBackgroundSharingEnabled(false);
 });
 
 describe('markers', () => {
@@ -82,6 +88,44 @@ describe('target', () => {
     await pressButton('Clear');
 
     expect(useSessionStore.getState().session.target).toBeNull();
+  });
+});
+
+describe('Keep screen on', () => {
+  let isScreenKeptOn = false;
+
+  beforeEach(() => {
+    useKeepAwake.mockImplementation(function useFakeKeepAwake() {
+      useEffect(() => {
+        isScreenKeptOn = true;
+        return () => {
+          isScreenKeptOn = false;
+        };
+      }, []);
+    });
+  });
+
+  it('should not keep the screen on by default', async () => {
+    await renderFieldMap();
+
+    expect(isScreenKeptOn).toBe(false);
+  });
+
+  it('should keep the screen on while the map is open', async () => {
+    useSettingsStore.getState().setKeepAwakeEnabled(true);
+
+    await renderFieldMap();
+
+    expect(isScreenKeptOn).toBe(true);
+  });
+
+  it('should release the screen when another screen covers the map', async () => {
+    useSettingsStore.getState().setKeepAwakeEnabled(true);
+    await renderFieldMap();
+
+    await pressButton('Info');
+
+    expect(isScreenKeptOn).toBe(false);
   });
 });
 

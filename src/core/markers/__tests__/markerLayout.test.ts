@@ -1,4 +1,4 @@
-import { placeLabels } from '..';
+import { layOutMarkers } from '..';
 
 const CONTEXT = { zoom: 17, ownUnitId: 'alpha', ownPosition: null };
 const DEGREES_PER_POINT = 360 / (256 * 2 ** 17);
@@ -16,8 +16,7 @@ function getLabelSides(rows, context = {}) {
     unitId,
     ...buildPosition(x, y),
   }));
-  const sideByPlayerNumber = placeLabels(players, { ...CONTEXT, ...context });
-  return players.map(({ playerNumber }) => sideByPlayerNumber.get(playerNumber));
+  return layOutMarkers(players, { ...CONTEXT, ...context }).map(({ label }) => label?.side);
 }
 
 const SURROUNDING_PLAYERS = [
@@ -27,7 +26,7 @@ const SURROUNDING_PLAYERS = [
   [-20, 0],
 ];
 
-describe('placeLabels', () => {
+describe('layOutMarkers', () => {
   it('should put labels below symbols that are far apart', () => {
     expect(
       getLabelSides([

@@ -1,0 +1,2 @@
+export { findAssignment, type Assignment } from './assignment';
+export { formatPlayerStatus, isPlayerCurrent } from './playerStatus';
