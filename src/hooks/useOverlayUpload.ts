@@ -1,7 +1,7 @@
 /** Picks, encodes and stages an overlay image. After a failure, nothing changes and Retry is offered. */
 
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { getErrorMessage, isTransientError } from '../services/api/errors';
 import { uploadOverlayImage } from '../services/api/overlays';
@@ -9,6 +9,7 @@ import type { OverlayImage } from '../services/api/schema.generated';
 import type { LocalFile } from '../services/device/types';
 import { encodeOverlayImage, pickImage } from '../services/imagePicking';
 import { useServices } from '../state/ServicesContext';
+import { useAbortController } from './useAbortController';
 import { useRetryToast } from './useRetryToast';
 
 export interface OverlayUpload {
@@ -26,7 +27,7 @@ export function useOverlayUpload(
 ): OverlayUpload {
   const { apiClient, device } = useServices();
   const { showFailure, hideFailure } = useRetryToast();
-  const abortControllerRef = useRef<AbortController>(null);
+  const { createSignal, abortRequest } = useAbortController();
   const [progress, setProgress] = useState(0);
 
   const picking = useMutation({
@@ -46,13 +47,10 @@ export function useOverlayUpload(
     },
   });
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
   function uploadFile(file: LocalFile): void {
     hideFailure();
-    abortControllerRef.current = new AbortController();
     uploading.mutate(
-      { file, signal: abortControllerRef.current.signal },
+      { file, signal: createSignal() },
       {
         onSuccess: (image) => onUploaded(image, file.uri),
         // The server would refuse a rejected file again, so Retry then opens the picker.
@@ -76,7 +74,7 @@ export function useOverlayUpload(
   function cancelUpload(): void {
     // Resetting first detaches the callbacks, so the abort shows no toast.
     uploading.reset();
-    abortControllerRef.current?.abort();
+    abortRequest();
   }
 
   return {

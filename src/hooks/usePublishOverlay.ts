@@ -1,4 +1,4 @@
-/** Publishes an overlay to all players; publishing null removes it. */
+/** Publishes an overlay to all players, or removes it. */
 
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
@@ -7,16 +7,22 @@ import type { Overlay, OverlayUpdate } from '../services/api/schema.generated';
 import { useLiveOperationStore } from '../state/liveOperationStore';
 import { useServices } from '../state/ServicesContext';
 
+export interface PublishVariables {
+  /** Null removes the overlay. */
+  update: OverlayUpdate | null;
+  signal: AbortSignal;
+}
+
 export function usePublishOverlay(
   operationId: string
-): UseMutationResult<Overlay | null, Error, OverlayUpdate | null> {
+): UseMutationResult<Overlay | null, Error, PublishVariables> {
   const { apiClient } = useServices();
   const setOverlay = useLiveOperationStore((state) => state.setOverlay);
 
   return useMutation({
-    mutationFn: async (update) => {
-      if (update !== null) return saveOverlay(apiClient, operationId, update);
-      await deleteOverlay(apiClient, operationId);
+    mutationFn: async ({ update, signal }) => {
+      if (update !== null) return saveOverlay(apiClient, operationId, update, signal);
+      await deleteOverlay(apiClient, operationId, signal);
       return null;
     },
     onSuccess: (overlay) => setOverlay(overlay),

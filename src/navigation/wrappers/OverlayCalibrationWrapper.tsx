@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../components/common';
 import { DiscardDialog } from '../../components/form';
 import type { Position } from '../../core/geo';
 import { removeLastMatchPoint, type LandmarkMatch } from '../../core/overlay';
+import { useAbortController } from '../../hooks/useAbortController';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLiveOperation } from '../../hooks/useLiveOperation';
@@ -17,7 +18,7 @@ import { useOwnFix } from '../../hooks/useOwnFix';
 import { usePublishOverlay } from '../../hooks/usePublishOverlay';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { OverlayCalibrationScreen } from '../../screens/OverlayCalibrationScreen';
-import { getErrorMessage } from '../../services/api/errors';
+import { getApiError, getErrorMessage } from '../../services/api/errors';
 import type { Operation, OverlayUpdate } from '../../services/api/schema.generated';
 import { playSuccessHaptic } from '../../services/haptics';
 import { showInfoToast } from '../../services/toasts';
@@ -46,6 +47,7 @@ function LoadedCalibration({
     })
   );
   const { mutate: publishOverlay, isPending } = usePublishOverlay(operation.id);
+  const { createSignal } = useAbortController();
   const { showFailure, hideFailure } = useRetryToast(draft.isDirty && draft.overlay);
   const discardGuard = useDiscardGuard(draft.isDirty || upload.progress !== null);
   const [match, setMatch] = useState<LandmarkMatch | null>(null);
@@ -64,14 +66,23 @@ function LoadedCalibration({
   function handlePublish(overlay: OverlayUpdate | null): void {
     hideFailure();
     setIsConfirmingRemoval(false);
-    publishOverlay(overlay, {
-      onSuccess: () => {
-        playSuccessHaptic();
-        showInfoToast(overlay ? 'Field map sent to all players' : 'Field map removed');
-        navigation.popTo('FieldMap');
-      },
-      onError: (error) => showFailure(getErrorMessage(error), () => handlePublish(overlay)),
-    });
+    publishOverlay(
+      { update: overlay, signal: createSignal() },
+      {
+        onSuccess: () => {
+          playSuccessHaptic();
+          showInfoToast(overlay ? 'Field map sent to all players' : 'Field map removed');
+          navigation.popTo('FieldMap');
+        },
+        onError: (error) =>
+          showFailure(
+            getErrorMessage(error),
+            getApiError(error)?.code === 'image_not_found'
+              ? upload.chooseImage
+              : () => handlePublish(overlay)
+          ),
+      }
+    );
   }
 
   function handleSelectPlace(position: Position, zoom: number): void {
@@ -110,7 +121,11 @@ function LoadedCalibration({
       />
       <DiscardDialog
         title="Discard your changes?"
-        message="Players will keep the map they have now."
+        message={
+          isPending
+            ? 'They are being sent and may already have reached players.'
+            : 'Players will keep the map they have now.'
+        }
         {...discardGuard}
       />
     </>

@@ -25,13 +25,20 @@ export async function uploadOverlayImage(
 export async function saveOverlay(
   apiClient: AxiosInstance,
   operationId: string,
-  { imagePath, centerLat, centerLng, widthMeters, opacity, rotationDeg }: OverlayUpdate
+  { imagePath, centerLat, centerLng, widthMeters, opacity, rotationDeg }: OverlayUpdate,
+  signal: AbortSignal
 ): Promise<Overlay> {
   const body = { imagePath, centerLat, centerLng, widthMeters, opacity, rotationDeg };
-  const { data } = await apiClient.put<Overlay>(`/operations/${operationId}/overlay`, body);
+  const { data } = await apiClient.put<Overlay>(`/operations/${operationId}/overlay`, body, {
+    signal,
+  });
   return data;
 }
 
-export async function deleteOverlay(apiClient: AxiosInstance, operationId: string): Promise<void> {
-  await apiClient.delete(`/operations/${operationId}/overlay`);
+export async function deleteOverlay(
+  apiClient: AxiosInstance,
+  operationId: string,
+  signal: AbortSignal
+): Promise<void> {
+  await apiClient.delete(`/operations/${operationId}/overlay`, { signal });
 }

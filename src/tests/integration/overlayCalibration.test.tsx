@@ -140,6 +140,17 @@ describe('publishing the calibration', () => {
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
+  it('should abort a pending save when its edits are discarded', async () => {
+    apiMock.onPut(OVERLAY_URL).reply(() => new Promise(() => undefined));
+    await pressButton('Move 1 m east');
+    await pressButton('Save');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(apiMock.history.put[0].signal.aborted).toBe(true);
+  });
+
   it('should remove the overlay after a confirmation', async () => {
     apiMock.onDelete(OVERLAY_URL).reply(204);
 

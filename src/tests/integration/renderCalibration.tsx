@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useProfileStore } from '../../state/profileStore';
+import { useSettingsStore } from '../../state/settingsStore';
 import { apiMock } from '../apiMock';
 import { enterOperation } from '../enterOperation';
 import { buildOperation, buildOverlay, buildSnapshot } from '../factories';
@@ -15,6 +16,7 @@ export const OVERLAY_URL = '/operations/operation-1/overlay';
 
 export async function renderCalibration(overlay = buildOverlay()) {
   useProfileStore.getState().setCallsign('Viper-1');
+  useSettingsStore.getState().setBackgroundSharingEnabled(false);
   enterOperation(buildSnapshot({ operation: buildOperation({ isCommander: true, overlay }) }));
   apiMock
     .onGet(/\/overlay\/images\//)
