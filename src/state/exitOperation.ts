@@ -1,5 +1,4 @@
 import type { ExitReason } from '../services/api/errors';
-import { deleteOperationCache } from '../services/storage/operationCache';
 import { useLiveOperationStore } from './liveOperationStore';
 import { useSessionStore } from './sessionStore';
 
@@ -9,7 +8,5 @@ export function exitOperation(reason: ExitReason): void {
   if (session !== null) {
     const operationName = useLiveOperationStore.getState().operation?.name ?? null;
     closeSession({ reason, operationName });
-    // The background task has no React tree in which `useOperationCache` could do this.
-    deleteOperationCache();
   }
 }

@@ -1,0 +1,81 @@
+/** Sets the target from a typed MGRS reference. While it stays mounted, closing it keeps the text. */
+
+import { useState, type JSX } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { parseGridReference, type Position } from '../../core/geo';
+import { fonts, spacing } from '../../styles';
+import { ActionButton, BottomSheet, TextField } from '../common';
+import { GridTargetPreview } from './GridTargetPreview';
+
+export interface GridReferenceSheetProps {
+  isVisible: boolean;
+  ownPosition: Position | null;
+  onSubmit: (target: Position) => void;
+  onClose: () => void;
+}
+
+export function GridReferenceSheet({
+  isVisible,
+  ownPosition,
+  onSubmit,
+  onClose,
+}: GridReferenceSheetProps): JSX.Element {
+  const [text, setText] = useState('');
+  // Every reference is incomplete while it is typed, so an error waits for Set target.
+  const [isErrorShown, setIsErrorShown] = useState(false);
+  const { target, error } = parseGridReference(text, ownPosition);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    setIsErrorShown(false);
+  }
+
+  function handleSubmit(): void {
+    if (target) {
+      handleChangeText('');
+      onSubmit(target.position);
+    } else {
+      setIsErrorShown(true);
+    }
+  }
+
+  return (
+    <BottomSheet isVisible={isVisible} title="Target by grid reference" onDismiss={onClose}>
+      <TextField
+        label="MGRS reference"
+        isLabelHidden
+        placeholder="e.g. 421 944"
+        hint={
+          target
+            ? undefined
+            : 'The MGRS digits are enough for a place near you. A full reference works anywhere.'
+        }
+        error={isErrorShown ? error : undefined}
+        value={text}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        // Both keyboards open with digits in view and still offer letters.
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password'}
+        returnKeyType="done"
+        submitBehavior="submit"
+        style={styles.input}
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      {target && <GridTargetPreview target={target} ownPosition={ownPosition} />}
+      <View style={styles.buttons}>
+        <ActionButton label="Cancel" variant="secondary" onPress={onClose} />
+        <ActionButton label="Set target" style={styles.submit} onPress={handleSubmit} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fonts.mono, fontSize: 20 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  submit: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { GridReferenceSheet, type GridReferenceSheetProps } from './GridReferenceSheet';
