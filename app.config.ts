@@ -6,6 +6,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.squadgrid';
 const BRAND_NAVY = '#0D2137';
+const CAMERA_PURPOSE = 'Squadgrid uses the camera to scan invite codes.';
 const LOCATION_PURPOSE =
   'Squadgrid shows your position to your team while you are in an operation.';
 
@@ -53,9 +54,13 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Squadgrid uses the image you choose as the field map of your operation.',
-        cameraPermission: false,
+        cameraPermission: CAMERA_PURPOSE,
         microphonePermission: false,
       },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
