@@ -103,6 +103,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
   return {
     config: { apiUrl: 'http://api.test', hasMapsKey: true, version: '1.2.3' },
     map: createFakeMap(),
+    DatePicker: createFakePrimitive('date-picker'),
     location: createFakeLocationService(),
     locationTask: createFakeLocationTask(),
     secureStorage: createFakeSecureStorage(),

@@ -1,5 +1,6 @@
 /** The `DeviceServices` of a real phone. */
 
+import DateTimePicker from '@react-native-community/datetimepicker';
 import MapView, { Circle, Marker, Overlay, Polyline } from 'react-native-maps';
 
 import { readAppConfig } from './appConfig';
@@ -14,6 +15,7 @@ export function createPhoneDevice(): DeviceServices {
   return {
     config: readAppConfig(),
     map: { MapView, Marker, Polyline, Circle, Overlay },
+    DatePicker: DateTimePicker,
     location: locationService,
     locationTask,
     secureStorage,

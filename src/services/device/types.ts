@@ -1,5 +1,6 @@
 /** What only a phone has. Each entry point builds one `DeviceServices` and passes it to `App`. */
 
+import type { IOSNativeProps } from '@react-native-community/datetimepicker';
 import type { JSXElementConstructor, RefAttributes } from 'react';
 import type NativeMapView from 'react-native-maps';
 import type {
@@ -65,6 +66,17 @@ export interface ImageCache {
   deleteImagesExcept(keptFileName: string | null): Promise<void>;
 }
 
+export type DatePickerProps = Pick<
+  IOSNativeProps,
+  | 'value'
+  | 'minimumDate'
+  | 'maximumDate'
+  | 'display'
+  | 'accentColor'
+  | 'onValueChange'
+  | 'onDismiss'
+>;
+
 export interface LocalFile {
   uri: string;
   name: string;
@@ -81,6 +93,8 @@ export interface AppConfig {
 export interface DeviceServices {
   config: AppConfig;
   map: MapPrimitives;
+  /** A calendar in the layout on iOS; on Android, a dialog that is open while it is mounted. */
+  DatePicker: JSXElementConstructor<DatePickerProps>;
   location: LocationService;
   locationTask: LocationTask;
   secureStorage: SecureStorage;
