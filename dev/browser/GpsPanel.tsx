@@ -39,8 +39,7 @@ export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
   }, []);
 
   return (
-    <aside className="gps-panel">
-      <h1>Simulated GPS</h1>
+    <>
       <p>Click the site to move there.</p>
       <LeafletMapView
         style={{ height: 260 }}
@@ -85,6 +84,6 @@ export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
           ))}
         </fieldset>
       ))}
-    </aside>
+    </>
   );
 }

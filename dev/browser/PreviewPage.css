@@ -20,17 +20,17 @@
   border-radius: 28px;
 }
 
-.gps-panel {
+.control-panel {
   flex: none;
   width: 280px;
 }
 
-.gps-panel h1 {
+.control-panel h1 {
   margin: 0;
   font-size: 18px;
 }
 
-.gps-panel fieldset {
+.control-panel fieldset {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 6px;

@@ -4,14 +4,23 @@ import './PreviewPage.css';
 import { useRef, type JSX } from 'react';
 
 import { GpsPanel } from './GpsPanel';
+import { InvitePanel } from './InvitePanel';
 
 export function PreviewPage(): JSX.Element {
   const frameRef = useRef<HTMLIFrameElement>(null);
 
   return (
     <main className="preview-page">
-      <iframe ref={frameRef} title="Squadgrid" src={location.href} />
-      <GpsPanel onChange={(changes) => frameRef.current?.contentWindow?.updateGpsState(changes)} />
+      <iframe ref={frameRef} title="Squadgrid" src="/" />
+      <aside className="control-panel">
+        <h1>Simulated phone</h1>
+        <GpsPanel
+          onChange={(changes) => frameRef.current?.contentWindow?.updateGpsState(changes)}
+        />
+        <InvitePanel
+          onOpenLink={(link) => frameRef.current?.contentWindow?.location.assign(`/#${link}`)}
+        />
+      </aside>
     </main>
   );
 }

@@ -1,11 +1,14 @@
 import packageJson from '../../package.json';
 import type { AppConfig, DeviceServices } from '../../src/services/device/types';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserImageCache } from './browserImageCache';
+import { browserLinks } from './browserLinks';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletOverlay } from './map/LeafletOverlay';
 import { LeafletCircle, LeafletPolyline } from './map/LeafletShapes';
 import { createSimulatedLocationTask, simulatedLocationService } from './simulatedLocationService';
+import { simulatedQrScanner } from './simulatedQrScanner';
 import { CONFIG_STORAGE_KEY, readStoredObject } from './storedObject';
 
 export const browserDevice: DeviceServices = {
@@ -23,6 +26,10 @@ export const browserDevice: DeviceServices = {
   },
   location: simulatedLocationService,
   locationTask: createSimulatedLocationTask(),
+  DatePicker: BrowserDatePicker,
+  qrScanner: simulatedQrScanner,
+  links: browserLinks,
+  shareText: (message) => navigator.clipboard.writeText(message),
   imageCache: browserImageCache,
   createFilePart: async ({ uri }) => (await fetch(uri)).blob(),
   // React already logs the error to the browser's console.

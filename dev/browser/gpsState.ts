@@ -1,5 +1,5 @@
 import type { LocationAccess } from '../../src/core/location';
-import { GPS_STORAGE_KEY, readStoredObject } from './storedObject';
+import { GPS_STORAGE_KEY, readStoredObject, updateStoredObject } from './storedObject';
 
 export interface GpsState {
   lat: number;
@@ -35,5 +35,5 @@ export function readGpsState(): GpsState {
 }
 
 export function writeGpsState(changes: Partial<GpsState>): void {
-  localStorage.setItem(GPS_STORAGE_KEY, JSON.stringify({ ...readGpsState(), ...changes }));
+  updateStoredObject(GPS_STORAGE_KEY, changes);
 }

@@ -1,7 +1,12 @@
 import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
 
+import type { CameraState } from '../../dev/browser/cameraState';
 import type { GpsState } from '../../dev/browser/gpsState';
-import { CONFIG_STORAGE_KEY, GPS_STORAGE_KEY } from '../../dev/browser/storedObject';
+import {
+  CAMERA_STORAGE_KEY,
+  CONFIG_STORAGE_KEY,
+  GPS_STORAGE_KEY,
+} from '../../dev/browser/storedObject';
 import type { AppConfig } from '../../src/services/device/types';
 
 /** One phone: a browser context with its own storage, GPS and network. */
@@ -9,6 +14,11 @@ export interface Device {
   page: Page;
   /** Changes the simulated GPS. The state survives `page.reload()`, which restarts the app. */
   setGps(changes: Partial<GpsState>): Promise<void>;
+  setCamera(changes: Partial<CameraState>): Promise<void>;
+  /** Delivers a deep link to the running app. */
+  openLink(link: string): Promise<void>;
+  /** Returns the text that the app last passed to the share sheet. */
+  readSharedText(): Promise<string>;
   /** Switches airplane mode, which also closes the open WebSocket. */
   setOffline(isOffline: boolean): Promise<void>;
 }
@@ -19,12 +29,22 @@ export interface LaunchOptions {
   /** Null means that the app has not asked yet, and asks on joining. The default is false. */
   isBackgroundSharingEnabled?: boolean | null;
   gps?: Partial<GpsState>;
+  camera?: Partial<CameraState>;
+  /** The deep link that launches the app. */
+  initialLink?: string;
   config?: Partial<AppConfig>;
 }
 
 export async function launchDevice(
   context: BrowserContext,
-  { deviceId, isBackgroundSharingEnabled = false, gps = {}, config = {} }: LaunchOptions
+  {
+    deviceId,
+    isBackgroundSharingEnabled = false,
+    gps = {},
+    camera = {},
+    initialLink = '',
+    config = {},
+  }: LaunchOptions
 ): Promise<Device> {
   const setOffline = await installNetworkSwitch(context);
   await context.addInitScript(
@@ -39,6 +59,7 @@ export async function launchDevice(
     {
       [CONFIG_STORAGE_KEY]: config,
       [GPS_STORAGE_KEY]: gps,
+      [CAMERA_STORAGE_KEY]: camera,
       'squadgrid.settings': {
         version: 1,
         state: { isBackgroundSharingEnabled, isKeepAwakeEnabled: false },
@@ -52,12 +73,16 @@ export async function launchDevice(
     }
   );
   const page = await context.newPage();
-  await page.goto('/');
+  await page.goto(`/#${initialLink}`);
 
   return {
     page,
     setOffline,
     setGps: (changes) => page.evaluate((gpsChanges) => window.updateGpsState(gpsChanges), changes),
+    setCamera: (changes) =>
+      page.evaluate((cameraChanges) => window.updateCameraState(cameraChanges), changes),
+    openLink: (link) => page.evaluate((fragment) => location.assign(fragment), `#${link}`),
+    readSharedText: () => page.evaluate(() => navigator.clipboard.readText()),
   };
 }
 

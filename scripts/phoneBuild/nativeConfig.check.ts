@@ -1,5 +1,10 @@
 /** Reads the Android manifest and Info.plist that the config plugins would generate. */
-import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  IOSConfig,
+  type AndroidManifest,
+  type InfoPlist,
+} from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
@@ -47,6 +52,7 @@ void it('should put the Maps key in Info.plist', () => {
 for (const permission of [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
   'RECEIVE_BOOT_COMPLETED',
@@ -94,4 +100,16 @@ void it('should leave no default permission text of a plugin in Info.plist', () 
 void it('should not ask for the microphone', () => {
   assert.equal(hasAndroidPermission('RECORD_AUDIO'), false);
   assert.equal(ios.infoPlist.NSMicrophoneUsageDescription, undefined);
+});
+
+void it('should explain the use of the camera on iOS', () => {
+  assert.match(String(ios.infoPlist.NSCameraUsageDescription), /invite/);
+});
+
+void it('should open squadgrid:// links on Android', () => {
+  assert.ok(AndroidConfig.Scheme.hasScheme('squadgrid', android.manifest));
+});
+
+void it('should open squadgrid:// links on iOS', () => {
+  assert.ok(IOSConfig.Scheme.hasScheme('squadgrid', ios.infoPlist));
 });
