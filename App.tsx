@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './src/components/common';
 import { useLiveSync } from './src/hooks/sync/useLiveSync';
+import { useIncomingInvites } from './src/hooks/useIncomingInvites';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import {
   ConfigurationErrorScreen,
@@ -67,6 +68,7 @@ function ConfiguredApp({ device, apiUrl }: AppProps & { apiUrl: string }): JSX.E
 
 function RunningApp(): JSX.Element {
   useLiveSync();
+  useIncomingInvites();
   return (
     <NavigationContainer onReady={hideSplashScreen}>
       <RootNavigator />

@@ -99,6 +99,29 @@ export function createFakeMap() {
   };
 }
 
+/** `ScannerView` renders under the `testID` `qr-scanner`; fire `scan` or `error` on it. */
+export function createFakeQrScanner(access = 'granted') {
+  return {
+    ScannerView: createFakePrimitive('qr-scanner'),
+    getAccess: jest.fn(async () => access),
+    requestAccess: jest.fn(async () => access),
+    openSettings: jest.fn(async () => undefined),
+  };
+}
+
+export function createFakeLinkService(initialUrl: string | null = null) {
+  const listeners = new Set<(url: string) => void>();
+  return {
+    getInitialUrl: jest.fn(async () => initialUrl),
+    watchUrls: jest.fn((onUrl) => {
+      listeners.add(onUrl);
+      return { remove: () => listeners.delete(onUrl) };
+    }),
+
+    emitUrl: (url: string) => listeners.forEach((listener) => listener(url)),
+  };
+}
+
 export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
   return {
     config: { apiUrl: 'http://api.test', hasMapsKey: true, version: '1.2.3' },
@@ -109,6 +132,9 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     secureStorage: createFakeSecureStorage(),
     createFilePart: jest.fn(async ({ uri, type }) => new Blob([uri], { type })),
     imageCache: createFakeImageCache(),
+    qrScanner: createFakeQrScanner(),
+    links: createFakeLinkService(),
+    shareText: jest.fn(async () => undefined),
     reportCrash: jest.fn(),
     ...overrides,
   };

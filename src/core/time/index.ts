@@ -1,1 +1,2 @@
 export { formatAge } from './formatAge';
+export { formatGameDay } from './formatGameDay';

@@ -1,13 +1,16 @@
 /** The `DeviceServices` of a real phone. */
 
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { Share } from 'react-native';
 import MapView, { Circle, Marker, Overlay, Polyline } from 'react-native-maps';
 
 import { readAppConfig } from './appConfig';
 import { reportCrash } from './crashReporting';
 import { imageCache } from './imageCache';
+import { linkService } from './linkService';
 import { locationService } from './locationService';
 import { locationTask } from './locationTask';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
 
@@ -22,6 +25,11 @@ export function createPhoneDevice(): DeviceServices {
     // React Native's FormData takes the descriptor itself and streams the file from disk.
     createFilePart: async (file) => file as unknown as Blob,
     imageCache,
+    qrScanner,
+    links: linkService,
+    async shareText(message) {
+      await Share.share({ message });
+    },
     reportCrash,
   };
 }

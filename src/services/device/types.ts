@@ -84,6 +84,32 @@ export interface LocalFile {
   type: string;
 }
 
+export type CameraAccess = 'granted' | 'undetermined' | 'denied';
+
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly for as long as a QR code is in view. */
+  onScan: (text: string) => void;
+  /** The camera could not be started. */
+  onError: () => void;
+}
+
+export interface QrScanner {
+  /** Fills its parent with the camera preview. Mount it only while access is granted. */
+  ScannerView: JSXElementConstructor<ScannerViewProps>;
+  getAccess(): Promise<CameraAccess>;
+  /** Shows the system prompt if the system still allows it. */
+  requestAccess(): Promise<CameraAccess>;
+  openSettings(): Promise<void>;
+}
+
+export interface LinkService {
+  /** Resolves to the URL that launched the app, or to null. */
+  getInitialUrl(): Promise<string | null>;
+  /** Reports URLs that open the app while it is running. */
+  watchUrls(onUrl: (url: string) => void): Subscription;
+}
+
 export interface AppConfig {
   apiUrl: string | null;
   hasMapsKey: boolean;
@@ -99,6 +125,10 @@ export interface DeviceServices {
   locationTask: LocationTask;
   secureStorage: SecureStorage;
   imageCache: ImageCache;
+  qrScanner: QrScanner;
+  links: LinkService;
+  /** Opens the system's share sheet. Cancelling it is not an error. */
+  shareText(message: string): Promise<void>;
   /** Resolves to what `FormData.append` takes in order to upload `file`. */
   createFilePart(file: LocalFile): Promise<Blob>;
   /** Reports an error that the error boundary caught. */

@@ -1,0 +1,1 @@
+export { buildInviteLink, parseInviteToken } from './inviteLink';
