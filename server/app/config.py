@@ -60,6 +60,7 @@ class Settings(DatabaseSettings):
     operation_page_size: PositiveInt = 50
     max_players_per_operation: PositiveInt = 2000
     max_active_operations_per_commander: PositiveInt = 10
+    max_game_day_lead_days: PositiveInt = 60
     max_json_body_bytes: PositiveInt = 64 * 1024
     max_socket_message_bytes: PositiveInt = 4 * 1024
     max_upload_bytes: PositiveInt = 20 * 1024 * 1024

@@ -6,7 +6,17 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from app.api.error_responses import register_error_handlers
-from app.api.routes import auth, health, operations, overlays, players, unlocks, uploads
+from app.api.routes import (
+    auth,
+    health,
+    invites,
+    operations,
+    overlays,
+    players,
+    roster,
+    unlocks,
+    uploads,
+)
 from app.schemas.errors import ErrorResponse
 
 
@@ -27,7 +37,7 @@ def create_api(
         },
     )
     register_error_handlers(api)
-    for module in (health, auth, operations, players, unlocks, overlays):
+    for module in (health, auth, operations, players, roster, invites, unlocks, overlays):
         api.include_router(module.router)
     api.include_router(uploads.router, max_body_size=max_upload_bytes)
     return api

@@ -79,7 +79,7 @@ async def authorize_member(
 async def load_membership(
     device: CurrentDevice, operation_id: OperationId, session: Session
 ) -> Membership:
-    return await require_membership(session, device.uid, operation_id)
+    return await require_membership(session, operation_id, device.uid)
 
 
 CurrentMembership = Annotated[Membership, Depends(load_membership)]

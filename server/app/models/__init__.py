@@ -3,7 +3,7 @@
 from app.models.devices import DeviceRecord, PasswordFailureRecord
 from app.models.operations import ForceRecord, OperationRecord, UnitRecord
 from app.models.overlays import OverlayImageRecord, OverlayRecord
-from app.models.players import PlayerRecord, UnlockRecord
+from app.models.players import PlayerRecord, RemovalRecord, UnlockRecord
 
 __all__ = [
     "DeviceRecord",
@@ -13,6 +13,7 @@ __all__ = [
     "OverlayRecord",
     "PasswordFailureRecord",
     "PlayerRecord",
+    "RemovalRecord",
     "UnitRecord",
     "UnlockRecord",
 ]

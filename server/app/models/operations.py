@@ -1,6 +1,7 @@
 """An operation and its structure of forces and units."""
 
-from datetime import datetime
+import secrets
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, Column, Identity, Index
@@ -8,6 +9,10 @@ from sqlmodel import Field
 
 from app.models.base import Record, create_enum_column
 from app.schemas.operations import OperationStatus
+
+
+def generate_invite_token() -> str:
+    return secrets.token_hex(16)
 
 
 class OperationRecord(Record, table=True):
@@ -26,7 +31,13 @@ class OperationRecord(Record, table=True):
     status: OperationStatus = Field(
         default=OperationStatus.ACTIVE, sa_column=create_enum_column(OperationStatus)
     )
+    are_forces_locked: bool = False
+    # A counter, so that the number of a deleted player is not assigned again.
+    last_player_number: int = 0
+    game_date: date | None = None
+    game_day_ends_at: datetime | None = None
     created_at: datetime
+    edited_at: datetime | None = None
     ended_at: datetime | None = None
 
 
@@ -37,6 +48,7 @@ class ForceRecord(Record, table=True):
     operation_id: UUID = Field(foreign_key="operations.id", ondelete="CASCADE", index=True)
     name: str
     color: str
+    invite_token: str = Field(default_factory=generate_invite_token, unique=True, repr=False)
     sort_order: int
 
 

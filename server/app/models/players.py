@@ -26,11 +26,12 @@ class PlayerRecord(Record, table=True):
     operation_id: UUID = Field(foreign_key="operations.id", ondelete="CASCADE")
     uid: UUID = Field(foreign_key="devices.uid", index=True)
     player_number: int
-    force_id: UUID = Field(foreign_key="forces.id")
+    force_id: UUID = Field(foreign_key="forces.id", index=True)
     unit_id: UUID = Field(foreign_key="units.id", index=True)
     callsign: str
     display_callsign: str
     state: PlayerState = Field(sa_column=create_enum_column(PlayerState))
+    is_marshal: bool = False
     lat: float | None = Field(default=None, repr=False)
     lng: float | None = Field(default=None, repr=False)
     accuracy_m: int | None = None
@@ -44,3 +45,12 @@ class UnlockRecord(Record, table=True):
         primary_key=True, foreign_key="players.id", ondelete="CASCADE", sa_type=BigInteger
     )
     unit_id: UUID = Field(primary_key=True, foreign_key="units.id", ondelete="CASCADE", index=True)
+
+
+class RemovalRecord(Record, table=True):
+    """Bars a device that the commander removed."""
+
+    __tablename__ = "removals"
+
+    operation_id: UUID = Field(primary_key=True, foreign_key="operations.id", ondelete="CASCADE")
+    uid: UUID = Field(primary_key=True, foreign_key="devices.uid")

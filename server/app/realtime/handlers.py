@@ -94,7 +94,7 @@ class EventHandlers(AsyncNamespace):
         finally:
             connection.is_joining = False
         async with self._context.open_session() as session:
-            raise await explain_missing_membership(session, request.operation_id)
+            raise await explain_missing_membership(session, request.operation_id, connection.uid)
 
     async def _leave(self, connection: Connection, request: LeaveRequest) -> LeaveAcknowledgement:
         async with self._context.open_session() as session:

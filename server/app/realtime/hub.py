@@ -39,6 +39,8 @@ class RealtimeHub:
         for change in changes:
             self.player_feed.queue_membership_change(change)
             self.operation_feed.queue_count(change.player.operation_id)
+            if change.was_marshal or change.player.is_marshal:  # Every snapshot lists the marshals.
+                self.operation_feed.queue_operation_resync(change.player.operation_id)
         await self.sync_device(uid)
 
     async def sync_device(self, uid: UUID) -> None:
@@ -60,6 +62,11 @@ class RealtimeHub:
         payload = overlay.model_dump(mode="json") if overlay else None
         # A bare None would be sent as no argument instead of null.
         await self.server.emit("overlay", (payload,), to=get_operation_room(operation_id))
+
+    async def publish_edit(self, operation_id: UUID) -> None:
+        self.operation_feed.queue_operation_resync(operation_id)
+        self.operation_feed.queue_lobby_resync()
+        await self.sync_operation(operation_id)
 
     async def publish_end(self, operation_id: UUID) -> None:
         payload = EndedEvent(operation_id=operation_id).model_dump(mode="json")

@@ -1,4 +1,4 @@
-"""Emits player counts and lobby reloads, coalesced per batch interval."""
+"""Emits player counts and `resync` requests, coalesced per batch interval."""
 
 from uuid import UUID
 
@@ -15,18 +15,21 @@ class OperationFeed:
         self._context = context
         self._server = server
         self._changed_operation_ids: set[UUID] = set()
-        self._is_lobby_outdated = False
+        self._outdated_rooms: set[str] = set()
 
     def queue_count(self, operation_id: UUID) -> None:
         self._changed_operation_ids.add(operation_id)
 
     def queue_lobby_resync(self) -> None:
-        self._is_lobby_outdated = True
+        self._outdated_rooms.add(LOBBY_ROOM)
+
+    def queue_operation_resync(self, operation_id: UUID) -> None:
+        self._outdated_rooms.add(get_operation_room(operation_id))
 
     async def flush(self) -> None:
-        if self._is_lobby_outdated:
-            self._is_lobby_outdated = False
-            await self._server.emit("resync", to=LOBBY_ROOM)
+        outdated_rooms, self._outdated_rooms = self._outdated_rooms, set()
+        for room in outdated_rooms:
+            await self._server.emit("resync", to=room)
         if self._changed_operation_ids:
             await self._flush_counts()
 

@@ -12,7 +12,7 @@ from app.realtime.rooms import get_recipient_rooms
 from app.schemas.events import PlayersEvent, PositionRow
 from app.schemas.players import Player, PositionReport
 from app.services.access import Assignment, Membership, get_assignment
-from app.services.players import MembershipChange, describe_player
+from app.services.players import MembershipChange
 from app.services.presence import ReceivedPosition
 
 _MICRODEGREES_PER_DEGREE = 1_000_000
@@ -34,7 +34,7 @@ class PlayerFeed:
         )
 
     def queue_update(self, record: PlayerRecord) -> None:
-        player = describe_player(record)
+        player = Player.from_record(record)
         apply_position(player, self._positions.get_unsaved(record.id))
         for room in get_recipient_rooms(get_assignment(record)):
             self._updates_by_room[room][player.player_number] = player

@@ -24,10 +24,12 @@ def get_subscribed_rooms(membership: Membership | None) -> set[str]:
     """Return the rooms of a socket that has `membership`."""
     if membership is None:
         return {LOBBY_ROOM}
+    # A marshal already gets every unit through the force rooms.
+    unit_ids = () if membership.is_marshal else membership.unlocked_unit_ids
     return {
         get_operation_room(membership.operation_id),
         *map(get_force_room, membership.visible_force_ids),
-        *map(get_unit_room, membership.unlocked_unit_ids),
+        *map(get_unit_room, unit_ids),
     }
 
 

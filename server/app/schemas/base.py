@@ -1,5 +1,7 @@
 """Base class of every request, response and socket payload."""
 
+from typing import Self
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
@@ -12,3 +14,8 @@ class Schema(BaseModel):
         allow_inf_nan=False,
         use_attribute_docstrings=True,
     )
+
+    @classmethod
+    def from_record(cls, record: object) -> Self:
+        """Build the payload from the attributes of `record` that it has fields for."""
+        return cls.model_validate(record, from_attributes=True, by_alias=False, by_name=True)

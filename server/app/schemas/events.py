@@ -5,7 +5,7 @@ from uuid import UUID
 
 from app.schemas.base import Schema
 from app.schemas.operations import Operation
-from app.schemas.players import Player, PositionReport
+from app.schemas.players import Player, PlayerIdentity, PositionReport
 
 PositionRow = tuple[int, int, int, int]
 
@@ -35,6 +35,8 @@ class OperationSnapshot(Schema):
     own_player_number: int
     players: list[Player]
     """Visible active and stale players, including the member."""
+    marshals: list[PlayerIdentity]
+    """Of every force."""
     unlocked_unit_ids: list[UUID]
     server_time: datetime
 

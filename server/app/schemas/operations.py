@@ -1,23 +1,16 @@
-"""Payloads that create and describe an operation with its forces and units."""
+"""Payloads that create, edit and describe an operation."""
 
-from datetime import datetime
+from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum, auto
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AwareDatetime, StrictBool, model_validator
 
 from app.schemas.base import Schema
-from app.schemas.fields import (
-    Callsign,
-    GroupName,
-    HexColor,
-    OperationName,
-    PasswordHash,
-    Salt,
-    require_unique,
-)
+from app.schemas.fields import Callsign, OperationName, PasswordHash, Salt, require_unique
 from app.schemas.overlays import Overlay
+from app.schemas.structure import Force, ForceCreate, ForceList, ForceUpdate, OptionalPassword
 
 
 class OperationStatus(StrEnum):
@@ -25,26 +18,17 @@ class OperationStatus(StrEnum):
     ENDED = auto()
 
 
-class UnitCreate(Schema):
-    name: GroupName
-    salt: Salt | None = None
-    password_hash: PasswordHash | None = None
+class GameDay(Schema):
+    date: date
+    ends_at: AwareDatetime
+    """The end of `date` in the commander's time zone."""
 
     @model_validator(mode="after")
-    def validate_password_pair(self) -> Self:
-        if (self.salt is None) != (self.password_hash is None):
-            raise ValueError("salt and passwordHash must be given together")
-        return self
-
-
-class ForceCreate(Schema):
-    name: GroupName
-    color: HexColor
-    units: list[UnitCreate] = Field(min_length=1, max_length=8)
-
-    @model_validator(mode="after")
-    def validate_unique_units(self) -> Self:
-        require_unique((unit.name for unit in self.units), "unit names")
+    def validate_end(self) -> Self:
+        # Time zones range from UTC+14 to UTC-12.
+        offset = self.ends_at - datetime.combine(self.date, time.max, UTC)
+        if not timedelta(hours=-15) <= offset <= timedelta(hours=13):
+            raise ValueError("endsAt must be the end of date in some time zone")
         return self
 
 
@@ -55,29 +39,26 @@ class OperationCreate(Schema):
     commander_callsign: Callsign
     salt: Salt
     password_hash: PasswordHash
-    forces: list[ForceCreate] = Field(min_length=1, max_length=4)
+    forces: ForceList[ForceCreate]
+    game_day: GameDay | None = None
+
+
+class OperationUpdate(OptionalPassword):
+    """An omitted field keeps its value."""
+
+    name: OperationName | None = None
+    are_forces_locked: StrictBool | None = None
+    game_day: GameDay | None = None
+    """Null removes the game day."""
+    forces: ForceList[ForceUpdate] | None = None
+    """The whole new structure. A force or unit that is not listed is deleted."""
 
     @model_validator(mode="after")
-    def validate_unique_forces(self) -> Self:
-        require_unique((force.name for force in self.forces), "force names")
-        require_unique((force.color for force in self.forces), "force colors")
+    def validate_unique_ids(self) -> Self:
+        forces = self.forces or []
+        require_unique((str(force.id) for force in forces), "force ids")
+        require_unique((str(unit.id) for force in forces for unit in force.units), "unit ids")
         return self
-
-
-class Unit(Schema):
-    id: UUID
-    name: str
-    salt: str | None
-    """Null if the unit has no password."""
-    active_count: int
-
-
-class Force(Schema):
-    id: UUID
-    name: str
-    color: str
-    order: int
-    units: list[Unit]
 
 
 class OperationSummary(Schema):
@@ -88,6 +69,7 @@ class OperationSummary(Schema):
     """Whether the requesting device commands the operation."""
     active_count: int
     created_at: datetime
+    game_day: GameDay | None
 
 
 class Operation(OperationSummary):
@@ -96,6 +78,11 @@ class Operation(OperationSummary):
     forces: list[Force]
     overlay: Overlay | None
     """Null for a device that is neither a member nor the commander."""
+    are_forces_locked: bool
+    own_force_id: UUID | None
+    """The requesting device's current or last force, which admits it while forces are locked."""
+    is_removed: bool
+    """Whether the commander has removed the requesting device, which cannot join again."""
 
 
 class OperationPage(Schema):

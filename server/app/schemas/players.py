@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from app.schemas.base import Schema
-from app.schemas.fields import Callsign, Latitude, Longitude, PasswordHash
+from app.schemas.fields import Callsign, InviteToken, Latitude, Longitude, PasswordHash
 
 
 class PlayerState(StrEnum):
@@ -21,15 +21,21 @@ class PlayerCreate(Schema):
     callsign: Callsign
     password_hash: PasswordHash | None = None
     """The commander omits it."""
+    invite_token: InviteToken | None = None
+    """Replaces `passwordHash` for the units of one force."""
 
 
-class Player(Schema):
+class PlayerIdentity(Schema):
     player_number: int
     """Identifies the player within one operation."""
     display_callsign: str
     force_id: UUID
     unit_id: UUID
+
+
+class Player(PlayerIdentity):
     state: PlayerState
+    is_marshal: bool
     lat: float | None
     lng: float | None
     accuracy_m: int | None

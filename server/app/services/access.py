@@ -9,7 +9,14 @@ from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ServiceError
-from app.models import OperationRecord, PlayerRecord, UnitRecord, UnlockRecord
+from app.models import (
+    ForceRecord,
+    OperationRecord,
+    PlayerRecord,
+    RemovalRecord,
+    UnitRecord,
+    UnlockRecord,
+)
 from app.schemas.errors import ErrorCode
 from app.schemas.operations import OperationStatus
 from app.schemas.players import PlayerState
@@ -17,8 +24,17 @@ from app.schemas.players import PlayerState
 IS_MEMBER = col(PlayerRecord.state) != PlayerState.LEFT
 IS_ACTIVE_OPERATION = col(OperationRecord.status) == OperationStatus.ACTIVE
 
-# A correlated subquery, for use in a SELECT from `players`. After a change of force, a player's
-# unlocks in the new force have no effect.
+# A player sees the own force, and a marshal sees every force.
+_VISIBLE_FORCE_IDS = (
+    select(func.array_agg(ForceRecord.id))
+    .where(
+        ForceRecord.operation_id == PlayerRecord.operation_id,
+        or_(ForceRecord.id == PlayerRecord.force_id, PlayerRecord.is_marshal),
+    )
+    .scalar_subquery()
+)
+
+# After a change of force, a player's unlocks in the new force have no effect.
 _UNLOCKED_UNIT_IDS = (
     select(func.array_agg(UnlockRecord.unit_id))
     .join(UnitRecord)
@@ -28,7 +44,7 @@ _UNLOCKED_UNIT_IDS = (
 
 # Built once, because it runs for every position that arrives over HTTP.
 _MEMBERSHIP_QUERY = (
-    select(PlayerRecord, _UNLOCKED_UNIT_IDS)
+    select(PlayerRecord, _VISIBLE_FORCE_IDS, _UNLOCKED_UNIT_IDS)
     .join(OperationRecord)
     .where(
         PlayerRecord.uid == any_(bindparam("uids", type_=ARRAY(Uuid))),
@@ -55,6 +71,7 @@ class Membership:
     player_id: int
     player_number: int
     assignment: Assignment
+    is_marshal: bool
     visible_force_ids: frozenset[UUID]
     unlocked_unit_ids: frozenset[UUID]
 
@@ -71,11 +88,23 @@ def is_commander(operation: OperationRecord, uid: UUID) -> bool:
     return operation.commander_uid == uid
 
 
+def is_member(player: PlayerRecord | None) -> bool:
+    return player is not None and player.state is not PlayerState.LEFT
+
+
+def may_see_overlay(operation: OperationRecord, uid: UUID, player: PlayerRecord | None) -> bool:
+    """The overlay reveals where the game is, so only members and the commander get it."""
+    is_active = operation.status is OperationStatus.ACTIVE
+    return is_active and (is_commander(operation, uid) or is_member(player))
+
+
 def get_assignment(player: PlayerRecord) -> Assignment | None:
     """Return the assignment of `player`, or None if the player has left."""
-    if player.state is PlayerState.LEFT:
-        return None
-    return Assignment(player.force_id, player.unit_id)
+    return Assignment(player.force_id, player.unit_id) if is_member(player) else None
+
+
+def match_player(operation_id: UUID, uid: UUID) -> ColumnElement[bool]:
+    return and_(PlayerRecord.operation_id == operation_id, PlayerRecord.uid == uid)
 
 
 def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:
@@ -100,10 +129,11 @@ async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dic
             player_id=player.id,
             player_number=player.player_number,
             assignment=Assignment(player.force_id, player.unit_id),
-            visible_force_ids=frozenset({player.force_id}),
+            is_marshal=player.is_marshal,
+            visible_force_ids=frozenset(visible_force_ids),
             unlocked_unit_ids=frozenset(unlocked_unit_ids or ()),
         )
-        for player, unlocked_unit_ids in rows
+        for player, visible_force_ids, unlocked_unit_ids in rows
     }
 
 
@@ -135,47 +165,45 @@ def require_commander(operation: OperationRecord, uid: UUID) -> None:
         )
 
 
-async def lock_player(
-    session: AsyncSession, uid: UUID, *filters: ColumnElement[bool]
-) -> PlayerRecord | None:
-    player_query = select(PlayerRecord).where(PlayerRecord.uid == uid, *filters)
-    return (await session.exec(player_query.with_for_update(key_share=True))).first()
+async def find_player(session: AsyncSession, operation_id: UUID, uid: UUID) -> PlayerRecord | None:
+    return (await session.exec(select(PlayerRecord).where(match_player(operation_id, uid)))).first()
+
+
+async def lock_player(session: AsyncSession, *filters: ColumnElement[bool]) -> PlayerRecord | None:
+    player_query = select(PlayerRecord).where(*filters).with_for_update(key_share=True)
+    return (await session.exec(player_query)).first()
 
 
 async def require_member(session: AsyncSession, operation: OperationRecord, uid: UUID) -> Member:
-    player = await lock_player(
-        session, uid, col(PlayerRecord.operation_id) == operation.id, IS_MEMBER
-    )
+    player = await lock_player(session, match_player(operation.id, uid), IS_MEMBER)
     if player is None:
-        raise build_not_member_error(operation.id)
+        raise await explain_missing_membership(session, operation.id, uid)
     return Member(operation, player)
 
 
-async def may_see_overlay(session: AsyncSession, operation: OperationRecord, uid: UUID) -> bool:
-    """The overlay reveals where the game is, so only members and the commander get it."""
-    if operation.status is OperationStatus.ENDED:
-        return False
-    if is_commander(operation, uid):
-        return True
-    member_query = select(PlayerRecord.id).where(
-        PlayerRecord.operation_id == operation.id, PlayerRecord.uid == uid, IS_MEMBER
-    )
-    return (await session.exec(member_query)).first() is not None
-
-
-async def require_membership(session: AsyncSession, uid: UUID, operation_id: UUID) -> Membership:
+async def require_membership(session: AsyncSession, operation_id: UUID, uid: UUID) -> Membership:
     """Return the membership of `uid` in `operation_id`, without locking anything."""
     membership = (await load_memberships(session, [uid])).get(uid)
     if membership is None or membership.operation_id != operation_id:
-        raise await explain_missing_membership(session, operation_id)
+        raise await explain_missing_membership(session, operation_id, uid)
     return membership
 
 
-async def explain_missing_membership(session: AsyncSession, operation_id: UUID) -> ServiceError:
-    """Return `not_member`, unless the operation is missing or has ended, which raises."""
+async def is_removed(session: AsyncSession, operation_id: UUID, uid: UUID) -> bool:
+    return await session.get(RemovalRecord, (operation_id, uid)) is not None
+
+
+async def require_not_removed(session: AsyncSession, operation_id: UUID, uid: UUID) -> None:
+    if await is_removed(session, operation_id, uid):
+        raise ServiceError(
+            ErrorCode.PLAYER_REMOVED, f"device was removed from operation {operation_id}"
+        )
+
+
+async def explain_missing_membership(
+    session: AsyncSession, operation_id: UUID, uid: UUID
+) -> ServiceError:
+    """Return `not_member`, unless there is a more specific reason, which is raised."""
     await require_active_operation(session, operation_id)
-    return build_not_member_error(operation_id)
-
-
-def build_not_member_error(operation_id: UUID) -> ServiceError:
+    await require_not_removed(session, operation_id, uid)
     return ServiceError(ErrorCode.NOT_MEMBER, f"device is not a member of operation {operation_id}")

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, exists, select, update
+from sqlmodel import col, exists, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
@@ -23,12 +23,16 @@ async def end_operation(
 
 async def end_idle_operations(context: AppContext, session: AsyncSession) -> Sequence[UUID]:
     cutoff = context.get_cutoff(context.settings.auto_end_timeout_seconds)
+    # GREATEST ignores nulls. An edit counts, so that removing a game day does not end the game.
+    timeout_start = func.greatest(
+        OperationRecord.created_at, OperationRecord.edited_at, OperationRecord.game_day_ends_at
+    )
     has_recent_player = exists().where(
         col(PlayerRecord.operation_id) == OperationRecord.id, col(PlayerRecord.last_seen) > cutoff
     )
     idle_ids = (
         select(OperationRecord.id)
-        .where(IS_ACTIVE_OPERATION, OperationRecord.created_at <= cutoff, ~has_recent_player)
+        .where(IS_ACTIVE_OPERATION, timeout_start <= cutoff, ~has_recent_player)
         .with_for_update(key_share=True, skip_locked=True)  # A locked operation is in use.
     )
     return await _mark_ended(context, session, col(OperationRecord.id).in_(idle_ids))

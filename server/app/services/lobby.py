@@ -10,6 +10,7 @@ from app.context import AppContext
 from app.models import OperationRecord, PlayerRecord
 from app.schemas.operations import OperationPage, OperationSummary
 from app.services.access import IS_ACTIVE_OPERATION, is_commander
+from app.services.game_days import get_game_day
 from app.services.presence import IS_ACTIVE_PLAYER
 
 
@@ -29,6 +30,7 @@ def summarize_operation(
         is_commander=is_commander(operation, uid),
         active_count=active_count,
         created_at=operation.created_at,
+        game_day=get_game_day(operation),
     )
 
 

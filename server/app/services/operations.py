@@ -10,19 +10,24 @@ from app.context import AppContext
 from app.errors import ServiceError
 from app.models import OperationRecord, OverlayImageRecord, PlayerRecord
 from app.schemas.errors import ErrorCode
-from app.schemas.operations import Operation, OperationCreate
+from app.schemas.operations import Operation, OperationCreate, OperationUpdate
 from app.services.access import (
     IS_ACTIVE_OPERATION,
+    find_player,
     is_commander,
+    is_member,
+    is_removed,
     may_see_overlay,
     require_operation,
 )
 from app.services.devices import Device, lock_device
 from app.services.digests import compute_digest
+from app.services.game_days import set_game_day
 from app.services.lobby import build_search_key, summarize_operation
 from app.services.overlay_images import delete_images
 from app.services.overlays import load_overlay
 from app.services.structure import create_structure, load_structure
+from app.services.structure_edits import replace_structure
 
 
 async def create_operation(
@@ -45,18 +50,18 @@ async def create_operation(
 
     await _require_operation_capacity(context, session, device.uid)
     await context.rate_limits.new_operations.consume(device.client_address)
-    session.add(
-        OperationRecord(
-            id=request.id,
-            name=request.name,
-            search_key=build_search_key(request.name, request.commander_callsign),
-            commander_uid=device.uid,
-            commander_callsign=request.commander_callsign,
-            salt=request.salt,
-            password_digest=compute_digest(request.password_hash),
-            created_at=context.get_time(),
-        )
+    operation = OperationRecord(
+        id=request.id,
+        name=request.name,
+        search_key=build_search_key(request.name, request.commander_callsign),
+        commander_uid=device.uid,
+        commander_callsign=request.commander_callsign,
+        salt=request.salt,
+        password_digest=compute_digest(request.password_hash),
+        created_at=context.get_time(),
     )
+    set_game_day(context, operation, request.game_day)
+    session.add(operation)
     try:
         await session.flush()
     except IntegrityError as error:  # Another device inserted the same id concurrently.
@@ -65,18 +70,42 @@ async def create_operation(
     await session.commit()
 
 
+async def update_operation(
+    context: AppContext, session: AsyncSession, operation: OperationRecord, request: OperationUpdate
+) -> None:
+    """Apply all of `request` to the locked `operation`, or none of it."""
+    if request.name is not None:
+        operation.name = request.name
+        operation.search_key = build_search_key(request.name, operation.commander_callsign)
+    if request.salt and request.password_hash:
+        operation.salt = request.salt
+        operation.password_digest = compute_digest(request.password_hash)
+    if request.are_forces_locked is not None:
+        operation.are_forces_locked = request.are_forces_locked
+    if "game_day" in request.model_fields_set:
+        set_game_day(context, operation, request.game_day)
+    if request.forces is not None:
+        await replace_structure(session, operation.id, request.forces)
+    operation.edited_at = context.get_time()
+    await session.commit()
+
+
 async def describe_operation(session: AsyncSession, uid: UUID, operation_id: UUID) -> Operation:
     """Return the operation as the device `uid` may see it."""
     operation = await require_operation(session, operation_id)
     forces = await load_structure(session, operation_id)
     active_count = sum(unit.active_count for force in forces for unit in force.units)
-    is_overlay_visible = await may_see_overlay(session, operation, uid)
+    player = await find_player(session, operation_id, uid)
+    is_overlay_visible = may_see_overlay(operation, uid, player)
     return Operation(
         **dict(summarize_operation(operation, uid, active_count)),
         status=operation.status,
         salt=operation.salt,
         forces=forces,
         overlay=await load_overlay(session, operation_id) if is_overlay_visible else None,
+        are_forces_locked=operation.are_forces_locked,
+        own_force_id=player.force_id if player else None,
+        is_removed=not is_member(player) and await is_removed(session, operation_id, uid),
     )
 
 

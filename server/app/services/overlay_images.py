@@ -19,7 +19,8 @@ from app.models import OverlayImageRecord, OverlayRecord
 from app.schemas.errors import ErrorCode
 from app.schemas.overlays import OverlayImage
 from app.services.access import (
-    build_not_member_error,
+    explain_missing_membership,
+    find_player,
     is_commander,
     may_see_overlay,
     require_active_operation,
@@ -93,8 +94,8 @@ async def locate_image(
 ) -> Path:
     """Return the file of an image that the device `uid` may download."""
     operation = await require_active_operation(session, operation_id)
-    if not await may_see_overlay(session, operation, uid):
-        raise build_not_member_error(operation_id)
+    if not may_see_overlay(operation, uid, await find_player(session, operation_id, uid)):
+        raise await explain_missing_membership(session, operation_id, uid)
     image = await require_image(
         context, session, operation_id, file_name, include_staged=is_commander(operation, uid)
     )

@@ -5,34 +5,36 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, func, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
 from app.errors import ServiceError
 from app.models import PlayerRecord, UnitRecord, UnlockRecord
 from app.schemas.errors import ErrorCode
-from app.schemas.players import Player, PlayerCreate, PlayerState
+from app.schemas.players import PlayerCreate, PlayerState
 from app.services.access import (
     IS_MEMBER,
     Assignment,
     get_assignment,
-    is_commander,
+    is_member,
     lock_player,
+    match_player,
     require_active_operation,
 )
+from app.services.admission import require_admission
 from app.services.callsigns import choose_display_callsign
 from app.services.devices import Device, lock_device
-from app.services.passwords import verify_password
 from app.services.structure import require_unit
 
 
 @dataclass(frozen=True)
 class MembershipChange:
-    """A committed change of a player's assignment."""
+    """A player after a change, with what applied before it."""
 
     player: PlayerRecord
-    previous_assignment: Assignment | None
+    previous_assignment: Assignment | None = None
+    was_marshal: bool = False
 
 
 @dataclass(frozen=True)
@@ -41,8 +43,9 @@ class JoinResult:
     changes: list[MembershipChange]
 
 
-def describe_player(player: PlayerRecord) -> Player:
-    return Player.model_validate(player, from_attributes=True, by_alias=False, by_name=True)
+def begin_change(player: PlayerRecord) -> MembershipChange:
+    """Record the assignment and role of `player`. Call it before modifying the player."""
+    return MembershipChange(player, get_assignment(player), player.is_marshal)
 
 
 async def join_operation(
@@ -56,31 +59,24 @@ async def join_operation(
     await lock_device(session, device.uid)
     operation = await require_active_operation(session, operation_id, lock=True)
     unit = await require_unit(session, operation_id, request.unit_id)
-    player = await lock_player(session, device.uid, col(PlayerRecord.operation_id) == operation_id)
-    previous_assignment = get_assignment(player) if player else None
-
-    if not is_commander(operation, device.uid):
-        await verify_password(
-            context,
-            session,
-            device,
-            operation,
-            request.password_hash,
-            is_address_limited=previous_assignment is None,
-        )
+    player = await lock_player(session, match_player(operation_id, device.uid))
+    await require_admission(
+        context, session, device, request, operation=operation, unit=unit, player=player
+    )
     used_callsigns = await _list_other_callsigns(session, operation_id, device.uid)
     max_count = context.settings.max_players_per_operation
-    if previous_assignment is None and len(used_callsigns) >= max_count:
+    if not is_member(player) and len(used_callsigns) >= max_count:
         raise ServiceError(ErrorCode.OPERATION_FULL, f"operation is full at {max_count} players")
 
-    departures = await _mark_left(
+    departures = await _leave_matching_operation(
         session, device.uid, col(PlayerRecord.operation_id) != operation_id
     )
     if player is None:
+        operation.last_player_number += 1
         player = PlayerRecord(
             operation_id=operation_id,
             uid=device.uid,
-            player_number=await _get_next_player_number(session, operation_id),
+            player_number=operation.last_player_number,
             force_id=unit.force_id,
             unit_id=unit.id,
             callsign=request.callsign,
@@ -89,28 +85,33 @@ async def join_operation(
             last_seen=context.get_time(),
         )
         session.add(player)
+        change = MembershipChange(player)
     else:
+        change = begin_change(player)
         _rejoin_player(player, unit, request.callsign, used_callsigns, context.get_time())
     await session.commit()
-    return JoinResult(player, [*departures, MembershipChange(player, previous_assignment)])
+    return JoinResult(player, [*departures, change])
 
 
 async def leave_operation(
     session: AsyncSession, uid: UUID, operation_id: UUID
 ) -> list[MembershipChange]:
     """End the membership of `uid` in `operation_id`. The result is empty if there is none."""
-    departures = await _mark_left(session, uid, col(PlayerRecord.operation_id) == operation_id)
+    departures = await _leave_matching_operation(
+        session, uid, col(PlayerRecord.operation_id) == operation_id
+    )
     await session.commit()
     return departures
 
 
-async def _get_next_player_number(session: AsyncSession, operation_id: UUID) -> int:
-    last_number = await session.exec(
-        select(func.max(PlayerRecord.player_number)).where(
-            PlayerRecord.operation_id == operation_id
-        )
-    )
-    return (last_number.one() or 0) + 1
+async def mark_left(session: AsyncSession, player: PlayerRecord) -> MembershipChange:
+    """End the membership of `player`, with its position, unlocks and role. The caller commits."""
+    change = begin_change(player)
+    player.state = PlayerState.LEFT
+    player.is_marshal = False
+    _erase_position(player)
+    await session.exec(delete(UnlockRecord).where(col(UnlockRecord.player_id) == player.id))
+    return change
 
 
 async def _list_other_callsigns(session: AsyncSession, operation_id: UUID, uid: UUID) -> list[str]:
@@ -136,17 +137,11 @@ def _rejoin_player(
     player.last_seen = now
 
 
-async def _mark_left(
+async def _leave_matching_operation(
     session: AsyncSession, uid: UUID, operation_filter: ColumnElement[bool]
 ) -> list[MembershipChange]:
-    player = await lock_player(session, uid, operation_filter, IS_MEMBER)
-    if player is None:
-        return []
-    change = MembershipChange(player, get_assignment(player))
-    player.state = PlayerState.LEFT
-    _erase_position(player)
-    await session.exec(delete(UnlockRecord).where(col(UnlockRecord.player_id) == player.id))
-    return [change]
+    player = await lock_player(session, col(PlayerRecord.uid) == uid, operation_filter, IS_MEMBER)
+    return [await mark_left(session, player)] if player else []
 
 
 def _erase_position(player: PlayerRecord) -> None:

@@ -6,7 +6,13 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
-from app.models import OperationRecord, OverlayImageRecord, PasswordFailureRecord, PlayerRecord
+from app.models import (
+    OperationRecord,
+    OverlayImageRecord,
+    PasswordFailureRecord,
+    PlayerRecord,
+    RemovalRecord,
+)
 from app.schemas.players import PlayerState
 from app.services.overlay_images import delete_images
 
@@ -41,7 +47,7 @@ async def delete_expired_records(context: AppContext, session: AsyncSession) -> 
     """
     cutoff = context.get_cutoff(context.settings.ended_operation_retention_seconds)
     expired_ids = select(OperationRecord.id).where(col(OperationRecord.ended_at) <= cutoff)
-    for table in (PlayerRecord, PasswordFailureRecord):
+    for table in (PlayerRecord, PasswordFailureRecord, RemovalRecord):
         await session.exec(delete(table).where(col(table.operation_id).in_(expired_ids)))
     await delete_images(context, session, col(OverlayImageRecord.operation_id).in_(expired_ids))
     await session.commit()

@@ -6,9 +6,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.context import AppContext
 from app.models import PlayerRecord
 from app.schemas.events import OperationSnapshot
+from app.schemas.players import Player
 from app.services.access import Membership, build_visibility_filter
 from app.services.operations import describe_operation
-from app.services.players import describe_player
+from app.services.roster import list_marshals
 
 
 async def load_snapshot(
@@ -23,7 +24,8 @@ async def load_snapshot(
     return OperationSnapshot(
         operation=operation,
         own_player_number=membership.player_number,
-        players=[describe_player(player) for player in players],
+        players=list(map(Player.from_record, players)),
+        marshals=await list_marshals(session, membership.operation_id),
         unlocked_unit_ids=sorted(membership.unlocked_unit_ids),
         server_time=context.get_time(),
     )

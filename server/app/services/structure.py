@@ -1,16 +1,22 @@
 """The forces and units of an operation."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ServiceError
-from app.models import ForceRecord, UnitRecord
+from app.models import ForceRecord, PlayerRecord, UnitRecord
 from app.schemas.errors import ErrorCode
-from app.schemas.operations import Force, ForceCreate, Unit
+from app.schemas.structure import Force, ForceCreate, Unit
+from app.services.access import IS_MEMBER
 from app.services.digests import compute_digest
 from app.services.presence import UNIT_ACTIVE_COUNT
+
+_UNIT_PLAYER_COUNT = (
+    select(func.count()).where(PlayerRecord.unit_id == UnitRecord.id, IS_MEMBER).scalar_subquery()
+)
 
 
 async def create_structure(
@@ -38,21 +44,36 @@ async def create_structure(
 
 async def load_structure(session: AsyncSession, operation_id: UUID) -> list[Force]:
     rows = await session.exec(
-        select(ForceRecord, UnitRecord, UNIT_ACTIVE_COUNT)
+        select(ForceRecord, UnitRecord, UNIT_ACTIVE_COUNT, _UNIT_PLAYER_COUNT)
         .join_from(ForceRecord, UnitRecord)
         .where(ForceRecord.operation_id == operation_id)
         .order_by(col(ForceRecord.sort_order), col(UnitRecord.sort_order))
     )
     forces_by_id: dict[UUID, Force] = {}
-    for force, unit, active_count in rows:
+    for force, unit, active_count, player_count in rows:
         if force.id not in forces_by_id:
             forces_by_id[force.id] = Force(
                 id=force.id, name=force.name, color=force.color, order=force.sort_order, units=[]
             )
         forces_by_id[force.id].units.append(
-            Unit(id=unit.id, name=unit.name, salt=unit.salt, active_count=active_count)
+            Unit(
+                id=unit.id,
+                name=unit.name,
+                salt=unit.salt,
+                active_count=active_count,
+                player_count=player_count,
+            )
         )
     return list(forces_by_id.values())
+
+
+async def list_forces(session: AsyncSession, operation_id: UUID) -> Sequence[ForceRecord]:
+    forces = await session.exec(
+        select(ForceRecord)
+        .where(ForceRecord.operation_id == operation_id)
+        .order_by(col(ForceRecord.sort_order))
+    )
+    return forces.all()
 
 
 async def require_unit(session: AsyncSession, operation_id: UUID, unit_id: UUID) -> UnitRecord:

@@ -35,6 +35,6 @@ async def unlock_unit(
             .values(player_id=member.player.id, unit_id=unit.id)
             .on_conflict_do_nothing()
         )
-    membership = await require_membership(session, device.uid, member.operation.id)
+    membership = await require_membership(session, member.operation.id, device.uid)
     await session.commit()
     return UnlockList(unlocked_unit_ids=sorted(membership.unlocked_unit_ids))

@@ -10,7 +10,17 @@ from tests.support.device_client import get_error
 
 OPEN_ROUTES = ["GET ", "POST /players"]
 MEMBER_ROUTES = ["PUT /players/me/position", "POST /unlocks", "GET /overlay/images/{fileName}"]
-COMMANDER_ROUTES = ["POST /overlay/image", "PUT /overlay", "DELETE /overlay"]
+COMMANDER_ROUTES = [
+    "POST /overlay/image",
+    "PUT /overlay",
+    "DELETE /overlay",
+    "PATCH ",
+    "GET /players",
+    "PATCH /players/{playerNumber}",
+    "DELETE /players/{playerNumber}",
+    "GET /invites",
+    "POST /invites",
+]
 END_ROUTE = "POST /end"
 
 

@@ -33,6 +33,10 @@ async def test_create_returns_operation_with_structure(device):
         "createdAt": "2030-06-01T10:00:00Z",
         "status": "active",
         "overlay": None,
+        "gameDay": None,
+        "areForcesLocked": False,
+        "ownForceId": None,
+        "isRemoved": False,
         "salt": SALT,
         "forces": [
             {
@@ -41,8 +45,8 @@ async def test_create_returns_operation_with_structure(device):
                 "color": "#1D63D8",
                 "order": 0,
                 "units": [
-                    {"id": ANY, "name": "Alpha", "salt": None, "activeCount": 0},
-                    {"id": ANY, "name": "Beta", "salt": SALT, "activeCount": 0},
+                    {"id": ANY, "name": "Alpha", "salt": None, "activeCount": 0, "playerCount": 0},
+                    {"id": ANY, "name": "Beta", "salt": SALT, "activeCount": 0, "playerCount": 0},
                 ],
             }
         ],

@@ -15,6 +15,7 @@ async def test_join_returns_active_player_without_position(game, device):
         "forceId": game.force_ids["RED"],
         "unitId": game.unit_ids["RED/Beta"],
         "state": "active",
+        "isMarshal": False,
         "lat": None,
         "lng": None,
         "accuracyM": None,

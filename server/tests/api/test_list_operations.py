@@ -32,6 +32,7 @@ async def test_item_has_commander_and_active_count(game, device):
             "commanderCallsign": "Overlord",
             "isCommander": False,
             "activeCount": 2,
+            "gameDay": None,
             "createdAt": "2030-06-01T10:00:00Z",
         }
     ]

@@ -3,9 +3,16 @@ from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query
 
-from app.api.dependencies import Context, CurrentDevice, Hub, OperationId, Session
+from app.api.dependencies import (
+    CommandedOperation,
+    Context,
+    CurrentDevice,
+    Hub,
+    OperationId,
+    Session,
+)
 from app.schemas.fields import SearchText
-from app.schemas.operations import Operation, OperationCreate, OperationPage
+from app.schemas.operations import Operation, OperationCreate, OperationPage, OperationUpdate
 from app.services import lifecycle, lobby, operations
 
 router = APIRouter(prefix="/operations", tags=["operations"])
@@ -39,6 +46,20 @@ async def read_operation(
     operation_id: OperationId, device: CurrentDevice, session: Session
 ) -> Operation:
     return await operations.describe_operation(session, device.uid, operation_id)
+
+
+@router.patch("/{id}")
+async def update_operation(
+    operation: CommandedOperation,
+    body: OperationUpdate,
+    context: Context,
+    session: Session,
+    hub: Hub,
+) -> Operation:
+    """Edit the operation. Changing or removing a unit's password revokes its unlocks."""
+    await operations.update_operation(context, session, operation, body)
+    await hub.publish_edit(operation.id)
+    return await operations.describe_operation(session, operation.commander_uid, operation.id)
 
 
 @router.post("/{id}/end", status_code=HTTPStatus.NO_CONTENT)

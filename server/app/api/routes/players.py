@@ -26,7 +26,7 @@ async def join_operation(
     """Join a unit, or change unit or callsign. The device leaves any other operation."""
     result = await players.join_operation(context, session, device, operation_id, body)
     await hub.publish_membership_changes(device.uid, result.changes)
-    return players.describe_player(result.player)
+    return Player.from_record(result.player)
 
 
 @router.put("/me/position")
