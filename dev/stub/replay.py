@@ -7,9 +7,10 @@ from pathlib import Path
 from typing import Any
 from uuid import uuid4
 
-from app.schemas.operations import ForceCreate, OperationCreate, UnitCreate
+from app.schemas.operations import OperationCreate
 from app.schemas.overlays import OverlayUpdate
 from app.schemas.players import PlayerCreate, PositionReport
+from app.schemas.structure import ForceCreate, UnitCreate
 
 from . import realtime, store
 

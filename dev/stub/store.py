@@ -9,9 +9,10 @@ from uuid import UUID, uuid4
 
 from PIL import Image
 
-from app.schemas.operations import Force, Operation, OperationCreate, OperationStatus, Unit
+from app.schemas.operations import Operation, OperationCreate, OperationStatus
 from app.schemas.overlays import Overlay, OverlayImage, OverlayUpdate
 from app.schemas.players import Player, PlayerCreate, PlayerState
+from app.schemas.structure import Force, Unit
 
 
 @dataclass
@@ -34,6 +35,7 @@ class StoredOperation:
             force_id=force.id,
             unit_id=request.unit_id,
             state=PlayerState.ACTIVE,
+            is_marshal=False,
             lat=None,
             lng=None,
             accuracy_m=None,
@@ -59,7 +61,7 @@ class StoredOperation:
         unit_ids = [player.unit_id for player in self.player_by_uid.values()]
         self.operation.active_count = len(unit_ids)
         for _, unit in self.list_units():
-            unit.active_count = unit_ids.count(unit.id)
+            unit.active_count = unit.player_count = unit_ids.count(unit.id)
 
 
 operation_by_id: dict[UUID, StoredOperation] = {}
@@ -76,7 +78,7 @@ def add_operation(commander_uid: UUID, request: OperationCreate) -> StoredOperat
             color=force.color,
             order=order,
             units=[
-                Unit(id=uuid4(), name=unit.name, salt=unit.salt, active_count=0)
+                Unit(id=uuid4(), name=unit.name, salt=unit.salt, active_count=0, player_count=0)
                 for unit in force.units
             ],
         )
@@ -93,6 +95,10 @@ def add_operation(commander_uid: UUID, request: OperationCreate) -> StoredOperat
         salt=request.salt,
         forces=forces,
         overlay=None,
+        game_day=request.game_day,
+        are_forces_locked=False,
+        own_force_id=None,
+        is_removed=False,
     )
     return operation_by_id.setdefault(request.id, StoredOperation(operation, commander_uid))
 
