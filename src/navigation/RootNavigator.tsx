@@ -15,11 +15,13 @@ import { CallsignWrapper } from './wrappers/CallsignWrapper';
 import { CreateOperationWrapper } from './wrappers/CreateOperationWrapper';
 import { EditCallsignWrapper } from './wrappers/EditCallsignWrapper';
 import { FieldMapWrapper } from './wrappers/FieldMapWrapper';
+import { InviteWrapper } from './wrappers/InviteWrapper';
 import { JoinWrapper } from './wrappers/JoinWrapper';
 import { LobbyWrapper } from './wrappers/LobbyWrapper';
 import { OperationInfoWrapper } from './wrappers/OperationInfoWrapper';
 import { OverlayCalibrationWrapper } from './wrappers/OverlayCalibrationWrapper';
 import { PrivacyWrapper } from './wrappers/PrivacyWrapper';
+import { ScanInviteWrapper } from './wrappers/ScanInviteWrapper';
 import { SettingsWrapper } from './wrappers/SettingsWrapper';
 import { StructureEditorWrapper } from './wrappers/StructureEditorWrapper';
 import { UnlockSubgroupWrapper } from './wrappers/UnlockSubgroupWrapper';
@@ -54,6 +56,7 @@ export function RootNavigator(): JSX.Element {
       {stage === 'lobby' && (
         <Stack.Group>
           <Stack.Screen name="Lobby" component={LobbyWrapper} />
+          <Stack.Screen name="ScanInvite" component={ScanInviteWrapper} />
           <Stack.Screen name="CreateOperation" component={CreateOperationWrapper} />
           <Stack.Screen name="StructureEditor" component={StructureEditorWrapper} />
           <Stack.Screen name="Join" component={JoinWrapper} />
@@ -62,6 +65,7 @@ export function RootNavigator(): JSX.Element {
       {stage === 'operation' && (
         <Stack.Group>
           <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+          <Stack.Screen name="Invite" component={InviteWrapper} />
           <Stack.Screen
             name="OverlayCalibration"
             component={OverlayCalibrationWrapper}

@@ -8,7 +8,13 @@ import type { RouteParamsByName } from './types';
 
 type RouteName = keyof RouteParamsByName;
 
-const DARK_ROUTE_NAMES: RouteName[] = ['Callsign', 'Lobby', 'FieldMap', 'OverlayCalibration'];
+const DARK_ROUTE_NAMES: RouteName[] = [
+  'Callsign',
+  'Lobby',
+  'FieldMap',
+  'ScanInvite',
+  'OverlayCalibration',
+];
 
 export interface RouteStatusBarProps {
   routeName: RouteName;
