@@ -14,6 +14,7 @@ import type { RouteParamsByName } from './types';
 import { CallsignWrapper } from './wrappers/CallsignWrapper';
 import { CreateOperationWrapper } from './wrappers/CreateOperationWrapper';
 import { EditCallsignWrapper } from './wrappers/EditCallsignWrapper';
+import { EditOperationWrapper } from './wrappers/EditOperationWrapper';
 import { FieldMapWrapper } from './wrappers/FieldMapWrapper';
 import { InviteWrapper } from './wrappers/InviteWrapper';
 import { JoinWrapper } from './wrappers/JoinWrapper';
@@ -65,6 +66,7 @@ export function RootNavigator(): JSX.Element {
       {stage === 'operation' && (
         <Stack.Group>
           <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+          <Stack.Screen name="EditOperation" component={EditOperationWrapper} />
           <Stack.Screen name="Invite" component={InviteWrapper} />
           <Stack.Screen
             name="OverlayCalibration"
