@@ -33,6 +33,7 @@ export function LobbyScreen({
   locationAccess,
   onSearchChange,
   onOpenSettings,
+  onScanInvite,
   onDismissExitNotice,
   onRequestLocationAccess,
   onOpenLocationSettings,
@@ -49,6 +50,7 @@ export function LobbyScreen({
           search={search}
           onSearchChange={onSearchChange}
           onOpenSettings={onOpenSettings}
+          onScanInvite={onScanInvite}
         />
         {isOffline && <OfflineBanner isRetrying={isRefreshing} onRetry={onRefresh} />}
         {exitNotice && <ExitNoticeCard notice={exitNotice} onDismiss={onDismissExitNotice} />}

@@ -24,7 +24,8 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: 'people-outline',
         title: 'Your force',
-        description: 'Every unit on your side sees your callsign and position.',
+        description:
+          'Every unit on your side sees your callsign and position. If the commander moves you, your new force does.',
       },
       {
         icon: 'key-outline',
@@ -33,10 +34,16 @@ const SECTIONS: PrivacySection[] = [
           'A player of another force can unlock your unit with it. You are not told, and you do not see them in return.',
       },
       {
+        icon: 'shield-outline',
+        title: 'Marshals',
+        description:
+          'The commander can make any player a marshal, including themselves. Marshals see every force, and Info shows everyone who they are.',
+      },
+      {
         icon: 'eye-off-outline',
         title: 'No other player',
         description:
-          'Your position is never sent to their phones. The commander sees only what any player in their unit sees.',
+          'Your position is never sent to their phones. A commander on another side sees only your callsign and unit.',
       },
     ],
   },

@@ -21,6 +21,12 @@ function describeExit({ reason, operationName }: ExitNotice): NoticeContent {
         title: 'Operation ended',
         message: `${operationName ?? 'The game'} is over.`,
       };
+    case 'removed':
+      return {
+        icon: 'person-remove',
+        title: 'Removed from the operation',
+        message: `The commander removed you from ${operationName ?? 'the game'}.`,
+      };
     case 'notMember':
       return {
         icon: 'exit-outline',

@@ -1,4 +1,4 @@
-/** The Lobby's navy header: brand, the way to Settings, and search. It extends under the status bar. */
+/** The Lobby's navy header: brand, the way to Settings, search and the scanner. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OPERATION_NAME_LENGTH } from '../../core/operation';
 import { colors, radius, spacing, touchTarget } from '../../styles';
 import { BrandMark, GridBackdrop } from '../brand';
-import { AppText, Icon, Touchable } from '../common';
+import { AppText, Icon, IconButton, Touchable } from '../common';
 import { SearchField } from '../search';
 
 export interface LobbyHeaderProps {
@@ -15,6 +15,7 @@ export interface LobbyHeaderProps {
   search: string;
   onSearchChange: (search: string) => void;
   onOpenSettings: () => void;
+  onScanInvite: () => void;
 }
 
 export function LobbyHeader({
@@ -22,12 +23,13 @@ export function LobbyHeader({
   search,
   onSearchChange,
   onOpenSettings,
+  onScanInvite,
 }: LobbyHeaderProps): JSX.Element {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <GridBackdrop />
-      <View style={styles.brandRow}>
+      <View style={styles.row}>
         <BrandMark layout="inline" />
         <Touchable
           aria-label={`Settings, callsign ${callsign}`}
@@ -45,19 +47,30 @@ export function LobbyHeader({
           <Icon name="settings-outline" size={20} color={colors.textOnDark} />
         </Touchable>
       </View>
-      <SearchField
-        label="Search operations"
-        maxLength={OPERATION_NAME_LENGTH.max}
-        value={search}
-        onChangeText={onSearchChange}
-      />
+      <View style={styles.row}>
+        <View style={styles.searchField}>
+          <SearchField
+            label="Search operations"
+            maxLength={OPERATION_NAME_LENGTH.max}
+            value={search}
+            onChangeText={onSearchChange}
+          />
+        </View>
+        <IconButton
+          icon="qr-code-outline"
+          label="Scan invite code"
+          color={colors.textOnDark}
+          style={styles.scanButton}
+          onPress={() => onScanInvite()}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, padding: spacing.lg },
-  brandRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   settingsButton: {
     flexShrink: 1,
     minHeight: touchTarget.standard,
@@ -71,4 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   callsign: { flexShrink: 1 },
+  searchField: { flex: 1 },
+  scanButton: { backgroundColor: colors.primaryRaised },
 });

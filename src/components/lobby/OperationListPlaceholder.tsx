@@ -42,7 +42,7 @@ export function OperationListPlaceholder({
       isCentered
       icon="map-outline"
       title="No active operations – create one."
-      message="Joining a game? It appears here as soon as the organiser creates it."
+      message="Joining a game? Scan the organiser's invite code or open their link."
     />
   );
 }

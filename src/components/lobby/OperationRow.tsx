@@ -4,16 +4,26 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../core/text';
-import { formatAge } from '../../core/time';
+import { formatAge, formatGameDay } from '../../core/time';
 import type { OperationSummary } from '../../services/api/schema.generated';
 import { colors, radius, spacing } from '../../styles';
 import { AppText, Badge, Card, Icon, Touchable, type IconName } from '../common';
 
-function describeOperation(operation: OperationSummary, age: string): string {
+function describeOperation(
+  operation: OperationSummary,
+  age: string,
+  gameDay: string | null
+): string {
   const { name, activeCount, commanderCallsign, isCommander } = operation;
-  const players = formatCount(activeCount, 'player');
-  const description = `${name}, ${players}, commander ${commanderCallsign}, created ${age}`;
-  return isCommander ? `${description}, yours` : description;
+  const parts = [
+    name,
+    formatCount(activeCount, 'player'),
+    `commander ${commanderCallsign}`,
+    `created ${age}`,
+    gameDay && `game day ${gameDay}`,
+    isCommander && 'yours',
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
 function Detail({ icon, text }: { icon: IconName; text: string }): JSX.Element {
@@ -42,9 +52,10 @@ export function OperationRow({
   onSelect,
 }: OperationRowProps): JSX.Element {
   const age = formatAge(operation.createdAt, serverNow);
+  const gameDay = operation.gameDay && formatGameDay(operation.gameDay.date, serverNow);
   return (
     <Touchable
-      aria-label={describeOperation(operation, age)}
+      aria-label={describeOperation(operation, age, gameDay)}
       disabled={isDisabled}
       onPress={() => onSelect(operation.id)}
     >
@@ -58,6 +69,7 @@ export function OperationRow({
               {operation.name}
             </AppText>
             {operation.isCommander && <Badge label="YOURS" tone="action" />}
+            {gameDay && <Badge label={gameDay} icon="calendar-outline" tone="success" />}
           </View>
           <View style={styles.detailLine}>
             <Detail icon="star" text={operation.commanderCallsign} />

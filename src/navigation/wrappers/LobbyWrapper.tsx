@@ -4,6 +4,7 @@ import { useState, type JSX } from 'react';
 
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useOperationList } from '../../hooks/useOperationList';
+import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { useServerNow } from '../../hooks/useServerNow';
 import { LobbyScreen } from '../../screens/LobbyScreen';
 import { useProfileStore } from '../../state/profileStore';
@@ -18,6 +19,7 @@ export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
   const callsign = useProfileStore((profile) => profile.callsign ?? '');
   const exitNotice = useSessionStore((state) => state.exitNotice);
   const dismissExitNotice = useSessionStore((state) => state.dismissExitNotice);
+  usePendingInvite();
 
   return (
     <LobbyScreen
@@ -35,6 +37,7 @@ export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
       onOpenLocationSettings={location.openSettings}
       onSelectOperation={(operationId) => navigation.navigate('Join', { operationId })}
       onCreateOperation={() => navigation.navigate('CreateOperation')}
+      onScanInvite={() => navigation.navigate('ScanInvite')}
       onOpenSettings={() => navigation.navigate('Settings')}
       onOpenPrivacy={() => navigation.navigate('Privacy')}
     />

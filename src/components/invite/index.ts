@@ -1,0 +1,2 @@
+export { InviteCard, type InviteCardProps } from './InviteCard';
+export { ScanFrame, type ScanFrameProps } from './ScanFrame';
