@@ -11,6 +11,7 @@ import { useSessionStore } from '../state/sessionStore';
 import { colors } from '../styles';
 import { RouteStatusBar } from './RouteStatusBar';
 import type { RouteParamsByName } from './types';
+import { AcceptInviteWrapper } from './wrappers/AcceptInviteWrapper';
 import { CallsignWrapper } from './wrappers/CallsignWrapper';
 import { CreateOperationWrapper } from './wrappers/CreateOperationWrapper';
 import { EditCallsignWrapper } from './wrappers/EditCallsignWrapper';
@@ -83,6 +84,7 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="Settings" component={SettingsWrapper} />
           <Stack.Screen name="EditCallsign" component={EditCallsignWrapper} />
           <Stack.Screen name="Privacy" component={PrivacyWrapper} />
+          <Stack.Screen name="AcceptInvite" component={AcceptInviteWrapper} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -8,13 +8,7 @@ import type { RouteParamsByName } from './types';
 
 type RouteName = keyof RouteParamsByName;
 
-const DARK_ROUTE_NAMES: RouteName[] = [
-  'Callsign',
-  'Lobby',
-  'FieldMap',
-  'ScanInvite',
-  'OverlayCalibration',
-];
+const DARK_ROUTE_NAMES: RouteName[] = ['Callsign', 'Lobby', 'FieldMap', 'OverlayCalibration'];
 
 export interface RouteStatusBarProps {
   routeName: RouteName;
