@@ -7,6 +7,9 @@ import { buildServerEnvironment, runQuery } from '../../dev/setup/database';
 import { waitForUrl } from '../../dev/setup/prerequisites';
 import { SERVER_DIRECTORY } from '../../dev/setup/settings';
 
+// The system can hand an ephemeral port to another process before the server has bound it.
+const WORKER_PORT = 20_000 + (process.pid % 10_000);
+
 export function generateDatabaseName(): string {
   return `squadgrid_e2e_${randomBytes(6).toString('hex')}`;
 }
@@ -33,7 +36,7 @@ export class TestServer {
     return new TestServer(command, databaseName, {
       ...buildServerEnvironment(databaseName),
       HOST: '127.0.0.1',
-      PORT: String(await getPort()),
+      PORT: String(await getPort({ port: WORKER_PORT })),
       ...serverSettings,
     });
   }
