@@ -14,6 +14,8 @@ export interface JoinVariables {
   unitId: string;
   /** The commander omits it. */
   password?: string;
+  /** Replaces `password` for the units of one force. */
+  inviteToken?: string;
 }
 
 export function useJoinOperation(): UseMutationResult<Player, Error, JoinVariables> {
@@ -23,13 +25,18 @@ export function useJoinOperation(): UseMutationResult<Player, Error, JoinVariabl
   const startSession = useSessionStore((state) => state.startSession);
 
   return useMutation({
-    mutationFn: async ({ operation, unitId, password }) => {
+    mutationFn: async ({ operation, unitId, password, inviteToken }) => {
       if (callsign === null) {
         throw new Error('callsign must be set before joining an operation');
       }
       const passwordHash =
         password === undefined ? undefined : await hashPassword(operation.salt, password);
-      return joinOperation(apiClient, operation.id, { unitId, callsign, passwordHash });
+      return joinOperation(apiClient, operation.id, {
+        unitId,
+        callsign,
+        passwordHash,
+        inviteToken,
+      });
     },
     onSuccess: (player, { operation }) => {
       setLastOperationId(operation.id);

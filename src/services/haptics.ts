@@ -6,6 +6,10 @@ export function playSuccessHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Success);
 }
 
+export function playWarningHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Warning);
+}
+
 export function playErrorHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Error);
 }

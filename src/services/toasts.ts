@@ -2,12 +2,18 @@
 
 import Toast from 'react-native-toast-message';
 
-import { playErrorHaptic } from './haptics';
+import { playErrorHaptic, playWarningHaptic } from './haptics';
 
-const ERROR_VISIBILITY_MS = 8_000;
+const LONG_VISIBILITY_MS = 8_000;
 
 export function showInfoToast(message: string): void {
   Toast.show({ type: 'info', text1: message });
+}
+
+/** For a change that the player did not make, and so is not expecting. */
+export function showNoticeToast(message: string): void {
+  playWarningHaptic();
+  Toast.show({ type: 'notice', text1: message, visibilityTime: LONG_VISIBILITY_MS });
 }
 
 export function showRetryToast(message: string, onRetry: () => void): void {
@@ -15,7 +21,7 @@ export function showRetryToast(message: string, onRetry: () => void): void {
   Toast.show({
     type: 'error',
     text1: message,
-    visibilityTime: ERROR_VISIBILITY_MS,
+    visibilityTime: LONG_VISIBILITY_MS,
     props: { onRetry },
   });
 }

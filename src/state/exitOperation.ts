@@ -1,4 +1,5 @@
 import type { ExitReason } from '../services/api/errors';
+import { hideToast } from '../services/toasts';
 import { useLiveOperationStore } from './liveOperationStore';
 import { useSessionStore } from './sessionStore';
 
@@ -8,5 +9,6 @@ export function exitOperation(reason: ExitReason): void {
   if (session !== null) {
     const operationName = useLiveOperationStore.getState().operation?.name ?? null;
     closeSession({ reason, operationName });
+    hideToast();
   }
 }

@@ -10,6 +10,7 @@ import type {
   OperationSnapshot,
   Overlay,
   Player,
+  PlayerIdentity,
   PlayersEvent,
 } from '../services/api/schema.generated';
 
@@ -17,6 +18,8 @@ interface LiveOperationState {
   operation: Operation | null;
   ownPlayerNumber: number | null;
   players: ReadonlyMap<number, Player>;
+  /** Of every force, including those whose positions are not visible. */
+  marshals: readonly PlayerIdentity[];
   connectionStatus: ConnectionStatus;
   /** True while a sent position has not come back from the server in time. */
   isEchoOverdue: boolean;
@@ -24,6 +27,7 @@ interface LiveOperationState {
   applyPlayersEvent: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
   applyCountEvent: (event: MemberCountEvent) => void;
   setOverlay: (overlay: Overlay | null) => void;
+  setForcesLocked: (areForcesLocked: boolean) => void;
   setConnectionStatus: (connectionStatus: ConnectionStatus) => void;
   setEchoOverdue: (isEchoOverdue: boolean) => void;
   clearOperation: () => void;
@@ -44,11 +48,12 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
   operation: null,
   ownPlayerNumber: null,
   players: new Map(),
+  marshals: [],
   connectionStatus: 'connecting',
   isEchoOverdue: false,
 
-  applySnapshot: ({ operation, ownPlayerNumber, players }) =>
-    set({ operation, ownPlayerNumber, players: indexPlayers(players) }),
+  applySnapshot: ({ operation, ownPlayerNumber, players, marshals }) =>
+    set({ operation, ownPlayerNumber, players: indexPlayers(players), marshals }),
   applyPlayersEvent: (event) => {
     const { players, hasUnknownPlayer } = applyPlayerBatch(get().players, event);
     set({ players });
@@ -58,6 +63,8 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
     set(({ operation }) => ({ operation: operation && replaceCounts(operation, event) })),
   setOverlay: (overlay) =>
     set(({ operation }) => ({ operation: operation && { ...operation, overlay } })),
+  setForcesLocked: (areForcesLocked) =>
+    set(({ operation }) => ({ operation: operation && { ...operation, areForcesLocked } })),
   setConnectionStatus: (connectionStatus) => set({ connectionStatus }),
   setEchoOverdue: (isEchoOverdue) => set({ isEchoOverdue }),
   clearOperation: () => set(store.getInitialState()),

@@ -13,3 +13,7 @@ export const overlayImageKeys = {
   all: ['overlayImages'],
   detail: (imagePath: string | null) => ['overlayImages', imagePath] as const,
 } as const;
+
+export const rosterKeys = {
+  detail: (operationId: string) => ['roster', operationId] as const,
+} as const;

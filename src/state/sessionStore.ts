@@ -13,6 +13,8 @@ const localSessionSchema = z.object({
   unitId: z.string(),
   /** A cache: the server decides what is unlocked, and each snapshot replaces this list. */
   unlockedUnitIds: z.array(z.string()),
+  /** As of the last snapshot, so that a change made while the app was closed is announced. */
+  isMarshal: z.boolean().default(false),
   target: z.object({ lat: z.number(), lng: z.number() }).nullable(),
 });
 
@@ -51,7 +53,7 @@ export const useSessionStore = create<SessionState>()(
 
       startSession: (operationId, unitId) =>
         set({
-          session: { operationId, unitId, unlockedUnitIds: [], target: null },
+          session: { operationId, unitId, unlockedUnitIds: [], isMarshal: false, target: null },
           // Joining replaced the previous membership, and a late `leave` could end the new one.
           pendingLeaveOperationId: null,
           exitNotice: null,

@@ -19,7 +19,14 @@ import type {
 export const SERVER_TIME = '2026-06-06T10:00:00Z';
 
 export function buildUnit(overrides: Partial<Unit> = {}): Unit {
-  return { id: 'blue-alpha', name: 'Alpha', salt: null, activeCount: 0, ...overrides };
+  return {
+    id: 'blue-alpha',
+    name: 'Alpha',
+    salt: null,
+    activeCount: 0,
+    playerCount: 0,
+    ...overrides,
+  };
 }
 
 export function buildForce(overrides: Partial<Force> = {}): Force {
@@ -41,6 +48,7 @@ export function buildOperationSummary(overrides: Partial<OperationSummary> = {})
     isCommander: false,
     activeCount: 0,
     createdAt: '2026-06-06T09:18:00Z',
+    gameDay: null,
     ...overrides,
   };
 }
@@ -59,6 +67,9 @@ export function buildOperation(overrides: Partial<Operation> = {}): Operation {
     salt: 'a'.repeat(32),
     forces: [buildForce(), redForce],
     overlay: null,
+    areForcesLocked: false,
+    ownForceId: null,
+    isRemoved: false,
     ...overrides,
   };
 }
@@ -97,6 +108,7 @@ export function buildPlayer(overrides: Partial<Player> = {}): Player {
     forceId: 'blue',
     unitId: 'blue-alpha',
     state: 'active',
+    isMarshal: false,
     lat: 49.6,
     lng: 14.2,
     accuracyM: 4,
@@ -110,6 +122,7 @@ export function buildSnapshot(overrides: Partial<OperationSnapshot> = {}): Opera
     operation: buildOperation(),
     ownPlayerNumber: 1,
     players: [buildPlayer(), buildPlayer({ playerNumber: 2, displayCallsign: 'Juno' })],
+    marshals: [],
     unlockedUnitIds: [],
     serverTime: SERVER_TIME,
     ...overrides,

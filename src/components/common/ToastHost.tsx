@@ -1,4 +1,4 @@
-/** Draws toasts of the types `info` and `error`; `props.onRetry` adds a Retry button. */
+/** Draws toasts of the types `info`, `notice` and `error`; `props.onRetry` adds a Retry button. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,23 +8,22 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconProps } from './Icon';
 
 type ToastParams = ToastConfigParams<{ onRetry?: () => void }>;
 
-function renderToast({ type, text1, isVisible, hide, props }: ToastParams): JSX.Element | null {
+function renderToast(
+  icon: IconProps,
+  { text1, isVisible, hide, props }: ToastParams
+): JSX.Element | null {
   if (!isVisible) return null;
-  const isError = type === 'error';
   const handleRetry = (): void => {
     hide();
     props.onRetry?.();
   };
   return (
     <View style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? colors.target : colors.successOnDark}
-      />
+      <Icon {...icon} />
       <AppText
         role="alert"
         aria-live="polite"
@@ -39,7 +38,14 @@ function renderToast({ type, text1, isVisible, hide, props }: ToastParams): JSX.
   );
 }
 
-const TOAST_CONFIG = { info: renderToast, error: renderToast };
+const TOAST_CONFIG = {
+  info: (params: ToastParams) =>
+    renderToast({ name: 'checkmark-circle', color: colors.successOnDark }, params),
+  notice: (params: ToastParams) =>
+    renderToast({ name: 'information-circle', color: colors.textOnDark }, params),
+  error: (params: ToastParams) =>
+    renderToast({ name: 'alert-circle', color: colors.target }, params),
+};
 
 export function ToastHost(): JSX.Element {
   const insets = useSafeAreaInsets();

@@ -1,6 +1,6 @@
 /** Looks up the force and unit that a player belongs to. */
 
-interface NamedForce {
+export interface NamedForce {
   name: string;
   color: string;
   units: readonly { id: string; name: string }[];

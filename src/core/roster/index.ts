@@ -1,2 +1,3 @@
 export { findAssignment, type Assignment } from './assignment';
+export { describeMembershipChanges } from './membershipChanges';
 export { formatPlayerStatus, isPlayerCurrent } from './playerStatus';

@@ -46,6 +46,7 @@ describe('useJoinOperation', () => {
       operationId: 'operation-1',
       unitId: 'blue-alpha',
       unlockedUnitIds: [],
+      isMarshal: false,
       target: null,
     });
   });

@@ -10,19 +10,15 @@ import { exitOperation } from '../../state/exitOperation';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { recordServerTime } from '../../state/serverClockStore';
 import { useServices } from '../../state/ServicesContext';
-import { useSessionStore } from '../../state/sessionStore';
+import { updateMembership } from '../../state/updateMembership';
 
 const storeListener: OperationListener = {
   onStatusChange: (status) => useLiveOperationStore.getState().setConnectionStatus(status),
 
   onSnapshot(snapshot) {
-    const { players, ownPlayerNumber, unlockedUnitIds, serverTime } = snapshot;
-    recordServerTime(serverTime);
+    recordServerTime(snapshot.serverTime);
     useLiveOperationStore.getState().applySnapshot(snapshot);
-    const ownPlayer = players.find((player) => player.playerNumber === ownPlayerNumber);
-    if (ownPlayer) {
-      useSessionStore.getState().updateSession({ unitId: ownPlayer.unitId, unlockedUnitIds });
-    }
+    updateMembership(snapshot);
   },
 
   onPlayers: (event) => useLiveOperationStore.getState().applyPlayersEvent(event),

@@ -9,11 +9,12 @@ export interface ApiError extends ErrorResponse {
   retryAfterSeconds: number | null;
 }
 
-export type ExitReason = 'ended' | 'notMember';
+export type ExitReason = 'ended' | 'removed' | 'notMember';
 
 const EXIT_REASON_BY_CODE: Partial<Record<ErrorCode, ExitReason>> = {
   operation_ended: 'ended',
   not_found: 'ended',
+  player_removed: 'removed',
   not_member: 'notMember',
 };
 
@@ -34,6 +35,14 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   image_too_large: 'That image is too large. Choose a smaller one.',
   image_not_found: 'The server no longer has this image. Choose it again.',
   overlay_out_of_bounds: "The image can't cross the edge of the world map.",
+  player_removed: 'The commander removed you from this operation.',
+  forces_locked: 'The commander has locked the forces.',
+  invalid_invite: 'This invite no longer works. Ask for a new one.',
+  unit_not_empty: "A unit with players can't be deleted. Move them first.",
+  commander_not_removable: "The commander can't be removed.",
+  player_not_found: 'That player is no longer in the operation.',
+  force_not_found: 'That force no longer exists.',
+  game_day_out_of_range: 'Choose a game day within the next 60 days.',
   payload_too_large: "That's too large to send.",
   validation_failed: "The server didn't accept these details. Check them and try again.",
   locked_out: 'Too many wrong passwords. Wait a minute and try again.',

@@ -6,6 +6,7 @@ import type {
   Operation,
   OperationCreate,
   OperationPage,
+  OperationUpdate,
   Player,
   PlayerCreate,
 } from './schema.generated';
@@ -49,4 +50,20 @@ export async function joinOperation(
 ): Promise<Player> {
   const { data } = await apiClient.post<Player>(`/operations/${operationId}/players`, player);
   return data;
+}
+
+export async function updateOperation(
+  apiClient: AxiosInstance,
+  operationId: string,
+  update: OperationUpdate,
+  signal?: AbortSignal
+): Promise<Operation> {
+  const { data } = await apiClient.patch<Operation>(`/operations/${operationId}`, update, {
+    signal,
+  });
+  return data;
+}
+
+export async function endOperation(apiClient: AxiosInstance, operationId: string): Promise<void> {
+  await apiClient.post(`/operations/${operationId}/end`);
 }

@@ -24,6 +24,10 @@ const operationSchema: z.ZodType<Operation> = z.object({
   isCommander: z.boolean(),
   activeCount: z.number(),
   createdAt: z.string(),
+  gameDay: z.object({ date: z.string(), endsAt: z.string() }).nullable().default(null),
+  areForcesLocked: z.boolean().default(false),
+  ownForceId: z.string().nullable().default(null),
+  isRemoved: z.boolean().default(false),
   status: z.enum(['active', 'ended']),
   salt: z.string(),
   forces: z.array(
@@ -38,6 +42,7 @@ const operationSchema: z.ZodType<Operation> = z.object({
           name: z.string(),
           salt: z.string().nullable(),
           activeCount: z.number(),
+          playerCount: z.number().default(0),
         })
       ),
     })
@@ -64,6 +69,7 @@ const ownPlayerSchema: z.ZodType<Player> = z.object({
   forceId: z.string(),
   unitId: z.string(),
   state: z.enum(['active', 'stale', 'left']),
+  isMarshal: z.boolean().default(false),
   lastSeen: z.string(),
   lat: z.null(),
   lng: z.null(),

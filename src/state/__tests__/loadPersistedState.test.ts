@@ -44,6 +44,7 @@ describe('loadPersistedState', () => {
       operationId: 'operation-1',
       unitId: 'red-alpha',
       unlockedUnitIds: ['blue-beta'],
+      isMarshal: false,
       target: { lat: 49.6, lng: 14.2 },
     });
   });

@@ -107,6 +107,7 @@ describe('when the system restarts a process that was sharing', () => {
 
 describe.each([
   [409, 'operation_ended', 'ended'],
+  [403, 'player_removed', 'removed'],
   [403, 'not_member', 'notMember'],
 ])('when the server answers %i %s', (status, code, reason) => {
   beforeEach(async () => {

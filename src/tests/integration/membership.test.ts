@@ -1,6 +1,6 @@
 /** What a joined player sees of the team, and each way in which the session ends. */
 
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../state/sessionStore';
 import { advanceTime } from '../advanceTime';
@@ -122,8 +122,22 @@ describe('the session', () => {
     });
   });
 
+  it('should announce every change that was made while the phone was offline', async () => {
+    const { socket, completeJoin } = await renderLiveSession();
+
+    act(() => socket.dropConnection());
+    completeJoin(
+      buildSnapshot({ players: [buildPlayer({ unitId: 'red-alpha', isMarshal: true })] })
+    );
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'You are now in RED FORCE / Alpha. You are now a marshal and see every force.'
+    );
+  });
+
   it.each([
     ['operation_ended', 'ended'],
+    ['player_removed', 'removed'],
     ['not_member', 'notMember'],
   ])('should close with a notice when a reconnect gets %s', async (code, reason) => {
     const { socket, completeJoin } = await renderLiveSession();
