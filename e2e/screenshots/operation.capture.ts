@@ -8,6 +8,7 @@ import {
   RED_BETA,
   test,
 } from '../support';
+import { openPlayerCard } from '../support/roster';
 import { openUnlockForm, submitUnitPassword } from '../support/unlock';
 
 test.use({ serverSettings: { LOCKOUT_SECONDS: '5', PRESENCE_TIMEOUT_SECONDS: '7' } });
@@ -75,4 +76,35 @@ test('Operation Info', async ({ openDevice, openCommanderDevice, simulator }) =>
   await captureScreen(commander.page, 'map/info-commander');
   await commander.page.getByRole('button', { name: 'End Operation' }).click();
   await captureScreen(commander.page, 'map/info-end-confirmation');
+});
+
+test("the commander's roster", async ({ openCommanderDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  const callsigns = ['Talon', 'Jackal', 'Juno', 'Cobra', 'Mako', 'Lynx', 'Nomad', 'Jaguar', 'Rook'];
+  for (const [index, callsign] of callsigns.entries()) {
+    await simulator.addPlayer(operation, {
+      callsign,
+      unit: index % 2 === 0 ? BLUE_BETA : RED_BETA,
+    });
+  }
+  const { page } = await openCommanderDevice(operation);
+  await openPlayerCard(page, BLUE_BETA, 'Talon');
+  await page.getByRole('switch', { name: 'Marshal' }).click();
+  await expect(page.getByText('Marshals, who see')).toBeVisible();
+  await captureScreen(page, 'map/roster-player');
+
+  await page.getByRole('button', { name: 'Move to another unit' }).click();
+  await page.getByRole('radio', { name: 'RED FORCE / Alpha' }).click();
+  await captureScreen(page, 'map/roster-move');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('group', { name: 'BLUE FORCE / Beta' }).click();
+  await captureScreen(page, 'map/roster');
+
+  await page.getByRole('searchbox').fill('ja');
+  await captureScreen(page, 'map/roster-search');
+  await page.getByRole('button', { name: 'Jackal' }).click();
+  await captureScreen(page, 'map/roster-hidden-player');
+  await page.getByRole('button', { name: 'Remove player' }).click();
+  await captureScreen(page, 'map/roster-remove');
 });

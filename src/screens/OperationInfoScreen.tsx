@@ -1,55 +1,108 @@
-/** The structure with live counts, and the players whom the user may see. The commander ends the operation here. */
+/** The structure with live counts, the players whom the user may list, and the commander's controls. */
 
-import sortBy from 'lodash/sortBy';
 import { useState, type JSX } from 'react';
 
-import { ActionButton, ConfirmDialog, Notice, ScreenLayout } from '../components/common';
-import { PlayerRow, RosterList } from '../components/operation';
-import type { Position } from '../core/geo';
-import { formatPlayerStatus, isPlayerCurrent } from '../core/roster';
-import type { Operation, Player } from '../services/api/schema.generated';
+import {
+  ActionButton,
+  Card,
+  ConfirmDialog,
+  IconButton,
+  ListRow,
+  Notice,
+  ScreenLayout,
+  SwitchRow,
+} from '../components/common';
+import { Roster, type RosterProps } from '../components/operation';
+import type { OperationCommands } from '../hooks/useOperationCommands';
+import type { RosterState } from '../hooks/useRoster';
 
-export interface OperationInfoScreenProps {
-  operation: Operation;
-  /** Includes `ownPlayer` and stale players. */
-  players: readonly Player[];
-  ownPlayer: Player;
-  ownPosition: Position | null;
-  nowMs: number;
+export interface OperationInfoScreenProps
+  extends Omit<RosterProps, 'players' | 'header' | 'footer'>, OperationCommands {
+  roster: RosterState;
+  marshalCallsigns: readonly string[];
   isOffline: boolean;
-  isEnding: boolean;
-  onSelectPlayer: (playerNumber: number) => void;
-  onEnd: () => void;
+  onOpenInvite: () => void;
+  onOpenEditor: () => void;
   onBack: () => void;
 }
 
 export function OperationInfoScreen({
-  operation,
-  players,
-  ownPlayer,
-  ownPosition,
-  nowMs,
+  roster,
+  marshalCallsigns,
   isOffline,
-  isEnding,
-  onSelectPlayer,
-  onEnd,
+  lockCommand,
+  endCommand,
+  onOpenInvite,
+  onOpenEditor,
   onBack,
+  ...rosterProps
 }: OperationInfoScreenProps): JSX.Element {
+  const { name, commanderCallsign, activeCount, isCommander, areForcesLocked } =
+    rosterProps.operation;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const ownStatus = operation.isCommander ? 'You · Commander' : 'You';
-  // Sorted by name, not distance, so that a row does not move under the user's finger.
-  const sortedPlayers = sortBy(players, [
-    (player) => player !== ownPlayer,
-    (player) => player.displayCallsign.toLowerCase(),
-  ]);
+
+  const notices = (
+    <>
+      {isOffline && (
+        <Notice
+          icon="cloud-offline-outline"
+          tone="warning"
+          message="You're offline. This list may be out of date."
+        />
+      )}
+      {!isOffline && roster.hasFailed && (
+        <>
+          <Notice
+            icon="warning-outline"
+            tone="warning"
+            message="Couldn't load the other forces' players."
+          />
+          <ActionButton label="Retry" icon="refresh" variant="secondary" onPress={roster.retry} />
+        </>
+      )}
+      {marshalCallsigns.length > 0 && (
+        <Notice
+          icon="shield-checkmark"
+          tone="action"
+          message={`Marshals, who see every force: ${marshalCallsigns.join(', ')}`}
+        />
+      )}
+    </>
+  );
+
+  const commanderControls = (
+    <Card hasDividers>
+      <SwitchRow
+        title="Lock forces"
+        description="No new players, no changing force."
+        value={lockCommand.pendingInput ?? areForcesLocked}
+        isDisabled={lockCommand.isPending}
+        onValueChange={lockCommand.send}
+      />
+      <ListRow
+        title="Edit Operation"
+        description="Forces, units, passwords and game day."
+        onPress={onOpenEditor}
+      />
+    </Card>
+  );
 
   return (
     <ScreenLayout
-      title={operation.name}
-      subtitle={`Commander ${operation.commanderCallsign} · ${operation.activeCount} active`}
+      title={name}
+      subtitle={`Commander ${commanderCallsign} · ${activeCount} active`}
+      headerAction={
+        isCommander && (
+          <IconButton
+            icon="qr-code-outline"
+            label="Invite players"
+            onPress={() => onOpenInvite()}
+          />
+        )
+      }
       isScrollable={false}
       footer={
-        operation.isCommander && (
+        isCommander && (
           <ActionButton
             label="End Operation"
             variant="dangerOutline"
@@ -59,39 +112,21 @@ export function OperationInfoScreen({
       }
       onBack={onBack}
     >
-      <RosterList
-        forces={operation.forces}
-        players={sortedPlayers}
-        ownUnitId={ownPlayer.unitId}
-        header={
-          isOffline ? (
-            <Notice
-              icon="cloud-offline-outline"
-              tone="warning"
-              message="You're offline. This list may be out of date."
-            />
-          ) : null
-        }
-        renderPlayer={(player) => (
-          <PlayerRow
-            callsign={player.displayCallsign}
-            status={
-              player === ownPlayer ? ownStatus : formatPlayerStatus(player, ownPosition, nowMs)
-            }
-            isActive={isPlayerCurrent(player, nowMs)}
-            onPress={() => onSelectPlayer(player.playerNumber)}
-          />
-        )}
+      <Roster
+        players={roster.players}
+        header={notices}
+        footer={isCommander ? commanderControls : null}
+        {...rosterProps}
       />
       <ConfirmDialog
         isVisible={isConfirmingEnd}
         icon="flag-outline"
-        title={`End ${operation.name}?`}
+        title={`End ${name}?`}
         message="Every player returns to the lobby and stops sharing their position. This can't be undone."
         confirmLabel="End"
         cancelLabel="Cancel"
-        isBusy={isEnding}
-        onConfirm={onEnd}
+        isBusy={endCommand.isPending}
+        onConfirm={endCommand.send}
         onCancel={() => setIsConfirmingEnd(false)}
       />
     </ScreenLayout>

@@ -8,6 +8,7 @@ import {
   Badge,
   Card,
   ListRow,
+  Notice,
   ScreenLayout,
   Section,
   StateMessage,
@@ -19,6 +20,7 @@ import { colors, spacing } from '../styles';
 export interface UnlockSubgroupScreenProps {
   operation: Operation;
   ownForceId: string;
+  isMarshal: boolean;
   unlockedUnitIds: readonly string[];
   onUnlock: (unit: ProtectedUnit, password: string) => Promise<unknown>;
   onFailure: LockedUnitRowProps['onFailure'];
@@ -34,6 +36,7 @@ function hasPassword(unit: Unit): unit is ProtectedUnit {
 export function UnlockSubgroupScreen({
   operation,
   ownForceId,
+  isMarshal,
   unlockedUnitIds,
   onUnlock,
   onFailure,
@@ -47,6 +50,13 @@ export function UnlockSubgroupScreen({
 
   return (
     <ScreenLayout title="Unlock Subgroup" subtitle={operation.name} onBack={onBack}>
+      {isMarshal && (
+        <Notice
+          icon="shield-checkmark"
+          tone="action"
+          message="As a marshal you already see every force."
+        />
+      )}
       <Section label="Other forces">
         {unlockableForces.map((force) => (
           <ForceCard key={force.id} force={force}>

@@ -31,8 +31,11 @@ export function PositionBar({
 }: PositionBarProps): JSX.Element {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const assignment = findAssignment(operation?.forces ?? [], player?.unitId);
+  const role = player?.isMarshal ? 'Marshal · ' : '';
   const identity =
-    player && assignment ? `${player.displayCallsign} · ${assignment.label}` : 'Your position';
+    player && assignment
+      ? `${player.displayCallsign} · ${role}${assignment.label}`
+      : 'Your position';
   return (
     <MapPanel testID="position-bar" style={styles.bar}>
       <View style={styles.row}>

@@ -1,84 +1,124 @@
-/** The player card: unit, newest known position and its age. */
+/** The player card. The commander's steps replace its content, as iOS shows one modal at a time. */
 
-import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type JSX } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { formatDistance, type Position } from '../../core/geo';
+import type { Position } from '../../core/geo';
 import { hasPosition } from '../../core/players';
-import { isPlayerCurrent, type Assignment } from '../../core/roster';
-import { formatAge } from '../../core/time';
-import type { Player } from '../../services/api/schema.generated';
-import { spacing } from '../../styles';
-import { ActionButton, AppText, Badge, BottomSheet, Notice } from '../common';
-import { PositionDetails } from './PositionDetails';
+import type { PlayerCommands } from '../../hooks/usePlayerCommands';
+import { colors } from '../../styles';
+import { ActionButton, AppText, BottomSheet, Card, Icon, ListRow, SwitchRow } from '../common';
+import { ButtonRow } from './ButtonRow';
+import { PlayerDetails, type PlayerDetailsProps } from './PlayerDetails';
+import { UnitChooser } from './UnitChooser';
 
-export interface PlayerSheetProps {
-  player: Player;
-  assignment: Assignment | undefined;
-  /** Null hides distance and bearing. */
-  ownPosition: Position | null;
-  nowMs: number;
+type Step =
+  { name: 'details' } | { name: 'remove' } | { name: 'move'; fromUnitId: string; toUnitId: string };
+
+export interface PlayerSheetProps extends PlayerDetailsProps {
+  isOwnPlayer: boolean;
+  /** Undefined unless the user is the commander. */
+  commands?: PlayerCommands;
   onSetTarget: (target: Position) => void;
   onClose: () => void;
 }
 
 export function PlayerSheet({
-  player,
-  assignment,
-  ownPosition,
-  nowMs,
+  isOwnPlayer,
+  commands,
   onSetTarget,
   onClose,
+  ...detailsProps
 }: PlayerSheetProps): JSX.Element {
-  const isCurrent = isPlayerCurrent(player, nowMs);
-  const age = formatAge(player.lastSeen, nowMs);
+  const { player, forces } = detailsProps;
+  const [step, setStep] = useState<Step>({ name: 'details' });
+  const showDetails = (): void => setStep({ name: 'details' });
+  const cancelButton = <ActionButton label="Cancel" variant="secondary" onPress={showDetails} />;
+
+  // The move has succeeded.
+  if (step.name === 'move' && step.fromUnitId !== player.unitId) showDetails();
+
+  if (commands && step.name === 'move') {
+    const { send, isPending } = commands.moveCommand;
+    return (
+      <BottomSheet isVisible title={`Move ${player.displayCallsign}`} onDismiss={showDetails}>
+        <UnitChooser
+          forces={forces}
+          selectedUnitId={step.toUnitId}
+          isDisabled={isPending}
+          onSelect={(toUnitId) => setStep({ ...step, toUnitId })}
+        />
+        <ButtonRow>
+          {cancelButton}
+          <ActionButton
+            label="Move"
+            isBusy={isPending}
+            isDisabled={step.toUnitId === player.unitId}
+            onPress={() => send(step.toUnitId)}
+          />
+        </ButtonRow>
+      </BottomSheet>
+    );
+  }
+
+  if (commands && step.name === 'remove') {
+    const { send, isPending } = commands.removeCommand;
+    return (
+      <BottomSheet isVisible title={`Remove ${player.displayCallsign}?`} onDismiss={showDetails}>
+        <AppText color={colors.textSecondary}>
+          They leave the map at once, and their phone can't join this operation again.
+        </AppText>
+        <ButtonRow>
+          {cancelButton}
+          <ActionButton label="Remove" variant="danger" isBusy={isPending} onPress={send} />
+        </ButtonRow>
+      </BottomSheet>
+    );
+  }
+
   return (
     <BottomSheet isVisible title={player.displayCallsign} onDismiss={onClose}>
-      <View style={styles.summary}>
-        <AppText variant="bodyStrong" color={assignment?.color} style={styles.assignment}>
-          {assignment?.label}
-        </AppText>
-        <Badge
-          icon={isCurrent ? 'radio-outline' : 'time-outline'}
-          tone={isCurrent ? 'success' : 'warning'}
-          label={isCurrent ? `Seen ${age}` : `Last seen ${age}`}
-        />
-      </View>
-      {hasPosition(player) ? (
-        <PositionDetails
-          label={isCurrent ? 'Position' : 'Last known position'}
-          position={player}
-          ownPosition={ownPosition}
-          accuracy={player.accuracyM === null ? undefined : `±${formatDistance(player.accuracyM)}`}
-        />
-      ) : (
-        <Notice icon="navigate-outline" message="No position is known for this player." />
+      <PlayerDetails {...detailsProps} />
+      {commands && (
+        <Card hasDividers style={styles.commands}>
+          <ListRow
+            title="Move to another unit"
+            leading={<Icon name="swap-horizontal" />}
+            onPress={() =>
+              setStep({ name: 'move', fromUnitId: player.unitId, toUnitId: player.unitId })
+            }
+          />
+          <SwitchRow
+            title="Marshal"
+            description="Sees every force."
+            leading={<Icon name="shield-checkmark-outline" />}
+            value={commands.marshalCommand.pendingInput ?? player.isMarshal}
+            isDisabled={commands.marshalCommand.isPending}
+            onValueChange={commands.marshalCommand.send}
+          />
+          {!isOwnPlayer && (
+            <ListRow
+              title="Remove player"
+              leading={<Icon name="person-remove-outline" color={colors.danger} />}
+              onPress={() => setStep({ name: 'remove' })}
+            />
+          )}
+        </Card>
       )}
-      <View style={styles.buttons}>
-        <ActionButton label="Close" variant="secondary" style={styles.button} onPress={onClose} />
-        {hasPosition(player) && (
+      <ButtonRow>
+        <ActionButton label="Close" variant="secondary" onPress={onClose} />
+        {'lat' in player && hasPosition(player) && (
           <ActionButton
             label="Set as target"
             icon="locate"
-            style={styles.button}
             onPress={() => onSetTarget({ lat: player.lat, lng: player.lng })}
           />
         )}
-      </View>
+      </ButtonRow>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    marginTop: -spacing.sm,
-  },
-  assignment: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  commands: { borderWidth: 1, borderColor: colors.divider },
 });

@@ -25,7 +25,10 @@ export interface RosterListProps<TPlayer extends ListedPlayer> {
   players: readonly TPlayer[];
   /** Starts expanded. */
   ownUnitId: string;
+  /** Expands the units that contain any of `players`, and hides the others. */
+  isFiltered: boolean;
   header: ReactElement | null;
+  footer: ReactElement | null;
   renderPlayer: (player: TPlayer) => ReactElement;
 }
 
@@ -33,7 +36,9 @@ export function RosterList<TPlayer extends ListedPlayer>({
   forces,
   players,
   ownUnitId,
+  isFiltered,
   header,
+  footer,
   renderPlayer,
 }: RosterListProps<TPlayer>): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -41,7 +46,9 @@ export function RosterList<TPlayer extends ListedPlayer>({
   const playersByUnitId = groupBy(players, 'unitId');
 
   const listUnitRows = (unit: Unit): Row<TPlayer>[] => {
-    const listedPlayers = expandedUnitIds.includes(unit.id) ? (playersByUnitId[unit.id] ?? []) : [];
+    if (isFiltered && !(unit.id in playersByUnitId)) return [];
+    const listedPlayers =
+      isFiltered || expandedUnitIds.includes(unit.id) ? (playersByUnitId[unit.id] ?? []) : [];
     return [
       { key: unit.id, unit },
       ...listedPlayers.map((player) => ({ key: String(player.playerNumber), player })),
@@ -50,17 +57,29 @@ export function RosterList<TPlayer extends ListedPlayer>({
 
   return (
     <SectionList
-      sections={forces.map((force) => ({
-        key: force.id,
-        force,
-        data: force.units.flatMap(listUnitRows),
-      }))}
+      sections={forces
+        .map((force) => ({
+          key: force.id,
+          force,
+          data: force.units.flatMap(listUnitRows),
+        }))
+        .filter(({ data }) => data.length > 0)}
       initialNumToRender={20}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      // The empty view turns the gap into a top margin that exists only if `header` has content.
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <View />
+          {header}
+        </View>
+      }
+
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       renderSectionHeader={({ section: { force } }) => (
         <View style={[styles.cardSegment, styles.cardTop, { borderLeftColor: force.color }]}>
           <ForceHeading force={force} summary={`${sumBy(force.units, 'activeCount')} active`} />
@@ -81,7 +100,7 @@ export function RosterList<TPlayer extends ListedPlayer>({
             <UnitRow
               unit={row.unit}
               forceName={force.name}
-              isExpandable={row.unit.id in playersByUnitId}
+              isExpandable={!isFiltered && row.unit.id in playersByUnitId}
               isExpanded={expandedUnitIds.includes(row.unit.id)}
               onToggle={() => setExpandedUnitIds(xor(expandedUnitIds, [row.unit.id]))}
             />
@@ -94,7 +113,8 @@ export function RosterList<TPlayer extends ListedPlayer>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md, paddingTop: spacing.lg },
+  header: { gap: spacing.md },
+  footer: { paddingTop: spacing.lg },
   cardSegment: { borderLeftWidth: 4, backgroundColor: colors.surface },
   cardTop: {
     marginTop: spacing.lg,

@@ -1,5 +1,5 @@
+export { ButtonRow, type ButtonRowProps } from './ButtonRow';
 export { ForceCard, type ForceCardProps } from './ForceCard';
 export { LockedUnitRow, type LockedUnitRowProps } from './LockedUnitRow';
-export { PlayerRow, type PlayerRowProps } from './PlayerRow';
 export { PlayerSheet, type PlayerSheetProps } from './PlayerSheet';
-export { RosterList, type RosterListProps } from './RosterList';
+export { Roster, type RosterProps } from './Roster';

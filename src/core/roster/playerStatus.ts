@@ -12,17 +12,23 @@ import { formatAge } from '../time';
 
 const MAX_CURRENT_AGE_MS = 60_000;
 
+/** A player whose position and `lastSeen` the user may not see. */
+type HiddenPlayer = Pick<LivePlayer, 'state'>;
+
 /** An offline phone never learns that a player went stale, so the age of `lastSeen` counts too. */
-export function isPlayerCurrent(player: LivePlayer, nowMs: number): boolean {
-  return player.state === 'active' && nowMs - Date.parse(player.lastSeen) <= MAX_CURRENT_AGE_MS;
+export function isPlayerCurrent(player: LivePlayer | HiddenPlayer, nowMs: number): boolean {
+  const isOutdated =
+    'lastSeen' in player && nowMs - Date.parse(player.lastSeen) > MAX_CURRENT_AGE_MS;
+  return player.state === 'active' && !isOutdated;
 }
 
 /** Returns a short status such as "61 m NW" or "Last seen 4 min ago". */
 export function formatPlayerStatus(
-  player: LivePlayer,
+  player: LivePlayer | HiddenPlayer,
   ownPosition: Position | null,
   nowMs: number
 ): string {
+  if (!('lastSeen' in player)) return player.state === 'active' ? 'Active' : 'Not active';
   if (!isPlayerCurrent(player, nowMs)) return `Last seen ${formatAge(player.lastSeen, nowMs)}`;
   if (!hasPosition(player)) return 'No GPS fix yet';
   if (ownPosition === null) return 'Active';

@@ -14,6 +14,7 @@ import { useFieldState } from '../../hooks/useFieldState';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLeaveOperation } from '../../hooks/useLeaveOperation';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useSessionStore } from '../../state/sessionStore';
@@ -49,6 +50,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
   const closeModal = (): void => setModal(null);
   const handleLeaveRequest = (): void => setModal({ name: 'leave' });
   useHardwareBack(handleLeaveRequest);
+  usePendingInvite();
 
   const handleTargetChange = (position: Position | null): void => {
     playSelectionHaptic();
@@ -86,8 +88,9 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
         onSubmit={handleTargetChange}
         onClose={closeModal}
       />
-      {modal?.name === 'player' && (
+      {modal?.name === 'player' && field.operation && (
         <PlayerSheetWrapper
+          operation={field.operation}
           playerNumber={modal.playerNumber}
           onSetTarget={handleTargetChange}
           onClose={closeModal}

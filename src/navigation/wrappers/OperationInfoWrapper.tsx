@@ -1,44 +1,52 @@
-/** Connects Operation Info to the live operation and to End Operation. */
+/** Connects Operation Info to the live operation, the roster and the commander's requests. */
 
 import { useState, type JSX } from 'react';
 
 import type { Position } from '../../core/geo';
-import { useEndOperation } from '../../hooks/useEndOperation';
 import { useLinkStatus } from '../../hooks/useLinkStatus';
 import { useLiveOperation, useOwnPlayer } from '../../hooks/useLiveOperation';
+import { useOperationCommands } from '../../hooks/useOperationCommands';
 import { useOwnFix } from '../../hooks/useOwnFix';
-import { useRetryToast } from '../../hooks/useRetryToast';
+import { useRoster } from '../../hooks/useRoster';
 import { useServerNow } from '../../hooks/useServerNow';
 import { OperationInfoScreen } from '../../screens/OperationInfoScreen';
-import { getErrorMessage } from '../../services/api/errors';
+import type { Operation, Player } from '../../services/api/schema.generated';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { useSessionStore } from '../../state/sessionStore';
 import type { RouteProps } from '../types';
 import { PlayerSheetWrapper } from './PlayerSheetWrapper';
 
-export function OperationInfoWrapper({
-  navigation,
-}: RouteProps<'OperationInfo'>): JSX.Element | null {
+export function OperationInfoWrapper(routeProps: RouteProps<'OperationInfo'>): JSX.Element | null {
   const operation = useLiveOperation();
-  const players = useLiveOperationStore((state) => state.players);
   const ownPlayer = useOwnPlayer();
+  return (
+    operation &&
+    ownPlayer && <LoadedOperationInfo operation={operation} ownPlayer={ownPlayer} {...routeProps} />
+  );
+}
+
+interface LoadedOperationInfoProps extends RouteProps<'OperationInfo'> {
+  operation: Operation;
+  ownPlayer: Player;
+}
+
+function LoadedOperationInfo({
+  operation,
+  ownPlayer,
+  navigation,
+}: LoadedOperationInfoProps): JSX.Element {
+  const roster = useRoster(operation);
+  const commands = useOperationCommands(operation.id);
+  const marshals = useLiveOperationStore((state) => state.marshals);
   const ownFix = useOwnFix();
   const nowMs = useServerNow();
-  const setTarget = useSessionStore((state) => state.setTarget);
   const linkStatus = useLinkStatus();
-  const { mutate: endOperation, isPending } = useEndOperation();
-  const { showFailure } = useRetryToast();
+  const setTarget = useSessionStore((state) => state.setTarget);
   const [selectedPlayerNumber, setSelectedPlayerNumber] = useState<number | null>(null);
-
-  if (!operation || !ownPlayer) return null;
-
-  const handleEnd = (): void =>
-    endOperation(operation.id, {
-      onError: (error) => showFailure(getErrorMessage(error), handleEnd),
-    });
+  const closeSheet = (): void => setSelectedPlayerNumber(null);
 
   const handleSetTarget = (target: Position): void => {
-    setSelectedPlayerNumber(null);
+    closeSheet();
     setTarget(target);
     navigation.goBack();
   };
@@ -47,21 +55,24 @@ export function OperationInfoWrapper({
     <>
       <OperationInfoScreen
         operation={operation}
-        players={[...players.values()]}
+        roster={roster}
+        marshalCallsigns={marshals.map((marshal) => marshal.displayCallsign)}
         ownPlayer={ownPlayer}
         ownPosition={ownFix}
         nowMs={nowMs}
         isOffline={linkStatus === 'offline'}
-        isEnding={isPending}
         onSelectPlayer={setSelectedPlayerNumber}
-        onEnd={handleEnd}
+        onOpenInvite={() => navigation.navigate('Invite')}
+        onOpenEditor={() => navigation.navigate('EditOperation')}
         onBack={navigation.goBack}
+        {...commands}
       />
       {selectedPlayerNumber !== null && (
         <PlayerSheetWrapper
+          operation={operation}
           playerNumber={selectedPlayerNumber}
           onSetTarget={handleSetTarget}
-          onClose={() => setSelectedPlayerNumber(null)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -1,26 +1,29 @@
-/** Keeps the player card live. It closes when the player leaves or may no longer be seen. */
+/** Keeps the player card live. It closes when the player leaves or may no longer be listed. */
 
 import { useEffect, type JSX } from 'react';
 
 import { PlayerSheet, type PlayerSheetProps } from '../../components/operation';
-import { findAssignment } from '../../core/roster';
-import { useLiveOperation, useOwnPlayer } from '../../hooks/useLiveOperation';
 import { useOwnFix } from '../../hooks/useOwnFix';
+import { usePlayerCommands } from '../../hooks/usePlayerCommands';
+import { useRoster } from '../../hooks/useRoster';
 import { useServerNow } from '../../hooks/useServerNow';
+import type { Operation } from '../../services/api/schema.generated';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 
 export interface PlayerSheetWrapperProps extends Pick<PlayerSheetProps, 'onSetTarget' | 'onClose'> {
+  operation: Operation;
   playerNumber: number;
 }
 
 export function PlayerSheetWrapper({
+  operation,
   playerNumber,
   onSetTarget,
   onClose,
 }: PlayerSheetWrapperProps): JSX.Element | null {
-  const operation = useLiveOperation();
-  const player = useLiveOperationStore((state) => state.players.get(playerNumber));
-  const ownPlayer = useOwnPlayer();
+  const player = useRoster(operation).players.find((entry) => entry.playerNumber === playerNumber);
+  const commands = usePlayerCommands({ operationId: operation.id, playerNumber });
+  const isOwnPlayer = useLiveOperationStore((state) => state.ownPlayerNumber === playerNumber);
   const ownFix = useOwnFix();
   const nowMs = useServerNow();
 
@@ -28,13 +31,15 @@ export function PlayerSheetWrapper({
     if (!player) onClose();
   }, [player, onClose]);
 
-  if (!operation || !player) return null;
+  if (!player) return null;
   return (
     <PlayerSheet
       player={player}
-      assignment={findAssignment(operation.forces, player.unitId)}
-      ownPosition={player === ownPlayer ? null : ownFix}
+      forces={operation.forces}
+      isOwnPlayer={isOwnPlayer}
+      ownPosition={isOwnPlayer ? null : ownFix}
       nowMs={nowMs}
+      commands={operation.isCommander ? commands : undefined}
       onSetTarget={onSetTarget}
       onClose={onClose}
     />

@@ -24,6 +24,7 @@ export function UnlockSubgroupWrapper({
     <UnlockSubgroupScreen
       operation={operation}
       ownForceId={ownPlayer.forceId}
+      isMarshal={ownPlayer.isMarshal}
       unlockedUnitIds={session.unlockedUnitIds}
       onUnlock={(unit, password) => {
         hideFailure();

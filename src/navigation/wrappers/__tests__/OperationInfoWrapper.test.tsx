@@ -53,6 +53,7 @@ function getPlayerRowLabels() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(SERVER_TIME) });
+  apiMock.onGet('/operations/operation-1/players').reply(200, { items: [] });
 });
 
 describe('player list', () => {

@@ -1,0 +1,38 @@
+/** A request behind a single control, whose failure is shown as a toast with Retry. */
+
+import { useMutation } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+
+import { getErrorMessage } from '../services/api/errors';
+import { playSuccessHaptic } from '../services/haptics';
+import { useServices } from '../state/ServicesContext';
+import { useRetryToast } from './useRetryToast';
+
+export interface Command<TInput> {
+  send: (input: TInput) => void;
+  isPending: boolean;
+  /** The input of the request in flight, which lets a switch move before the server answers. */
+  pendingInput: TInput | undefined;
+}
+
+export function useCommand<TInput = void>(
+  sendRequest: (apiClient: AxiosInstance, input: TInput) => Promise<unknown>,
+  onSuccess?: (input: TInput) => unknown
+): Command<TInput> {
+  const { apiClient } = useServices();
+  const { showFailure, hideFailure } = useRetryToast();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (input: TInput) => sendRequest(apiClient, input),
+    onSuccess: (_response, input) => onSuccess?.(input),
+  });
+
+  function send(input: TInput): void {
+    hideFailure();
+    mutate(input, {
+      onSuccess: playSuccessHaptic,
+      onError: (error) => showFailure(getErrorMessage(error), () => send(input)),
+    });
+  }
+
+  return { send, isPending, pendingInput: isPending ? variables : undefined };
+}
