@@ -15,7 +15,13 @@ const LIST_URL = /\/operations\?/;
 const TYPICAL_ROWS = [
   { name: 'Quarry Night Raid', commanderCallsign: 'Żubr', activeCount: 7, ageMinutes: 12 },
   { name: 'Pine Ridge', commanderCallsign: 'Viper-1', activeCount: 16, ageMinutes: 42 },
-  { name: 'Sunday Skirmish', commanderCallsign: 'Mako', activeCount: 23, ageMinutes: 75 },
+  {
+    name: 'Sunday Skirmish',
+    commanderCallsign: 'Mako',
+    activeCount: 0,
+    ageMinutes: 75,
+    gameDay: { date: '2026-06-14', endsAt: '2026-06-14T22:00:00Z' },
+  },
   { name: 'Iron Harvest', commanderCallsign: 'Kodiak', activeCount: 148, ageMinutes: 190 },
 ];
 

@@ -28,6 +28,7 @@ function renderScreen(overrides: Partial<LobbyScreenProps> = {}) {
     onSelectOperation: jest.fn(),
     onCreateOperation: jest.fn(),
     onOpenSettings: jest.fn(),
+    onScanInvite: jest.fn(),
     onOpenPrivacy: jest.fn(),
     ...overrides,
   };
@@ -68,6 +69,14 @@ describe('LobbyScreen', () => {
     });
 
     expect(getOperationRow()).toContainElement(screen.getByText('YOURS'));
+  });
+
+  it("should show an operation's game day", () => {
+    const gameDay = { date: '2026-06-13', endsAt: '2026-06-13T22:00:00Z' };
+
+    renderScreen({ operations: [buildOperationSummary({ gameDay })] });
+
+    expect(screen.getByText('Sat 13 Jun')).toBeOnTheScreen();
   });
 
   it('should count the operations of pages that are not loaded', () => {

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
@@ -18,9 +19,14 @@ const IRON_HARVEST_PAGE = buildOperationPage({
 function renderLobby(locationAccess = 'granted') {
   const navigation = { navigate: jest.fn() };
   const location = createFakeLocationService(locationAccess);
-  renderWithServices(<LobbyWrapper navigation={navigation} />, {
-    device: createFakeDevice({ location }),
-  });
+  renderWithServices(
+    <NavigationContainer>
+      <LobbyWrapper navigation={navigation} />
+    </NavigationContainer>,
+    {
+      device: createFakeDevice({ location }),
+    }
+  );
   return { navigation, location };
 }
 
