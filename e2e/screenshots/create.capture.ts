@@ -1,25 +1,12 @@
 import type { Page } from '@playwright/test';
+import { addDays, format, nextSaturday } from 'date-fns';
 
 import { captureScreen, expect, getOperationRow, test } from '../support';
-
-async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function fillDetails(
-  page: Page,
-  name: string,
-  password: string,
-  repeatedPassword = password
-): Promise<void> {
-  await page.getByLabel('Operation name').fill(name);
-  await page.getByLabel('Operation password').fill(password);
-  await page.getByLabel('Repeat password').fill(repeatedPassword);
-}
+import { clickButton, fillOperationDetails, openEditOperation } from '../support/operationForms';
 
 async function openStructureEditor(page: Page): Promise<void> {
   await clickButton(page, 'Create Operation');
-  await fillDetails(page, 'Pine Ridge', 'pine');
+  await fillOperationDetails(page, 'Pine Ridge', 'pine');
   await clickButton(page, 'Next: forces and units');
   await expect(page.getByText('Step 2 of 3')).toBeVisible();
 }
@@ -32,10 +19,13 @@ test('Create Operation', async ({ openDevice }) => {
   await clickButton(page, 'Next: forces and units');
   await captureScreen(page, 'create/missing-values');
 
-  await fillDetails(page, 'Operation Northern Thunder Autumn Weekend Game', 'abc', 'abd');
+  await fillOperationDetails(page, 'Operation Northern Thunder Autumn Weekend Game', 'abc', 'abd');
   await captureScreen(page, 'create/invalid-values');
 
-  await fillDetails(page, 'Pine Ridge', 'pinecone');
+  await fillOperationDetails(page, 'Pine Ridge', 'pinecone');
+  await clickButton(page, 'Game day, Not set');
+  await page.getByLabel('Date').fill(format(nextSaturday(addDays(Date.now(), 2)), 'yyyy-MM-dd'));
+  await clickButton(page, 'Done');
   await captureScreen(page, 'create/valid');
 
   await clickButton(page, 'Back');
@@ -108,4 +98,19 @@ test('Structure Editor at 4 forces of 8 units', async ({ openDevice }) => {
   await clickButton(page, 'Done');
   await page.getByText('only with its password').scrollIntoViewIfNeeded();
   await captureScreen(page, 'structure/largest');
+});
+
+test('Edit Operation', async ({ openCommanderDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  await simulator.addPlayer(operation, { callsign: 'Ghost' });
+  const { page } = await openCommanderDevice(operation);
+  await openEditOperation(page);
+  await captureScreen(page, 'edit/default');
+
+  await clickButton(page, 'Password set for Beta in BLUE FORCE');
+  await captureScreen(page, 'edit/saved-unit-password');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, 'Add unit to RED FORCE');
+  await captureScreen(page, 'edit/structure');
 });

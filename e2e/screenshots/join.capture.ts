@@ -3,10 +3,12 @@ import {
   captureScreen,
   expect,
   getOperationRow,
+  leaveOperation,
   RED_ALPHA,
-  submitJoinForm,
   test,
+  waitForFieldMap,
 } from '../support';
+import { clickButton } from '../support/operationForms';
 
 test('Join', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation();
@@ -66,13 +68,46 @@ test('Join with four forces and the longest names', async ({ openDevice, simulat
 });
 
 test('Join after the operation has ended', async ({ openDevice, simulator }) => {
-  await simulator.createOperation();
+  const operation = await simulator.createOperation();
   const { page } = await openDevice({ callsign: 'Viper-1' });
-  await page.route('**/players', (route) =>
-    route.fulfill({ status: 409, json: { code: 'operation_ended', detail: 'status is ended' } })
-  );
+  await getOperationRow(page).click();
+  await expect(page.getByLabel('Operation password')).toBeVisible();
 
-  await submitJoinForm(page);
+  await simulator.endOperation(operation);
   await expect(page.getByText('Operation ended')).toBeVisible();
   await captureScreen(page, 'join/ended');
+});
+
+test('Join by invite, with forces locked and after removal', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  const { http } = simulator.getCommander(operation);
+  const operationUrl = `/operations/${operation.id}`;
+  const { data: invites } = await http.get(`${operationUrl}/invites`);
+  const { page, openLink } = await openDevice({ callsign: 'Viper-1' });
+
+  await http.patch(operationUrl, { areForcesLocked: true });
+  await getOperationRow(page).click();
+  await expect(page.getByText('Forces are locked')).toBeVisible();
+  await captureScreen(page, 'join/forces-locked');
+  await clickButton(page, 'Return to Lobby');
+
+  await http.patch(operationUrl, { areForcesLocked: false });
+  await openLink(`squadgrid://invite/${invites.items[1].token}`);
+  await expect(page.getByText("You're invited, so")).toBeVisible();
+  await captureScreen(page, 'join/invited');
+  await clickButton(page, 'Join');
+  await leaveOperation(page);
+
+  await http.patch(operationUrl, { areForcesLocked: true });
+  await getOperationRow(page).click();
+  await expect(page.getByText('You can return to your own force')).toBeVisible();
+  await captureScreen(page, 'join/forces-locked-returning');
+  await page.getByLabel('Operation password').fill('pine');
+  await clickButton(page, 'Join');
+  await waitForFieldMap(page);
+
+  await http.delete(`${operationUrl}/players/1`);
+  await getOperationRow(page).click();
+  await expect(page.getByText("You can't rejoin")).toBeVisible();
+  await captureScreen(page, 'join/removed');
 });

@@ -2,7 +2,7 @@
 
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { fillEmptyForces, type ForceDraft, type UnitDraft } from '../core/operation';
+import { createGameDay, fillEmptyForces, type ForceDraft, type UnitDraft } from '../core/operation';
 import { createOperation } from '../services/api/operations';
 import type {
   ForceCreate,
@@ -34,6 +34,7 @@ async function buildOperationBody(): Promise<OperationCreate> {
   return {
     id: details.id,
     name: details.name,
+    gameDay: createGameDay(details.gameDay),
     commanderCallsign: callsign,
     ...(await createPasswordCredentials(details.password)),
     forces: await Promise.all(fillEmptyForces(forces).map(buildForceBody)),

@@ -2,10 +2,10 @@
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type JSX } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { ActionButton, Icon, ScreenLayout } from '../components/common';
-import { FormField } from '../components/form';
+import { FormField, GameDayField } from '../components/form';
 import {
   normalizePassword,
   OPERATION_NAME_LENGTH,
@@ -17,21 +17,27 @@ import {
 import { colors } from '../styles';
 
 export interface CreateOperationScreenProps {
+  nowMs: number;
   onDirtyChange: (isDirty: boolean) => void;
   onNext: (details: OperationDetails) => void;
   onBack: () => void;
 }
 
 export function CreateOperationScreen({
+  nowMs,
   onDirtyChange,
   onNext,
   onBack,
 }: CreateOperationScreenProps): JSX.Element {
   const { control, handleSubmit, setFocus, trigger } = useForm({
     resolver: zodResolver(operationDetailsSchema),
-    defaultValues: { name: '', password: '', repeatedPassword: '' },
+    defaultValues: { name: '', password: '', repeatedPassword: '', gameDay: null },
     mode: 'onTouched',
   });
+  const { value: gameDay, onChange: setGameDay } = useController({
+    control,
+    name: 'gameDay',
+  }).field;
   const { isDirty } = useFormState({ control });
   const [password, repeatedPassword] = useWatch({
     control,
@@ -85,6 +91,7 @@ export function CreateOperationScreen({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
+      <GameDayField value={gameDay} nowMs={nowMs} onChange={setGameDay} />
     </ScreenLayout>
   );
 }

@@ -3,7 +3,8 @@
 import type { JSX } from 'react';
 
 import { ActionButton, ScreenLayout, StateMessage } from '../components/common';
-import { JoinForm, JoinSkeleton, type JoinFormProps } from '../components/join';
+import { JoinForm, JoinSkeleton, RefusalMessage, type JoinFormProps } from '../components/join';
+import type { JoinRefusal } from '../core/operation';
 import type { Operation } from '../services/api/schema.generated';
 
 const FALLBACK_TITLE = 'Join Operation';
@@ -11,32 +12,27 @@ const FALLBACK_TITLE = 'Join Operation';
 export interface JoinScreenProps extends Omit<JoinFormProps, 'operation'> {
   /** Undefined until it has loaded. */
   operation: Operation | undefined;
-  hasEnded: boolean;
+  refusal: JoinRefusal | null;
   loadError?: string;
   onRetryLoad: () => void;
 }
 
 export function JoinScreen({
   operation,
-  hasEnded,
+  refusal,
   loadError,
   onRetryLoad,
   onBack,
   ...formProps
 }: JoinScreenProps): JSX.Element {
-  if (hasEnded) {
+  if (refusal) {
     return (
       <ScreenLayout
         title={operation?.name ?? FALLBACK_TITLE}
         footer={<ActionButton label="Return to Lobby" onPress={onBack} />}
         onBack={onBack}
       >
-        <StateMessage
-          icon="flag-outline"
-          title="Operation ended"
-          message="It can no longer be joined. Pick another one in the lobby."
-          isCentered
-        />
+        <RefusalMessage refusal={refusal} />
       </ScreenLayout>
     );
   }

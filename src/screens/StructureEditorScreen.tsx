@@ -1,4 +1,4 @@
-/** Sets up an operation's forces and units. */
+/** The second step of creating an operation: its forces and units. */
 
 import type { JSX } from 'react';
 
@@ -8,7 +8,6 @@ import type { StructureDraft } from '../core/operation';
 import { colors } from '../styles';
 
 export interface StructureEditorScreenProps {
-  subtitle: string;
   forces: StructureDraft;
   isSaving: boolean;
   onChangeForces: (forces: StructureDraft) => void;
@@ -17,7 +16,6 @@ export interface StructureEditorScreenProps {
 }
 
 export function StructureEditorScreen({
-  subtitle,
   forces,
   isSaving,
   onChangeForces,
@@ -27,7 +25,7 @@ export function StructureEditorScreen({
   return (
     <ScreenLayout
       title="Forces and Units"
-      subtitle={subtitle}
+      subtitle="Step 2 of 3"
       footer={<ActionButton label="Save" isBusy={isSaving} onPress={onSave} />}
       onBack={onBack}
     >

@@ -4,8 +4,9 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type JSX } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { colors, fonts, radius, spacing } from '../../styles';
+import { colors, fonts, spacing } from '../../styles';
 import { AppText, Icon, Section, Touchable } from '../common';
+import { fieldStyles } from './fieldStyles';
 
 export interface PickerOption {
   value: string;
@@ -37,15 +38,15 @@ export function PickerField({
 
   return (
     <Section label={label}>
-      <View style={styles.box}>
+      <View style={fieldStyles.box}>
         {isCollapsible && (
           <Touchable
             aria-label={`${label}, ${selectedLabel}`}
             aria-expanded={isExpanded}
-            style={styles.summary}
+            style={fieldStyles.button}
             onPress={handleToggle}
           >
-            <AppText style={styles.value}>{selectedLabel}</AppText>
+            <AppText style={fieldStyles.value}>{selectedLabel}</AppText>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textSecondary} />
           </Touchable>
         )}
@@ -56,7 +57,7 @@ export function PickerField({
             mode="dropdown"
             dropdownIconColor={colors.textSecondary}
             selectedValue={selectedValue}
-            style={!isCollapsible && [styles.value, styles.dropdown]}
+            style={!isCollapsible && [fieldStyles.value, styles.dropdown]}
             itemStyle={styles.wheelItem}
             onValueChange={(value) => onSelect(value)}
           >
@@ -71,26 +72,12 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  box: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-  summary: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: 14,
-  },
-  value: { flexShrink: 1, fontFamily: fonts.medium, fontSize: 17, color: colors.text },
   dropdown: {
     minHeight: 50,
     marginRight: spacing.sm,
     paddingLeft: 10,
     borderWidth: 0,
+    color: colors.text,
     backgroundColor: colors.surface,
   },
   wheelItem: { fontFamily: fonts.medium, fontSize: 20, color: colors.text },

@@ -1,4 +1,4 @@
-/** A row of equal-width tabs on a tinted track. */
+/** Equal-width tabs on a tinted track, two to a row. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,8 +46,13 @@ export function SegmentedTabs<Label extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.tint },
-  tab: { flex: 1, minHeight: touchTarget.standard, padding: 3 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+  tab: { flexGrow: 1, flexBasis: '50%', minHeight: touchTarget.standard, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

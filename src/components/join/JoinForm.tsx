@@ -1,20 +1,21 @@
-/** The Join screen once its operation has loaded. The commander is asked for no password. */
+/** The Join screen once its operation has loaded.  */
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
-import { passwordEntrySchema } from '../../core/operation';
+import { getRequiredForceId, passwordEntrySchema } from '../../core/operation';
 import { formatCount } from '../../core/text';
 import type { Operation } from '../../services/api/schema.generated';
 import { ActionButton, Notice, ScreenLayout } from '../common';
 import { FormField, PickerField } from '../form';
+import { AdmissionNotice } from './AdmissionNotice';
 import { ForcePicker } from './ForcePicker';
 
 export interface JoinFormValues {
   unitId: string;
-  /** Undefined for the commander. */
+  /** Undefined for the commander and for an invited player. */
   password?: string;
 }
 
@@ -22,6 +23,8 @@ export interface JoinFormProps {
   operation: Operation;
   /** True for the commander's unit pick, the last step of creating the operation. */
   isNewOperation: boolean;
+  /** Set if an invite replaces the password. */
+  invitedForceId?: string;
   isJoining: boolean;
   /** The server's reason for rejecting the last password. */
   passwordError?: string;
@@ -47,6 +50,7 @@ function getSelectedItem<Item extends { id: string }>(
 export function JoinForm({
   operation,
   isNewOperation,
+  invitedForceId,
   isJoining,
   passwordError,
   lockoutSeconds,
@@ -55,15 +59,17 @@ export function JoinForm({
   onBack,
 }: JoinFormProps): JSX.Element {
   const scrollRef = useRef<ScrollView>(null);
-  const [selectedForceId, setSelectedForceId] = useState<string | null>(null);
+  const [selectedForceId, setSelectedForceId] = useState(operation.ownForceId);
   const [selectedUnitId, setSelectedUnitId] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordEntrySchema),
     defaultValues: { password: '' },
   });
-  const force = getSelectedItem(operation.forces, selectedForceId);
+  const requiredForceId = getRequiredForceId(operation, invitedForceId);
+  const force = getSelectedItem(operation.forces, requiredForceId ?? selectedForceId);
   const unit = getSelectedItem(force.units, selectedUnitId);
-  const isPasswordRequired = !operation.isCommander;
+  const isInvited = invitedForceId !== undefined;
+  const isPasswordRequired = !operation.isCommander && !isInvited;
   const isLockedOut = lockoutSeconds > 0;
 
   useEffect(() => {
@@ -108,22 +114,13 @@ export function JoinForm({
       }
       onBack={onBack}
     >
-      {isNewOperation && (
-        <Notice
-          icon="checkmark-circle"
-          tone="success"
-          message="Your operation is in the lobby. Now pick the unit you play in."
-        />
-      )}
-      {operation.isCommander && !isNewOperation && (
-        <Notice
-          icon="star"
-          tone="action"
-          message="You command this operation, so you need no password."
-        />
-      )}
+      <AdmissionNotice
+        operation={operation}
+        isNewOperation={isNewOperation}
+        isInvited={isInvited}
+      />
       <ForcePicker
-        forces={operation.forces}
+        forces={requiredForceId === null ? operation.forces : [force]}
         selectedForceId={force.id}
         onSelect={({ id }) => setSelectedForceId(id)}
       />
@@ -151,8 +148,8 @@ export function JoinForm({
         icon="eye-outline"
         message={
           unit.salt === null
-            ? 'Only your force will see your position.'
-            : "Your force and anyone with your unit's password will see your position."
+            ? 'Only your force and marshals will see your position.'
+            : "Your force, marshals and anyone with your unit's password will see your position."
         }
       />
     </ScreenLayout>

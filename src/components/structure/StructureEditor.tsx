@@ -17,6 +17,7 @@ import {
   updateForce,
   updateUnit,
   type StructureDraft,
+  type UnitDraft,
 } from '../../core/operation';
 import { colors, opacity, radius, spacing } from '../../styles';
 import { AppText, Card } from '../common';
@@ -26,15 +27,20 @@ import { UnitRow } from './UnitRow';
 
 export interface StructureEditorProps {
   forces: StructureDraft;
+  /** A unit with players cannot be deleted, nor can its force. */
+  playerCountByUnitId?: Record<string, number>;
   isDisabled: boolean;
   onChange: (forces: StructureDraft) => void;
 }
 
 export function StructureEditor({
   forces,
+  playerCountByUnitId = {},
   isDisabled,
   onChange,
 }: StructureEditorProps): JSX.Element {
+  const getPlayerCount = ({ id = '' }: UnitDraft): number => playerCountByUnitId[id] ?? 0;
+
   return (
     <View aria-hidden={isDisabled} style={[styles.editor, isDisabled && styles.disabled]}>
       {forces.map((force, forceIndex) => (
@@ -42,7 +48,9 @@ export function StructureEditor({
           <ForceHeader
             force={force}
             otherForces={forces.filter((other) => other !== force)}
-            canDelete={canRemoveForce(forces)}
+            canDelete={
+              canRemoveForce(forces) && force.units.every((unit) => getPlayerCount(unit) === 0)
+            }
             onChange={(details) => onChange(updateForce(forces, forceIndex, details))}
             onDelete={() => onChange(removeForce(forces, forceIndex))}
           />
@@ -52,6 +60,7 @@ export function StructureEditor({
               unit={unit}
               otherUnits={force.units.filter((other) => other !== unit)}
               forceName={force.name}
+              playerCount={getPlayerCount(unit)}
               onChange={(changes) => onChange(updateUnit(forces, forceIndex, unitIndex, changes))}
               onDelete={() => onChange(removeUnit(forces, forceIndex, unitIndex))}
             />

@@ -3,7 +3,8 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { UnitDraft } from '../../core/operation';
+import { hasUnitPassword, type UnitDraft } from '../../core/operation';
+import { formatCount } from '../../core/text';
 import { colors, spacing, touchTarget } from '../../styles';
 import { AppText, Badge, Icon, Touchable } from '../common';
 import { DeleteButton } from './DeleteButton';
@@ -13,6 +14,7 @@ export interface UnitRowProps {
   unit: UnitDraft;
   otherUnits: readonly UnitDraft[];
   forceName: string;
+  playerCount: number;
   onChange: (unit: UnitDraft) => void;
   onDelete: () => void;
 }
@@ -21,12 +23,13 @@ export function UnitRow({
   unit,
   otherUnits,
   forceName,
+  playerCount,
   onChange,
   onDelete,
 }: UnitRowProps): JSX.Element {
   const [editedField, setEditedField] = useState<UnitFieldName | null>(null);
   const qualifiedName = `${unit.name} in ${forceName}`;
-  const hasPassword = unit.password !== null;
+  const hasPassword = hasUnitPassword(unit);
 
   function handleSubmit(changes: UnitDraft): void {
     setEditedField(null);
@@ -42,6 +45,11 @@ export function UnitRow({
           onPress={() => setEditedField('name')}
         >
           <AppText>{unit.name}</AppText>
+          {playerCount > 0 && (
+            <AppText variant="caption" color={colors.textSecondary}>
+              {formatCount(playerCount, 'player')}
+            </AppText>
+          )}
         </Touchable>
         <Touchable
           aria-label={`${hasPassword ? 'Password set' : 'Add password'} for ${qualifiedName}`}
@@ -64,6 +72,7 @@ export function UnitRow({
         icon="close"
         itemName={qualifiedName}
         warning={hasPassword ? 'Its password will be deleted too.' : undefined}
+        isDisabled={playerCount > 0}
         onDelete={onDelete}
       />
       {editedField && (

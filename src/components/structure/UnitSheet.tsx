@@ -1,7 +1,7 @@
 /** Edits a unit's name and its optional password. */
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -10,7 +10,10 @@ import {
   UNIT_NAME_LENGTH,
   type UnitDraft,
 } from '../../core/operation';
+import { ActionButton, Notice } from '../common';
 import { FormField, FormSheet } from '../form';
+
+const PASSWORD_HINT = `Lets other forces see this unit. ${PASSWORD_LENGTH.min}–${PASSWORD_LENGTH.max} characters, or empty to stay hidden from them.`;
 
 export type UnitFieldName = 'name' | 'password';
 
@@ -29,11 +32,18 @@ export function UnitSheet({
   onSubmit,
   onCancel,
 }: UnitSheetProps): JSX.Element {
-  const { control, handleSubmit, setFocus } = useForm({
+  const [savedSalt, setSavedSalt] = useState(unit.savedSalt);
+  const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(createUnitSchema(otherUnits.map(({ name }) => name))),
     defaultValues: { name: unit.name, password: unit.password ?? '' },
   });
-  const submitForm = (): void => void handleSubmit((changes) => onSubmit(changes))();
+  const submitForm = (): void =>
+    void handleSubmit((changes) => onSubmit({ ...changes, savedSalt }))();
+
+  function handleRemovePassword(): void {
+    setSavedSalt(null);
+    setValue('password', '', { shouldValidate: true });
+  }
 
   return (
     <FormSheet title="Edit unit" onSubmit={submitForm} onCancel={onCancel}>
@@ -53,13 +63,27 @@ export function UnitSheet({
         control={control}
         name="password"
         label="Unit password"
-        hint={`Lets other forces see this unit. ${PASSWORD_LENGTH.min}–${PASSWORD_LENGTH.max} characters, or empty to stay hidden from them.`}
-        placeholder="Optional"
+        hint={unit.savedSalt ? undefined : PASSWORD_HINT}
+        placeholder={savedSalt ? 'Unchanged' : 'Optional'}
         isPassword
         autoFocus={focusedField === 'password'}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
+      {Boolean(unit.savedSalt) && (
+        <Notice
+          icon="eye-off-outline"
+          tone="warning"
+          message="Changing or removing the password hides this unit from everyone who unlocked it."
+        />
+      )}
+      {Boolean(savedSalt) && (
+        <ActionButton
+          label="Remove password"
+          variant="dangerOutline"
+          onPress={handleRemovePassword}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -7,9 +7,14 @@ import { FORCE_NAME_LENGTH, OPERATION_NAME_LENGTH, UNIT_NAME_LENGTH } from './li
 import type { ForceDetails, UnitDraft } from './structure';
 import { includesName, normalizePassword } from './text';
 
+const COMMON_DETAILS = {
+  name: createNameSchema(OPERATION_NAME_LENGTH, 'Enter an operation name.'),
+  gameDay: z.iso.date().nullable(),
+};
+
 export const operationDetailsSchema = z
   .object({
-    name: createNameSchema(OPERATION_NAME_LENGTH, 'Enter an operation name.'),
+    ...COMMON_DETAILS,
     password: passwordSchema,
     repeatedPassword: z.string().overwrite(normalizePassword).min(1, 'Repeat the password.'),
   })
@@ -19,6 +24,14 @@ export const operationDetailsSchema = z
   });
 
 export type OperationDetails = z.output<typeof operationDetailsSchema>;
+
+export const editedDetailsSchema = z.object({
+  ...COMMON_DETAILS,
+  newPassword: optionalPasswordSchema,
+});
+
+export type EditedDetailsInput = z.input<typeof editedDetailsSchema>;
+export type EditedDetails = z.output<typeof editedDetailsSchema>;
 
 /** Checks no length: an entered password of any other length is simply a wrong one. */
 export const passwordEntrySchema = z.object({

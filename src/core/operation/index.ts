@@ -1,12 +1,17 @@
+export { getJoinRefusal, getRequiredForceId, type JoinRefusal } from './admission';
 export { callsignSchema, passwordSchema } from './fieldSchemas';
 export { FORCE_COLORS, type ForceColor } from './forceColors';
 export {
   createForceSchema,
   createUnitSchema,
+  editedDetailsSchema,
   operationDetailsSchema,
   passwordEntrySchema,
+  type EditedDetails,
+  type EditedDetailsInput,
   type OperationDetails,
 } from './formSchemas';
+export { createGameDay, getGameDayRange } from './gameDay';
 export {
   CALLSIGN_LENGTH,
   FORCE_NAME_LENGTH,
@@ -17,6 +22,12 @@ export {
   UNIT_NAME_LENGTH,
 } from './limits';
 export {
+  completeStructure,
+  createStructureDraft,
+  type IdentifiedForce,
+  type IdentifiedUnit,
+} from './savedStructure';
+export {
   addForce,
   addUnit,
   canAddForce,
@@ -26,6 +37,7 @@ export {
   createDefaultStructure,
   DEFAULT_UNIT_NAME,
   fillEmptyForces,
+  hasUnitPassword,
   removeForce,
   removeUnit,
   updateForce,

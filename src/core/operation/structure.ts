@@ -5,9 +5,13 @@ import { MAX_FORCE_COUNT, MAX_UNITS_PER_FORCE } from './limits';
 import { includesName } from './text';
 
 export interface UnitDraft {
+  /** Absent until the unit is sent to the server as an edit. */
+  id?: string;
   name: string;
-  /** Null if other forces cannot unlock the unit. */
+  /** The password typed in the editor. It replaces a saved one. */
   password: string | null;
+  /** Stands for the password that the server holds; null removes that password. */
+  savedSalt?: string | null;
 }
 
 export interface ForceDetails {
@@ -16,6 +20,7 @@ export interface ForceDetails {
 }
 
 export interface ForceDraft extends ForceDetails {
+  id?: string;
   units: readonly UnitDraft[];
 }
 
@@ -58,6 +63,11 @@ export function canAddForce(forces: StructureDraft): boolean {
 
 export function canRemoveForce(forces: StructureDraft): boolean {
   return forces.length > 1;
+}
+
+/** Other forces can unlock only a unit that has a password. */
+export function hasUnitPassword({ password, savedSalt = null }: UnitDraft): boolean {
+  return password !== null || savedSalt !== null;
 }
 
 export function canAddUnit(force: ForceDraft): boolean {

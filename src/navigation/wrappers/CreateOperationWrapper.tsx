@@ -8,12 +8,14 @@ import type { OperationDetails } from '../../core/operation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { CreateOperationScreen } from '../../screens/CreateOperationScreen';
 import { useOperationDraftStore } from '../../state/operationDraftStore';
+import { getServerNowMs } from '../../state/serverClockStore';
 import type { RouteProps } from '../types';
 
 export function CreateOperationWrapper({ navigation }: RouteProps<'CreateOperation'>): JSX.Element {
   const isStructureEdited = useOperationDraftStore((draft) => draft.isStructureEdited);
   const setDetails = useOperationDraftStore((draft) => draft.setDetails);
   const clearDraft = useOperationDraftStore((draft) => draft.clearDraft);
+  const [nowMs] = useState(getServerNowMs);
   const [isFormDirty, setIsFormDirty] = useState(false);
   const discardGuard = useDiscardGuard(isFormDirty || isStructureEdited);
 
@@ -28,6 +30,7 @@ export function CreateOperationWrapper({ navigation }: RouteProps<'CreateOperati
   return (
     <>
       <CreateOperationScreen
+        nowMs={nowMs}
         onDirtyChange={setIsFormDirty}
         onNext={handleNext}
         onBack={navigation.goBack}

@@ -3,37 +3,50 @@
 import type { JSX } from 'react';
 
 import type { JoinFormValues } from '../../components/join';
+import { getJoinRefusal, type JoinRefusal } from '../../core/operation';
 import { useJoinOperation } from '../../hooks/useJoinOperation';
 import { useOperation } from '../../hooks/useOperation';
 import { usePasswordRejection } from '../../hooks/usePasswordRejection';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { JoinScreen } from '../../screens/JoinScreen';
 import { getApiError, getErrorMessage } from '../../services/api/errors';
+import type { ErrorCode } from '../../services/api/schema.generated';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
 import type { RouteProps } from '../types';
 
-function isOperationEndedError(error: unknown): boolean {
+const REFUSAL_BY_CODE: Partial<Record<ErrorCode, JoinRefusal>> = {
+  operation_ended: 'ended',
+  not_found: 'ended',
+  player_removed: 'removed',
+  forces_locked: 'forcesLocked',
+  invalid_invite: 'inviteReplaced',
+};
+
+function getErrorRefusal(error: unknown): JoinRefusal | null {
   const code = getApiError(error)?.code;
-  return code === 'operation_ended' || code === 'not_found';
+  return (code && REFUSAL_BY_CODE[code]) ?? null;
 }
 
 export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Element {
-  const { operationId, isNewOperation = false } = route.params;
+  const { operationId, invite, isNewOperation = false } = route.params;
   const { data: operation, error: loadError, refetch } = useOperation(operationId);
   const { mutate: joinOperation, error: joinError, isPending, isSuccess } = useJoinOperation();
   const { passwordError, lockoutSeconds, recordRejection, clearRejection } = usePasswordRejection();
   const { showFailure, hideFailure } = useRetryToast();
+  const expectedRefusal = operation ? getJoinRefusal(operation, invite?.forceId) : null;
 
   function handleJoin(values: JoinFormValues): void {
     if (!operation) return;
     hideFailure();
     clearRejection();
     joinOperation(
-      { operation, ...values },
+      { operation, inviteToken: invite?.token, ...values },
       {
         onSuccess: playSuccessHaptic,
         onError: (error) => {
-          if (recordRejection(error) || isOperationEndedError(error)) {
+          // The commander may have changed the units, or the password and with it the salt.
+          if (getApiError(error)) void refetch();
+          if (recordRejection(error) || getErrorRefusal(error)) {
             playErrorHaptic();
           } else {
             showFailure(getErrorMessage(error), () => handleJoin(values));
@@ -47,7 +60,8 @@ export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Elem
     <JoinScreen
       operation={operation}
       isNewOperation={isNewOperation}
-      hasEnded={operation?.status === 'ended' || [loadError, joinError].some(isOperationEndedError)}
+      refusal={getErrorRefusal(joinError) ?? getErrorRefusal(loadError) ?? expectedRefusal}
+      invitedForceId={invite?.forceId}
       loadError={loadError ? getErrorMessage(loadError) : undefined}
       isJoining={isPending || isSuccess}
       passwordError={passwordError}

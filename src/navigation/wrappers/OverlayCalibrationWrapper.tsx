@@ -121,11 +121,8 @@ function LoadedCalibration({
       />
       <DiscardDialog
         title="Discard your changes?"
-        message={
-          isPending
-            ? 'They are being sent and may already have reached players.'
-            : 'Players will keep the map they have now.'
-        }
+        message="Players will keep the map they have now."
+        isSaving={isPending}
         {...discardGuard}
       />
     </>

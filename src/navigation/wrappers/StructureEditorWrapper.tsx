@@ -39,7 +39,6 @@ export function StructureEditorWrapper({ navigation }: RouteProps<'StructureEdit
 
   return (
     <StructureEditorScreen
-      subtitle="Step 2 of 3"
       forces={forces}
       isSaving={isPending}
       onChangeForces={setForces}

@@ -5,7 +5,9 @@ import { CreateOperationScreen } from '../CreateOperationScreen';
 
 function renderScreen() {
   const onNext = jest.fn();
-  render(<CreateOperationScreen onDirtyChange={jest.fn()} onNext={onNext} onBack={jest.fn()} />);
+  render(
+    <CreateOperationScreen nowMs={0} onDirtyChange={jest.fn()} onNext={onNext} onBack={jest.fn()} />
+  );
   return onNext;
 }
 
@@ -26,6 +28,7 @@ describe('CreateOperationScreen', () => {
       name: 'Pine Ridge',
       password: 'pine',
       repeatedPassword: 'pine',
+      gameDay: null,
     });
   });
 

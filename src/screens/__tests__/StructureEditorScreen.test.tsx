@@ -13,7 +13,6 @@ function renderScreen(forces: StructureDraft = [BLUE, RED], isSaving = false) {
   const onChangeForces = jest.fn();
   render(
     <StructureEditorScreen
-      subtitle="Step 2 of 3"
       forces={forces}
       isSaving={isSaving}
       onChangeForces={onChangeForces}

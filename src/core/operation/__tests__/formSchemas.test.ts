@@ -2,13 +2,23 @@ import { createForceSchema, createUnitSchema, operationDetailsSchema } from '../
 
 describe('operationDetailsSchema', () => {
   it('should compare the passwords after normalizing both', () => {
-    const details = { name: 'Pine Ridge', password: 'caf\u00E9 ', repeatedPassword: 'cafe\u0301' };
+    const details = {
+      gameDay: null,
+      name: 'Pine Ridge',
+      password: 'caf\u00E9 ',
+      repeatedPassword: 'cafe\u0301',
+    };
 
     expect(operationDetailsSchema.safeParse(details).success).toBe(true);
   });
 
   it('should report a mismatch on the repeated password', () => {
-    const details = { name: 'Pine Ridge', password: 'pine', repeatedPassword: 'Pine' };
+    const details = {
+      gameDay: null,
+      name: 'Pine Ridge',
+      password: 'pine',
+      repeatedPassword: 'Pine',
+    };
 
     expect(operationDetailsSchema.safeParse(details).error?.issues).toMatchObject([
       { path: ['repeatedPassword'], message: "The passwords don't match." },
@@ -16,7 +26,7 @@ describe('operationDetailsSchema', () => {
   });
 
   it('should report a mismatch while the name is invalid too', () => {
-    const details = { name: 'Op', password: 'pine', repeatedPassword: 'ridge' };
+    const details = { gameDay: null, name: 'Op', password: 'pine', repeatedPassword: 'ridge' };
 
     expect(operationDetailsSchema.safeParse(details).error?.issues).toMatchObject([
       { path: ['name'] },

@@ -14,11 +14,11 @@ const PLAYERS_URL = '/operations/operation-1/players';
 /** SHA-256 of the factory's operation salt followed by "pine". */
 const PINE_HASH = 'd57471b367a0da3d8a299b137bb1eace4469923ad3d01981e62fc1d7d544625f';
 
-function renderJoin() {
+function renderJoin(params = {}) {
   renderWithServices(
     <JoinWrapper
       navigation={{ goBack: jest.fn() }}
-      route={{ params: { operationId: 'operation-1' } }}
+      route={{ params: { operationId: 'operation-1', ...params } }}
     />
   );
 }
@@ -189,5 +189,74 @@ describe('JoinWrapper during a lockout', () => {
     act(() => jest.advanceTimersByTime(42_000));
 
     expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
+  });
+});
+
+describe('JoinWrapper with an invite', () => {
+  const invite = { token: 'invite-token', forceId: 'red' };
+
+  it('should offer only the invited force', async () => {
+    renderJoin({ invite });
+
+    expect(await screen.findByRole('radio')).toHaveAccessibleName('RED FORCE');
+  });
+
+  it('should send the token in place of a password', async () => {
+    renderJoin({ invite });
+
+    await pressButton('Join');
+
+    expect(await waitForJoinBody()).toEqual({
+      unitId: 'red-alpha',
+      callsign: 'Viper-1',
+      inviteToken: 'invite-token',
+    });
+  });
+
+  it('should explain an invite that was replaced while the form was open', async () => {
+    apiMock.onPost(PLAYERS_URL).reply(403, buildErrorResponse('invalid_invite'));
+    renderJoin({ invite });
+
+    await pressButton('Join');
+
+    expect(await screen.findByText('This invite was replaced')).toBeOnTheScreen();
+  });
+});
+
+describe('JoinWrapper with restricted access', () => {
+  it.each([
+    [{ areForcesLocked: true }, 'Forces are locked'],
+    [{ isRemoved: true }, "You can't rejoin"],
+  ])('should explain %j before a password is typed', async (fields, title) => {
+    apiMock.onGet(OPERATION_URL).reply(200, buildOperation(fields));
+
+    renderJoin();
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  it('should offer a returning player only their own force while forces are locked', async () => {
+    apiMock
+      .onGet(OPERATION_URL)
+      .reply(200, buildOperation({ areForcesLocked: true, ownForceId: 'red' }));
+
+    renderJoin();
+
+    expect(await screen.findByRole('radio')).toHaveAccessibleName('RED FORCE');
+  });
+
+  it('should use the new salt after the password was changed while the form was open', async () => {
+    apiMock.onGet(OPERATION_URL).reply(200, buildOperation({ salt: 'c'.repeat(32) }));
+    apiMock.onPost(PLAYERS_URL).reply(403, buildErrorResponse('wrong_password'));
+    renderJoin();
+    await fillField('Operation password', 'pine');
+    apiMock.onGet(OPERATION_URL).reply(200, buildOperation({ name: 'Edited' }));
+    await pressButton('Join');
+    await screen.findByText('Edited');
+    apiMock.onPost(PLAYERS_URL).reply(200, buildPlayer());
+
+    await pressButton('Join');
+
+    expect(await waitForJoinBody()).toMatchObject({ passwordHash: PINE_HASH });
   });
 });
