@@ -1,5 +1,6 @@
 import { expect, getPlayerMarkers, offsetPosition, RED_ALPHA, test } from './support';
 import { decodeQrCode } from './support/decodeQrCode';
+import { openInvites } from './support/invite';
 
 test("should admit a player who scans the code on the commander's screen", async ({
   simulator,
@@ -9,8 +10,7 @@ test("should admit a player who scans the code on the commander's screen", async
   const commander = await openCommanderDevice(await simulator.createOperation(), {
     unit: RED_ALPHA,
   });
-  await commander.page.getByRole('button', { name: 'Info' }).click();
-  await commander.page.getByRole('button', { name: 'Invite' }).click();
+  await openInvites(commander.page);
   await commander.page.getByRole('tab', { name: 'RED FORCE' }).click();
   const visibleText = await decodeQrCode(
     commander.page.getByRole('img', { name: 'Invite code for RED FORCE' })
