@@ -1,5 +1,6 @@
 import {
   expect,
+  getOperationRow,
   getPlayerMarkers,
   joinOperation,
   offsetPosition,
@@ -44,4 +45,15 @@ test('should return a removed player to the Lobby', async () => {
 
   await expect(cobra.page.getByRole('button', { name: 'Create Operation' })).toBeVisible();
   await expect(commander.page.getByText('Cobra-1')).toHaveCount(0);
+});
+
+test('should refuse a new player once the forces are locked', async ({ openDevice }) => {
+  await commander.page.getByRole('button', { name: 'Close' }).click();
+  await commander.page.getByRole('switch', { name: 'Lock forces' }).click();
+  const { page } = await openDevice({ callsign: 'Rook' });
+
+  await getOperationRow(page).click();
+
+  await expect(page.getByText(/forces are locked/i)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Join', exact: true })).toHaveCount(0);
 });
