@@ -5,11 +5,13 @@ import pytest
 from alembic import command
 
 from tests.support.database import build_alembic_config, create_temporary_database, run_sql
+from tests.support.device_client import get_body
+from tests.support.game import Game
 from tests.support.images import read_fixture
 from tests.support.server import run_server
 
 # Each has a fixture that fills the tables it added.
-EARLIER_REVISIONS = ["0001"]
+EARLIER_REVISIONS = ["0001", "0002"]
 DEVICE_ID = "6f1c1a0e-5d0b-4c55-9f3b-0d6a3c1b2a11"
 OPERATION_ID = "00000000-0000-4000-8000-000000000002"
 
@@ -71,6 +73,22 @@ async def test_player_resumes_game_after_upgrade(empty_database_url):
         snapshot = await (await device.open_socket()).join(OPERATION_ID)
     assert snapshot["operation"]["isCommander"] is True
     assert [player["lat"] for player in snapshot["players"]] == [49.6]
+    assert snapshot["operation"]["overlay"]["rotationDeg"] == 12.5
+    assert len(snapshot["unlockedUnitIds"]) == 1
+
+
+async def test_upgraded_operation_admits_next_player_by_invite(empty_database_url):
+    await populate_database(empty_database_url)
+
+    await run_alembic(command.upgrade, empty_database_url, "head")
+
+    async with run_server(empty_database_url) as server:
+        commander = await server.register_device(device_id=DEVICE_ID)
+        operation = get_body(await commander.http.get(f"/operations/{OPERATION_ID}"))
+        game = Game(server, commander, operation)
+        token = await game.read_invite_token("RED")
+        response = await game.join_by_invite(await server.register_device(), "RED/Alpha", token)
+    assert get_body(response)["playerNumber"] == 2
 
 
 async def test_downgrade_removes_every_table(empty_database_url):

@@ -104,6 +104,12 @@ async def leave_operation(
     return departures
 
 
+def assign_unit(player: PlayerRecord, unit: UnitRecord) -> None:
+    if player.force_id != unit.force_id:
+        _erase_position(player)  # It would show the new force where the previous one is.
+    player.force_id, player.unit_id = unit.force_id, unit.id
+
+
 async def mark_left(session: AsyncSession, player: PlayerRecord) -> MembershipChange:
     """End the membership of `player`, with its position, unlocks and role. The caller commits."""
     change = begin_change(player)
@@ -131,8 +137,7 @@ def _rejoin_player(
         player.display_callsign = choose_display_callsign(callsign, used_callsigns)
     if player.state is PlayerState.STALE:
         _erase_position(player)  # With a new last_seen, the old position would appear current.
-    player.force_id = unit.force_id
-    player.unit_id = unit.id
+    assign_unit(player, unit)
     player.state = PlayerState.ACTIVE
     player.last_seen = now
 

@@ -13,7 +13,7 @@ from app.schemas.errors import ErrorCode
 from app.schemas.players import PlayerIdentity
 from app.schemas.roster import PlayerUpdate, Roster, RosterEntry
 from app.services.access import IS_MEMBER, is_commander, lock_player
-from app.services.players import MembershipChange, begin_change, mark_left
+from app.services.players import MembershipChange, assign_unit, begin_change, mark_left
 from app.services.structure import require_unit
 
 
@@ -33,8 +33,7 @@ async def update_player(
     player = await _require_player(session, operation_id, player_number, IS_MEMBER)
     change = begin_change(player)
     if request.unit_id is not None:
-        unit = await require_unit(session, operation_id, request.unit_id)
-        player.force_id, player.unit_id = unit.force_id, unit.id
+        assign_unit(player, await require_unit(session, operation_id, request.unit_id))
     if request.is_marshal is not None:
         player.is_marshal = request.is_marshal
     await session.commit()

@@ -49,6 +49,12 @@ async def test_red_traffic_holds_no_hash(server, game):
     assert not re.search("[0-9a-f]{64}", traffic)
 
 
+async def test_red_traffic_holds_no_invite_token(server, game):
+    traffic = await record_red_traffic(server, game)
+
+    assert await game.read_invite_token("BLUE") not in traffic
+
+
 async def test_commander_sees_only_own_force(server, game):
     blue = await game.connect_player("BLUE/Alpha")
     commander = await game.connect_player("RED/Alpha", device=game.commander)

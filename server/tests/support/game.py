@@ -62,6 +62,38 @@ class Game:
         body = {"unitId": self.unit_ids[unit], "passwordHash": hash_password(password)}
         return await device.http.post(f"{self.path}/unlocks", json=body)
 
+    async def update_operation(self, **changes):
+        return await self.commander.http.patch(self.path, json=changes)
+
+    async def read_forces(self):
+        """Return the structure. Sent back unchanged, it is an edit that changes nothing."""
+        return (await self.read_operation())["forces"]
+
+    async def update_unit(self, unit, **changes):
+        forces = await self.read_forces()
+        units_by_id = {stored["id"]: stored for force in forces for stored in force["units"]}
+        units_by_id[self.unit_ids[unit]].update(changes)
+        return await self.update_operation(forces=forces)
+
+    async def update_player(self, player, **changes):
+        return await self.commander.http.patch(
+            f"{self.path}/players/{player.player_number}", json=changes
+        )
+
+    async def move_player(self, player, unit):
+        return await self.update_player(player, unitId=self.unit_ids[unit])
+
+    async def remove_player(self, player):
+        return await self.commander.http.delete(f"{self.path}/players/{player.player_number}")
+
+    async def read_invite_token(self, force):
+        invites = get_body(await self.commander.http.get(f"{self.path}/invites"))["items"]
+        return next(item["token"] for item in invites if item["forceId"] == self.force_ids[force])
+
+    async def join_by_invite(self, device, unit, token):
+        body = {"unitId": self.unit_ids[unit], "callsign": "Viper", "inviteToken": token}
+        return await device.http.post(f"{self.path}/players", json=body)
+
     async def upload_image(self, content):
         files = {"file": ("map.jpg", content, "image/jpeg")}
         return await self.commander.http.post(f"{self.path}/overlay/image", files=files)

@@ -2,13 +2,21 @@ import pytest
 
 from tests.support.game import create_game
 
-EXPIRING_TABLES = ["players", "unlocks", "password_failures", "overlays", "overlay_images"]
+EXPIRING_TABLES = [
+    "players",
+    "unlocks",
+    "password_failures",
+    "removals",
+    "overlays",
+    "overlay_images",
+]
 
 
 async def fill_operation(game):
     player = await game.add_player("RED/Alpha")
     await game.unlock(player, "BLUE/Beta")
     await game.join(player, password="wrong")
+    await game.remove_player(await game.add_player())
     await game.publish_overlay()
 
 
