@@ -3,29 +3,16 @@
 import type { JSX } from 'react';
 
 import type { JoinFormValues } from '../../components/join';
-import { getJoinRefusal, type JoinRefusal } from '../../core/operation';
+import { getJoinRefusal } from '../../core/operation';
 import { useJoinOperation } from '../../hooks/useJoinOperation';
 import { useOperation } from '../../hooks/useOperation';
 import { usePasswordRejection } from '../../hooks/usePasswordRejection';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { JoinScreen } from '../../screens/JoinScreen';
 import { getApiError, getErrorMessage } from '../../services/api/errors';
-import type { ErrorCode } from '../../services/api/schema.generated';
+import { getErrorRefusal } from '../../services/api/joinRefusal';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
 import type { RouteProps } from '../types';
-
-const REFUSAL_BY_CODE: Partial<Record<ErrorCode, JoinRefusal>> = {
-  operation_ended: 'ended',
-  not_found: 'ended',
-  player_removed: 'removed',
-  forces_locked: 'forcesLocked',
-  invalid_invite: 'inviteReplaced',
-};
-
-function getErrorRefusal(error: unknown): JoinRefusal | null {
-  const code = getApiError(error)?.code;
-  return (code && REFUSAL_BY_CODE[code]) ?? null;
-}
 
 export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Element {
   const { operationId, invite, isNewOperation = false } = route.params;

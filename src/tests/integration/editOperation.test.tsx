@@ -145,6 +145,7 @@ describe('editing the structure of a saved operation', () => {
     await pressButton('Add force');
     await pressButton('Save');
     await screen.findByRole('button', { name: 'Retry' });
+    await screen.findByRole('button', { name: 'Save', busy: false });
     apiMock.onPatch(OPERATION_URL).reply(200, OPERATION);
 
     const { forces } = await saveEdits();
