@@ -1,6 +1,7 @@
 /** Native configuration. Addresses and keys come from the environment: see `.env.example`. */
 
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -72,4 +73,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-notifications always adds the push entitlement, but every notification here is local.
+export default withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults['aps-environment'];
+  return entitlementsConfig;
+});
