@@ -1,9 +1,10 @@
-import { useEffect, useState, type JSX } from 'react';
+import type { JSX } from 'react';
 
 import { DEFAULT_GPS_STATE, readGpsState, type GpsState } from './gpsState';
 import { toCoordinate, toLeafletPosition } from './map/conversions';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
+import { useStoredState } from './useStoredState';
 
 export interface GpsPanelProps {
   onChange: (changes: Partial<GpsState>) => void;
@@ -29,14 +30,7 @@ const CHOICE_GROUPS = [
 ] as const;
 
 export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
-  const [gpsState, setGpsState] = useState(readGpsState);
-
-  useEffect(() => {
-    // The app's frame writes the state, which raises this event in the outer window.
-    const handleStorage = () => setGpsState(readGpsState());
-    window.addEventListener('storage', handleStorage);
-    return () => window.removeEventListener('storage', handleStorage);
-  }, []);
+  const gpsState = useStoredState(readGpsState);
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useRef, type JSX } from 'react';
 
 import { GpsPanel } from './GpsPanel';
 import { InvitePanel } from './InvitePanel';
+import { NotificationPanel } from './NotificationPanel';
 
 export function PreviewPage(): JSX.Element {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -20,6 +21,7 @@ export function PreviewPage(): JSX.Element {
         <InvitePanel
           onOpenLink={(link) => frameRef.current?.contentWindow?.location.assign(`/#${link}`)}
         />
+        <NotificationPanel />
       </aside>
     </main>
   );

@@ -8,6 +8,7 @@ import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletOverlay } from './map/LeafletOverlay';
 import { LeafletCircle, LeafletPolyline } from './map/LeafletShapes';
 import { createSimulatedLocationTask, simulatedLocationService } from './simulatedLocationService';
+import { simulatedNotifications } from './simulatedNotifications';
 import { simulatedQrScanner } from './simulatedQrScanner';
 import { CONFIG_STORAGE_KEY, readStoredObject } from './storedObject';
 
@@ -28,6 +29,7 @@ export const browserDevice: DeviceServices = {
   locationTask: createSimulatedLocationTask(),
   DatePicker: BrowserDatePicker,
   qrScanner: simulatedQrScanner,
+  notifications: simulatedNotifications,
   links: browserLinks,
   shareText: (message) => navigator.clipboard.writeText(message),
   imageCache: browserImageCache,

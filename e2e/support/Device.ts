@@ -2,10 +2,12 @@ import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
 
 import type { CameraState } from '../../dev/browser/cameraState';
 import type { GpsState } from '../../dev/browser/gpsState';
+import type { NotificationState } from '../../dev/browser/simulatedNotifications';
 import {
   CAMERA_STORAGE_KEY,
   CONFIG_STORAGE_KEY,
   GPS_STORAGE_KEY,
+  NOTIFICATIONS_STORAGE_KEY,
 } from '../../dev/browser/storedObject';
 import type { AppConfig } from '../../src/services/device/types';
 
@@ -19,6 +21,7 @@ export interface Device {
   openLink(link: string): Promise<void>;
   /** Returns the text that the app last passed to the share sheet. */
   readSharedText(): Promise<string>;
+  readNotifications(): Promise<NotificationState['shownNotifications']>;
   /** Switches airplane mode, which also closes the open WebSocket. */
   setOffline(isOffline: boolean): Promise<void>;
 }
@@ -30,6 +33,7 @@ export interface LaunchOptions {
   isBackgroundSharingEnabled?: boolean | null;
   gps?: Partial<GpsState>;
   camera?: Partial<CameraState>;
+  canNotify?: boolean;
   /** The deep link that launches the app. */
   initialLink?: string;
   config?: Partial<AppConfig>;
@@ -42,6 +46,7 @@ export async function launchDevice(
     isBackgroundSharingEnabled = false,
     gps = {},
     camera = {},
+    canNotify = true,
     initialLink = '',
     config = {},
   }: LaunchOptions
@@ -60,6 +65,7 @@ export async function launchDevice(
       [CONFIG_STORAGE_KEY]: config,
       [GPS_STORAGE_KEY]: gps,
       [CAMERA_STORAGE_KEY]: camera,
+      [NOTIFICATIONS_STORAGE_KEY]: { isPermissionGranted: canNotify, shownNotifications: [] },
       'squadgrid.settings': {
         version: 1,
         state: { isBackgroundSharingEnabled, isKeepAwakeEnabled: false },
@@ -82,6 +88,11 @@ export async function launchDevice(
     setCamera: (changes) =>
       page.evaluate((cameraChanges) => window.updateCameraState(cameraChanges), changes),
     openLink: (link) => page.evaluate((fragment) => location.assign(fragment), `#${link}`),
+    readNotifications: () =>
+      page.evaluate(
+        (key) => JSON.parse(localStorage[key]).shownNotifications,
+        NOTIFICATIONS_STORAGE_KEY
+      ),
     readSharedText: () => page.evaluate(() => navigator.clipboard.readText()),
   };
 }

@@ -12,7 +12,7 @@ import { runExpo } from '../../dev/setup/commands';
 
 interface NativeFiles {
   android: { manifest: AndroidManifest };
-  ios: { infoPlist: InfoPlist };
+  ios: { infoPlist: InfoPlist; entitlements: Record<string, unknown> };
 }
 
 const config = JSON.parse(
@@ -55,6 +55,8 @@ for (const permission of [
   'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
+  'POST_NOTIFICATIONS',
+  'VIBRATE',
   'RECEIVE_BOOT_COMPLETED',
 ]) {
   void it(`should declare ${permission} on Android`, () => {
@@ -112,4 +114,8 @@ void it('should open squadgrid:// links on Android', () => {
 
 void it('should open squadgrid:// links on iOS', () => {
   assert.ok(IOSConfig.Scheme.hasScheme('squadgrid', ios.infoPlist));
+});
+
+void it('should have no push entitlement on iOS', () => {
+  assert.equal(ios.entitlements['aps-environment'], undefined);
 });
