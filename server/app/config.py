@@ -54,12 +54,16 @@ class Settings(DatabaseSettings):
     staged_image_retention_seconds: PositiveFloat = 24 * 3600
     ended_operation_retention_seconds: PositiveFloat = 24 * 3600
 
+    enemy_marker_lifetime_seconds: PositiveFloat = 5 * 60
+    announcement_lifetime_seconds: PositiveFloat = 15 * 60
+
     max_failed_attempts: PositiveInt = 5
     lockout_seconds: PositiveFloat = 60
 
     operation_page_size: PositiveInt = 50
     max_players_per_operation: PositiveInt = 2000
     max_active_operations_per_commander: PositiveInt = 10
+    max_shared_markers_per_force: PositiveInt = 200
     max_game_day_lead_days: PositiveInt = 60
     max_json_body_bytes: PositiveInt = 64 * 1024
     max_socket_message_bytes: PositiveInt = 4 * 1024

@@ -57,3 +57,15 @@ async def test_count_that_failed_during_outage_is_emitted_afterwards(database_ur
     await server.flush_events()
 
     assert player.socket.get_active_counts() == [2]
+
+
+async def test_sos_stored_just_before_outage_is_emitted_afterwards(database_url, server, game):
+    sender, red = await game.connect_players("BLUE/Alpha", "RED/Alpha")
+    await game.send_alert(sender)
+    async with refuse_connections(database_url):
+        with pytest.raises(ServiceError):
+            await server.flush_events()
+
+    await server.flush_events()
+
+    assert [len(event["alerts"]) for event in red.socket.get_payloads("alerts")] == [1]

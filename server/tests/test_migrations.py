@@ -11,7 +11,7 @@ from tests.support.images import read_fixture
 from tests.support.server import run_server
 
 # Each has a fixture that fills the tables it added.
-EARLIER_REVISIONS = ["0001", "0002"]
+EARLIER_REVISIONS = ["0001", "0002", "0003"]
 DEVICE_ID = "6f1c1a0e-5d0b-4c55-9f3b-0d6a3c1b2a11"
 OPERATION_ID = "00000000-0000-4000-8000-000000000002"
 

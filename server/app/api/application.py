@@ -7,6 +7,7 @@ from starlette.types import Lifespan
 
 from app.api.error_responses import register_error_handlers
 from app.api.routes import (
+    alerts,
     auth,
     health,
     invites,
@@ -14,10 +15,24 @@ from app.api.routes import (
     overlays,
     players,
     roster,
+    shared_markers,
     unlocks,
     uploads,
 )
 from app.schemas.errors import ErrorResponse
+
+_JSON_ROUTE_MODULES = (
+    health,
+    auth,
+    operations,
+    players,
+    roster,
+    invites,
+    unlocks,
+    overlays,
+    shared_markers,
+    alerts,
+)
 
 
 def create_api(
@@ -37,7 +52,7 @@ def create_api(
         },
     )
     register_error_handlers(api)
-    for module in (health, auth, operations, players, roster, invites, unlocks, overlays):
+    for module in _JSON_ROUTE_MODULES:
         api.include_router(module.router)
     api.include_router(uploads.router, max_body_size=max_upload_bytes)
     return api

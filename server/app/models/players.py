@@ -32,6 +32,7 @@ class PlayerRecord(Record, table=True):
     display_callsign: str
     state: PlayerState = Field(sa_column=create_enum_column(PlayerState))
     is_marshal: bool = False
+    is_hit: bool = False
     lat: float | None = Field(default=None, repr=False)
     lng: float | None = Field(default=None, repr=False)
     accuracy_m: int | None = None

@@ -11,7 +11,8 @@ from app.realtime.connections import ConnectionRegistry
 from app.realtime.operation_feed import OperationFeed
 from app.realtime.player_feed import PlayerFeed
 from app.realtime.position_buffer import PositionBuffer
-from app.realtime.rooms import LOBBY_ROOM, get_operation_room
+from app.realtime.rooms import LOBBY_ROOM, get_force_room, get_operation_room
+from app.schemas.base import Schema
 from app.schemas.events import EndedEvent
 from app.schemas.overlays import Overlay
 from app.services.players import MembershipChange
@@ -57,6 +58,9 @@ class RealtimeHub:
         for connection in self.connections.list_joined():
             if connection.membership:
                 self.operation_feed.queue_count(connection.membership.operation_id)
+
+    async def emit_to_force(self, force_id: UUID, event: str, payload: Schema) -> None:
+        await self.server.emit(event, payload.model_dump(mode="json"), to=get_force_room(force_id))
 
     async def publish_overlay(self, operation_id: UUID, overlay: Overlay | None) -> None:
         payload = overlay.model_dump(mode="json") if overlay else None

@@ -33,9 +33,14 @@ class PlayerFeed:
             )
         )
 
-    def queue_update(self, record: PlayerRecord) -> None:
+    def describe_player(self, record: PlayerRecord) -> Player:
+        """Return the player with the newest position, which may not have been saved yet."""
         player = Player.from_record(record)
         apply_position(player, self._positions.get_unsaved(record.id))
+        return player
+
+    def queue_update(self, record: PlayerRecord) -> None:
+        player = self.describe_player(record)
         for room in get_recipient_rooms(get_assignment(record)):
             self._updates_by_room[room][player.player_number] = player
 

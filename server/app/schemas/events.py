@@ -3,9 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from app.schemas.alerts import Alert, OpenAlerts
 from app.schemas.base import Schema
 from app.schemas.operations import Operation
 from app.schemas.players import Player, PlayerIdentity, PositionReport
+from app.schemas.shared_markers import SharedMarker, SharedMarkerDeletedEvent
 
 PositionRow = tuple[int, int, int, int]
 
@@ -38,6 +40,8 @@ class OperationSnapshot(Schema):
     marshals: list[PlayerIdentity]
     """Of every force."""
     unlocked_unit_ids: list[UUID]
+    shared_markers: list[SharedMarker]
+    alerts: list[Alert]
     server_time: datetime
 
 
@@ -81,4 +85,7 @@ SOCKET_PAYLOADS: tuple[type[Schema], ...] = (
     CountEvent,
     MemberCountEvent,
     EndedEvent,
+    SharedMarker,
+    SharedMarkerDeletedEvent,
+    OpenAlerts,
 )

@@ -59,6 +59,8 @@ OperationName = Annotated[
 GroupName = Annotated[
     str, Field(min_length=1, max_length=20), Normalized, AfterValidator(validate_name)
 ]
+MarkerNote = Annotated[str, Field(max_length=40), Normalized]
+AlertMessage = Annotated[str, Field(max_length=140), Normalized]
 SearchText = Annotated[str, Field(max_length=200), Normalized]
 HexColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 Salt = Annotated[str, Field(pattern=r"^[0-9A-Fa-f]{32}$")]

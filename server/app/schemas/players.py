@@ -4,8 +4,9 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
+from app.schemas.alerts import OpenAlerts
 from app.schemas.base import Schema
 from app.schemas.fields import Callsign, InviteToken, Latitude, Longitude, PasswordHash
 
@@ -36,6 +37,7 @@ class PlayerIdentity(Schema):
 class Player(PlayerIdentity):
     state: PlayerState
     is_marshal: bool
+    is_hit: bool
     lat: float | None
     lng: float | None
     accuracy_m: int | None
@@ -50,7 +52,9 @@ class PositionReport(Schema):
     accuracy_m: float = Field(strict=True, ge=0, le=1_000_000)
 
 
-class PositionReceipt(Schema):
+class PositionReceipt(OpenAlerts):
     """Response to a position sent over HTTP."""
 
-    server_time: datetime
+
+class HitStatus(Schema):
+    is_hit: StrictBool

@@ -165,6 +165,11 @@ def require_commander(operation: OperationRecord, uid: UUID) -> None:
         )
 
 
+def require_commander_or_marshal(operation: OperationRecord, player: PlayerRecord) -> None:
+    if not player.is_marshal:
+        require_commander(operation, player.uid)
+
+
 async def find_player(session: AsyncSession, operation_id: UUID, uid: UUID) -> PlayerRecord | None:
     return (await session.exec(select(PlayerRecord).where(match_player(operation_id, uid)))).first()
 

@@ -1,4 +1,4 @@
-"""Joining and leaving an operation."""
+"""Joining and leaving an operation, and a player's own status."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -104,6 +104,11 @@ async def leave_operation(
     return departures
 
 
+async def set_hit_status(session: AsyncSession, player: PlayerRecord, *, is_hit: bool) -> None:
+    player.is_hit = is_hit
+    await session.commit()
+
+
 def assign_unit(player: PlayerRecord, unit: UnitRecord) -> None:
     if player.force_id != unit.force_id:
         _erase_position(player)  # It would show the new force where the previous one is.
@@ -114,7 +119,7 @@ async def mark_left(session: AsyncSession, player: PlayerRecord) -> MembershipCh
     """End the membership of `player`, with its position, unlocks and role. The caller commits."""
     change = begin_change(player)
     player.state = PlayerState.LEFT
-    player.is_marshal = False
+    player.is_marshal = player.is_hit = False
     _erase_position(player)
     await session.exec(delete(UnlockRecord).where(col(UnlockRecord.player_id) == player.id))
     return change

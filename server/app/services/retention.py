@@ -7,14 +7,24 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
 from app.models import (
+    AlertRecord,
     OperationRecord,
     OverlayImageRecord,
     PasswordFailureRecord,
     PlayerRecord,
     RemovalRecord,
+    SharedMarkerRecord,
 )
 from app.schemas.players import PlayerState
 from app.services.overlay_images import delete_images
+
+_OPERATION_CONTENT_TABLES = (
+    PlayerRecord,
+    PasswordFailureRecord,
+    RemovalRecord,
+    SharedMarkerRecord,
+    AlertRecord,
+)
 
 
 async def erase_expired_positions(
@@ -47,7 +57,7 @@ async def delete_expired_records(context: AppContext, session: AsyncSession) -> 
     """
     cutoff = context.get_cutoff(context.settings.ended_operation_retention_seconds)
     expired_ids = select(OperationRecord.id).where(col(OperationRecord.ended_at) <= cutoff)
-    for table in (PlayerRecord, PasswordFailureRecord, RemovalRecord):
+    for table in _OPERATION_CONTENT_TABLES:
         await session.exec(delete(table).where(col(table.operation_id).in_(expired_ids)))
     await delete_images(context, session, col(OverlayImageRecord.operation_id).in_(expired_ids))
     await session.commit()

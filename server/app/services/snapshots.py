@@ -8,8 +8,10 @@ from app.models import PlayerRecord
 from app.schemas.events import OperationSnapshot
 from app.schemas.players import Player
 from app.services.access import Membership, build_visibility_filter
+from app.services.alerts import load_open_alerts
 from app.services.operations import describe_operation
 from app.services.roster import list_marshals
+from app.services.shared_markers import list_shared_markers
 
 
 async def load_snapshot(
@@ -27,5 +29,7 @@ async def load_snapshot(
         players=list(map(Player.from_record, players)),
         marshals=await list_marshals(session, membership.operation_id),
         unlocked_unit_ids=sorted(membership.unlocked_unit_ids),
+        shared_markers=await list_shared_markers(context, session, membership),
+        alerts=(await load_open_alerts(context, session, membership.operation_id)).alerts,
         server_time=context.get_time(),
     )

@@ -2,6 +2,7 @@
 
 from app.context import AppContext
 from app.realtime.hub import RealtimeHub
+from app.services.alerts import update_sos_positions
 from app.services.presence import mark_stale_players, save_positions
 
 
@@ -21,4 +22,6 @@ async def check_presence(context: AppContext, hub: RealtimeHub) -> None:
     await save_buffered_positions(context, hub)
     async with context.open_session() as session:
         hub.publish_presence_changes(await mark_stale_players(context, session))
+        for operation_id in await update_sos_positions(session):
+            hub.operation_feed.queue_alerts(operation_id)
     await hub.connections.sync_rooms(hub.connections.list_joined())

@@ -9,7 +9,18 @@ from app.openapi import build_document
 from tests.support.device_client import get_error
 
 OPEN_ROUTES = ["GET ", "POST /players"]
-MEMBER_ROUTES = ["PUT /players/me/position", "POST /unlocks", "GET /overlay/images/{fileName}"]
+MEMBER_ROUTES = [
+    "PUT /players/me/position",
+    "PUT /players/me/hit-status",
+    "POST /unlocks",
+    "POST /shared-markers",
+    "DELETE /shared-markers/{markerId}",
+    "GET /alerts",
+    "POST /alerts",
+    "POST /alerts/{alertId}/acknowledgements",
+    "DELETE /alerts/{alertId}",
+    "GET /overlay/images/{fileName}",
+]
 COMMANDER_ROUTES = [
     "POST /overlay/image",
     "PUT /overlay",
@@ -46,7 +57,8 @@ async def test_member_route_refuses_non_member(game, device, route):
     assert get_error(await call_route(device, game.id, route)) == (403, "not_member")
 
 
-@pytest.mark.parametrize("route", MEMBER_ROUTES)
+# A sender who has left can still clear their own SOS.
+@pytest.mark.parametrize("route", sorted({*MEMBER_ROUTES} - {"DELETE /alerts/{alertId}"}))
 async def test_member_route_refuses_player_who_left(game, route):
     player = await game.connect_player()
     await player.socket.leave(game.id)

@@ -6,7 +6,10 @@ async def test_position_is_acknowledged_without_other_positions(game):
     teammate, player = await game.add_player(), await game.add_player()
     await game.put_position(teammate)
 
-    assert get_body(await game.put_position(player)) == {"serverTime": "2030-06-01T10:00:00Z"}
+    assert get_body(await game.put_position(player)) == {
+        "alerts": [],
+        "serverTime": "2030-06-01T10:00:00Z",
+    }
 
 
 async def test_position_reaches_own_force_only(server, game):

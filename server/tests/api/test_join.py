@@ -16,6 +16,7 @@ async def test_join_returns_active_player_without_position(game, device):
         "unitId": game.unit_ids["RED/Beta"],
         "state": "active",
         "isMarshal": False,
+        "isHit": False,
         "lat": None,
         "lng": None,
         "accuracyM": None,

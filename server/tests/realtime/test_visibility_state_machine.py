@@ -27,6 +27,8 @@ def list_actions(machine, random):
         lambda: machine.unlock(index=choose_index(), unit=random.choice(PROTECTED_UNITS)),
         lambda: machine.change_password(unit=random.choice(PROTECTED_UNITS)),
         lambda: machine.toggle_marshal(index=choose_index()),
+        lambda: machine.place_marker(index=choose_index()),
+        lambda: machine.delete_oldest_marker(index=choose_index()),
         lambda: machine.disconnect(index=choose_index()),
         machine.reconnect,
     ]

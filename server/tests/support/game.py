@@ -1,5 +1,7 @@
 """One operation, with shortcuts that put players into it through the public API."""
 
+from uuid import uuid4
+
 from tests.support.device_client import get_body
 from tests.support.factories import OPERATION_PASSWORD, UNIT_PASSWORD, build_overlay, hash_password
 from tests.support.images import build_image
@@ -93,6 +95,22 @@ class Game:
     async def join_by_invite(self, device, unit, token):
         body = {"unitId": self.unit_ids[unit], "callsign": "Viper", "inviteToken": token}
         return await device.http.post(f"{self.path}/players", json=body)
+
+    async def place_marker(self, device, **overrides):
+        body = {"id": str(uuid4()), "kind": "objective", "lat": 49.6, "lng": 14.2, **overrides}
+        return await device.http.post(f"{self.path}/shared-markers", json=body)
+
+    async def delete_marker(self, device, marker_id):
+        return await device.http.delete(f"{self.path}/shared-markers/{marker_id}")
+
+    async def send_alert(self, device, **overrides):
+        body = {"id": str(uuid4()), "kind": "sos", **overrides}
+        return await device.http.post(f"{self.path}/alerts", json=body)
+
+    async def read_alert_values(self, device, field):
+        """Return `field` of each open alert."""
+        alerts = get_body(await device.http.get(f"{self.path}/alerts"))["alerts"]
+        return [alert[field] for alert in alerts]
 
     async def upload_image(self, content):
         files = {"file": ("map.jpg", content, "image/jpeg")}

@@ -43,6 +43,7 @@ class VisibilityMachine(RuleBasedStateMachine):
         self.runner = asyncio.Runner()
         self.exit_stack = AsyncExitStack()
         self.password_by_unit = dict.fromkeys(PROTECTED_UNITS, UNIT_PASSWORD)
+        self.force_by_marker_id = {}
         self.is_ended = False
         self.step_index = 0
 
@@ -58,6 +59,8 @@ class VisibilityMachine(RuleBasedStateMachine):
         self.toggle_marshal(index=0)
         self.unlock(index=1, unit="RED/Beta")
         self.unlock(index=2, unit="BLUE/Beta")
+        self.place_marker(index=1)
+        self.place_marker(index=3)
 
     @run_in_loop
     async def connect_one_player_per_unit(self):
@@ -141,6 +144,32 @@ class VisibilityMachine(RuleBasedStateMachine):
 
     @rule(index=player_indexes)
     @run_in_loop
+    async def place_marker(self, index):
+        author = self.players[index]
+        response = await self.game.place_marker(author.device)
+        assert response.is_success == (author.unit is not None)
+        if response.is_error:
+            return
+        marker, force = response.json(), get_force(author.unit)
+        self.force_by_marker_id[marker["id"]] = force
+        for viewer in self.players:
+            if viewer.view:
+                await viewer.view.socket.complete_round_trip()
+                is_received = marker in viewer.view.socket.get_payloads("sharedMarker")
+                assert is_received == viewer.may_see_force(force)
+
+    @precondition(lambda self: self.force_by_marker_id)
+    @rule(index=player_indexes)
+    @run_in_loop
+    async def delete_oldest_marker(self, index):
+        player = self.players[index]
+        marker_id, force = next(iter(self.force_by_marker_id.items()))
+        await self.game.delete_marker(player.device, marker_id)
+        if player.unit and get_force(player.unit) == force:
+            del self.force_by_marker_id[marker_id]
+
+    @rule(index=player_indexes)
+    @run_in_loop
     async def disconnect(self, index):
         player = self.players[index]
         if player.view:
@@ -193,3 +222,8 @@ class VisibilityMachine(RuleBasedStateMachine):
         assert senders == sorted(expected_units)
         await viewer.view.apply_events()
         assert viewer.view.unit_id_by_player_number == expected_units
+        assert viewer.view.marker_ids == {
+            marker_id
+            for marker_id, force in self.force_by_marker_id.items()
+            if viewer.may_see_force(force)
+        }

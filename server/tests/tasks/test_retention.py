@@ -7,6 +7,8 @@ EXPIRING_TABLES = [
     "unlocks",
     "password_failures",
     "removals",
+    "shared_markers",
+    "alerts",
     "overlays",
     "overlay_images",
 ]
@@ -17,6 +19,8 @@ async def fill_operation(game):
     await game.unlock(player, "BLUE/Beta")
     await game.join(player, password="wrong")
     await game.remove_player(await game.add_player())
+    await game.place_marker(player)
+    await game.send_alert(player)
     await game.publish_overlay()
 
 

@@ -3,13 +3,15 @@ from fastapi import APIRouter
 from app.api.dependencies import (
     Context,
     CurrentDevice,
+    CurrentMember,
     CurrentMembership,
     Hub,
     OperationId,
     Session,
 )
-from app.schemas.players import Player, PlayerCreate, PositionReceipt, PositionReport
+from app.schemas.players import HitStatus, Player, PlayerCreate, PositionReceipt, PositionReport
 from app.services import players
+from app.services.alerts import load_open_alerts
 
 router = APIRouter(prefix="/operations/{id}/players", tags=["players"])
 
@@ -31,8 +33,23 @@ async def join_operation(
 
 @router.put("/me/position")
 async def report_position(
-    membership: CurrentMembership, body: PositionReport, context: Context, hub: Hub
+    membership: CurrentMembership,
+    body: PositionReport,
+    context: Context,
+    session: Session,
+    hub: Hub,
 ) -> PositionReceipt:
     """Publish a position like `pos`, for a phone that shares in the background without a socket."""
     hub.player_feed.queue_position(membership, body)
-    return PositionReceipt(server_time=context.get_time())
+    return PositionReceipt.from_record(
+        await load_open_alerts(context, session, membership.operation_id)
+    )
+
+
+@router.put("/me/hit-status")
+async def set_hit_status(
+    member: CurrentMember, body: HitStatus, session: Session, hub: Hub
+) -> HitStatus:
+    await players.set_hit_status(session, member.player, is_hit=body.is_hit)
+    hub.player_feed.queue_update(member.player)
+    return body
