@@ -2,6 +2,7 @@
 
 export const GPS_STORAGE_KEY = 'preview.gps';
 export const CAMERA_STORAGE_KEY = 'preview.camera';
+export const NOTIFICATIONS_STORAGE_KEY = 'preview.notifications';
 export const CONFIG_STORAGE_KEY = 'preview.config';
 
 export function readStoredObject<Value extends object>(key: string, defaults: Value): Value {

@@ -76,6 +76,8 @@ async def handle_join(sid: str, payload: object) -> dict[str, Any]:
         own_player_number=stored.player_by_uid[uid].player_number,
         players=list(stored.player_by_uid.values()),
         marshals=[],
+        shared_markers=[],
+        alerts=[],
         unlocked_unit_ids=store.unlocked_unit_ids_by_uid[uid],
         server_time=datetime.now(UTC),
     ).model_dump(mode="json")

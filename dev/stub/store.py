@@ -36,6 +36,7 @@ class StoredOperation:
             unit_id=request.unit_id,
             state=PlayerState.ACTIVE,
             is_marshal=False,
+            is_hit=False,
             lat=None,
             lng=None,
             accuracy_m=None,

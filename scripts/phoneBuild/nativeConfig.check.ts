@@ -6,6 +6,7 @@ import {
   type InfoPlist,
 } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { it } from 'node:test';
 
 import { runExpo } from '../../dev/setup/commands';
@@ -55,7 +56,6 @@ for (const permission of [
   'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
-  'POST_NOTIFICATIONS',
   'VIBRATE',
   'RECEIVE_BOOT_COMPLETED',
 ]) {
@@ -118,4 +118,10 @@ void it('should open squadgrid:// links on iOS', () => {
 
 void it('should have no push entitlement on iOS', () => {
   assert.equal(ios.entitlements['aps-environment'], undefined);
+});
+
+void it('should get POST_NOTIFICATIONS from the library manifest that Gradle merges', () => {
+  const manifestPath = 'node_modules/expo-notifications/android/src/main/AndroidManifest.xml';
+
+  assert.match(readFileSync(manifestPath, 'utf8'), /android\.permission\.POST_NOTIFICATIONS/);
 });
