@@ -1,0 +1,99 @@
+/** Composes an announcement. A preset only fills the field, so one stray tap cannot stop a game. */
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { ANNOUNCEMENT_LENGTH, announcementSchema } from '../../core/announcement';
+import { spacing } from '../../styles';
+import { ActionButton, BottomSheet } from '../common';
+import { FormField } from '../form';
+
+const PRESETS = [
+  { label: 'Cease fire', icon: 'hand-left', variant: 'dangerOutline' },
+  { label: 'Game on', icon: 'play', variant: 'secondary' },
+] as const;
+
+export interface AnnouncementSheetProps {
+  /** The draft is kept while the sheet is hidden. */
+  isVisible: boolean;
+  isSending: boolean;
+  sendError?: string;
+  onSend: (message: string) => void;
+  onClose: () => void;
+}
+
+export function AnnouncementSheet({
+  isVisible,
+  isSending,
+  sendError,
+  onSend,
+  onClose,
+}: AnnouncementSheetProps): JSX.Element {
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(announcementSchema),
+    defaultValues: { message: '' },
+  });
+  const submitForm = (): void => void handleSubmit(({ message }) => onSend(message))();
+
+  return (
+    // It stays open while sending, so the sender cannot miss a failure.
+    <BottomSheet
+      isVisible={isVisible}
+      title="Announce to everyone"
+      onDismiss={isSending ? undefined : onClose}
+    >
+      <View style={styles.buttons}>
+        {PRESETS.map((preset) => (
+          <ActionButton
+            key={preset.label}
+            {...preset}
+            isDisabled={isSending}
+            style={styles.button}
+            onPress={() => setValue('message', preset.label, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+      <FormField
+        control={control}
+        name="message"
+        label="Message"
+        hint="Reaches only phones that have signal, with the app open or sharing."
+        error={sendError}
+        counterLimit={ANNOUNCEMENT_LENGTH.max}
+        multiline
+        readOnly={isSending}
+        returnKeyType="done"
+        style={styles.input}
+      />
+      <View style={styles.buttons}>
+        <ActionButton
+          label="Close"
+          variant="secondary"
+          isDisabled={isSending}
+          style={styles.button}
+          onPress={onClose}
+        />
+        <ActionButton
+          label="Send"
+          icon="megaphone-outline"
+          isBusy={isSending}
+          style={styles.button}
+          onPress={submitForm}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+  input: {
+    height: 88,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,1 @@
+export { AnnouncementSheet, type AnnouncementSheetProps } from './AnnouncementSheet';

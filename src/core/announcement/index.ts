@@ -1,0 +1,1 @@
+export { ANNOUNCEMENT_LENGTH, announcementSchema } from './announcementSchema';
