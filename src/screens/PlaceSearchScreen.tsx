@@ -12,7 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GridBackdrop } from '../components/brand';
-import { IconButton } from '../components/common';
+import { AlertBarOutlet, IconButton } from '../components/common';
 import {
   PlaceSearchResults,
   SearchField,
@@ -88,6 +88,7 @@ export function PlaceSearchScreen({
           <PlaceSearchResults {...resultsProps} />
         </ScrollView>
       </KeyboardAvoidingView>
+      <AlertBarOutlet />
     </Modal>
   );
 }

@@ -40,6 +40,12 @@ const SECTIONS: PrivacySection[] = [
           'The commander can make any player a marshal, including themselves. Marshals see every force, and Info shows everyone who they are.',
       },
       {
+        icon: 'medkit-outline',
+        title: 'Everyone, if you send an SOS',
+        description:
+          'Every force sees your callsign and where you sent it from. It stays until it is cleared, even if you leave.',
+      },
+      {
         icon: 'eye-off-outline',
         title: 'No other player',
         description:
@@ -90,7 +96,8 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: 'flag-outline',
         title: 'After the operation',
-        description: 'A day after it ends, the list of players and the field map are deleted too.',
+        description:
+          'A day after it ends, its players, shared markers, alerts and field map are deleted too.',
       },
     ],
   },

@@ -65,7 +65,6 @@ export function AnnouncementSheet({
         multiline
         readOnly={isSending}
         returnKeyType="done"
-        style={styles.input}
       />
       <View style={styles.buttons}>
         <ActionButton
@@ -90,10 +89,4 @@ export function AnnouncementSheet({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
-  input: {
-    height: 88,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    textAlignVertical: 'top',
-  },
 });

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../../styles';
+import { AlertBarOutlet } from './AlertBarOutlet';
 import { ToastHost } from './ToastHost';
 
 export interface ModalLayerProps {
@@ -46,7 +47,8 @@ export function ModalLayer({
         )}
         {children}
       </KeyboardAvoidingView>
-      {/* A native modal covers the root toast host. */}
+      {/* A native modal covers the root's alert bar and toast host. */}
+      <AlertBarOutlet />
       {isVisible && <ToastHost />}
     </Modal>
   );

@@ -3,7 +3,7 @@
 import { useState, type JSX, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fonts, MAX_FONT_SCALE, radius } from '../../styles';
+import { colors, fonts, MAX_FONT_SCALE, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { SectionLabel } from './SectionLabel';
@@ -31,6 +31,7 @@ export function TextField({
   isInvalid = error !== undefined,
   counter,
   trailing,
+  multiline,
   style,
   onFocus,
   onBlur,
@@ -40,12 +41,20 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
-      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          !multiline && styles.row,
+          isFocused && styles.focused,
+          isInvalid && styles.invalid,
+        ]}
+      >
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textPlaceholder}
-          style={[styles.input, style]}
+          multiline={multiline}
+          style={[styles.input, multiline ? styles.multilineInput : styles.singleLineInput, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -57,7 +66,12 @@ export function TextField({
           {...inputProps}
         />
         {counter !== undefined && (
-          <AppText variant="caption" color={colors.textSecondary} style={styles.counter}>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            align="right"
+            style={styles.counter}
+          >
             {counter}
           </AppText>
         )}
@@ -75,9 +89,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radius.card,
@@ -86,13 +99,12 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 50,
     paddingHorizontal: 14,
     fontFamily: fonts.medium,
     fontSize: 17,
     color: colors.text,
   },
-  counter: { paddingRight: 14 },
+  singleLineInput: { flex: 1, minWidth: 0, minHeight: 50 },
+  multilineInput: { height: 96, paddingTop: spacing.md, textAlignVertical: 'top' },
+  counter: { paddingRight: 14, paddingVertical: 6 },
 });

@@ -1,4 +1,5 @@
 export { ActionButton, type ActionButtonProps } from './ActionButton';
+export { AlertBarContext, AlertBarOutlet } from './AlertBarOutlet';
 export { AppText, type AppTextProps } from './AppText';
 export { Badge, type BadgeProps } from './Badge';
 export { BottomSheet, type BottomSheetProps } from './BottomSheet';
