@@ -1,6 +1,14 @@
 /** Haptic feedback, which a player feels through gloves without looking at the screen. */
 
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { Vibration } from 'react-native';
+
+import type { AlertKind } from './api/schema.generated';
+
+const VIBRATION_PATTERN_MS_BY_KIND: Record<AlertKind, number[]> = {
+  sos: [0, 800, 500, 800, 500, 800, 500, 800],
+  announcement: [0, 500, 500, 500],
+};
 
 export function playSuccessHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Success);
@@ -16,4 +24,9 @@ export function playErrorHaptic(): void {
 
 export function playSelectionHaptic(): void {
   void selectionAsync();
+}
+
+/** Runs the vibration motor, since a haptic tap is too weak to feel through a pouch. */
+export function playAlertVibration(kind: AlertKind): void {
+  Vibration.vibrate(VIBRATION_PATTERN_MS_BY_KIND[kind]);
 }

@@ -28,6 +28,7 @@ interface LiveOperationState {
   applyCountEvent: (event: MemberCountEvent) => void;
   setOverlay: (overlay: Overlay | null) => void;
   setForcesLocked: (areForcesLocked: boolean) => void;
+  setOwnHit: (isHit: boolean) => void;
   setConnectionStatus: (connectionStatus: ConnectionStatus) => void;
   setEchoOverdue: (isEchoOverdue: boolean) => void;
   clearOperation: () => void;
@@ -65,6 +66,13 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
     set(({ operation }) => ({ operation: operation && { ...operation, overlay } })),
   setForcesLocked: (areForcesLocked) =>
     set(({ operation }) => ({ operation: operation && { ...operation, areForcesLocked } })),
+  setOwnHit: (isHit) => {
+    const { players, ownPlayerNumber } = get();
+    const ownPlayer = ownPlayerNumber === null ? undefined : players.get(ownPlayerNumber);
+    if (ownPlayer) {
+      set({ players: new Map(players).set(ownPlayer.playerNumber, { ...ownPlayer, isHit }) });
+    }
+  },
   setConnectionStatus: (connectionStatus) => set({ connectionStatus }),
   setEchoOverdue: (isEchoOverdue) => set({ isEchoOverdue }),
   clearOperation: () => set(store.getInitialState()),

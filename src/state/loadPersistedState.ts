@@ -2,13 +2,22 @@
 
 import { randomUUID } from 'expo-crypto';
 
+import { useAlertStore } from './alertStore';
 import { useProfileStore } from './profileStore';
 import { useSessionStore } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
 import { useSharingLeaseStore } from './sharingLeaseStore';
+import { useSosOutboxStore } from './sosOutboxStore';
 
 // The profile is last, so a `deviceId` in memory means that every store is loaded.
-const PERSISTED_STORES = [useSessionStore, useSettingsStore, useSharingLeaseStore, useProfileStore];
+const PERSISTED_STORES = [
+  useSessionStore,
+  useSettingsStore,
+  useSharingLeaseStore,
+  useAlertStore,
+  useSosOutboxStore,
+  useProfileStore,
+];
 
 let pendingLoad: Promise<{ deviceId: string }> | null = null;
 

@@ -78,3 +78,7 @@ export const useSessionStore = create<SessionState>()(
     })
   )
 );
+
+export function isJoinedOperation(operationId: string): boolean {
+  return useSessionStore.getState().session?.operationId === operationId;
+}

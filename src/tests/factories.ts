@@ -2,6 +2,7 @@
 
 import type { LocationFix } from '../core/location';
 import type {
+  Alert,
   ErrorCode,
   ErrorResponse,
   Force,
@@ -109,6 +110,7 @@ export function buildPlayer(overrides: Partial<Player> = {}): Player {
     unitId: 'blue-alpha',
     state: 'active',
     isMarshal: false,
+    isHit: false,
     lat: 49.6,
     lng: 14.2,
     accuracyM: 4,
@@ -123,6 +125,8 @@ export function buildSnapshot(overrides: Partial<OperationSnapshot> = {}): Opera
     ownPlayerNumber: 1,
     players: [buildPlayer(), buildPlayer({ playerNumber: 2, displayCallsign: 'Juno' })],
     marshals: [],
+    sharedMarkers: [],
+    alerts: [],
     unlockedUnitIds: [],
     serverTime: SERVER_TIME,
     ...overrides,
@@ -140,7 +144,25 @@ export function buildPlayersEvent(overrides: Partial<PlayersEvent> = {}): Player
 }
 
 export function buildPositionReceipt(overrides: Partial<PositionReceipt> = {}): PositionReceipt {
-  return { serverTime: SERVER_TIME, ...overrides };
+  return { alerts: [], serverTime: SERVER_TIME, ...overrides };
+}
+
+export function buildAlert(overrides: Partial<Alert> = {}): Alert {
+  return {
+    id: 'alert-1',
+    kind: 'sos',
+    senderPlayerNumber: 2,
+    senderCallsign: 'Juno',
+    message: null,
+    lat: 49.6,
+    lng: 14.2,
+    positionReceivedAt: SERVER_TIME,
+    createdAt: SERVER_TIME,
+    expiresAt: null,
+    acknowledgedPlayerNumbers: [],
+    acknowledgedCallsigns: [],
+    ...overrides,
+  };
 }
 
 export function buildErrorResponse(code: ErrorCode): ErrorResponse {

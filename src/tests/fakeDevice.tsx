@@ -135,6 +135,10 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}) {
     qrScanner: createFakeQrScanner(),
     links: createFakeLinkService(),
     shareText: jest.fn(async () => undefined),
+    notifications: {
+      requestPermission: jest.fn(async () => true),
+      showNotification: jest.fn(async () => undefined),
+    },
     reportCrash: jest.fn(),
     ...overrides,
   };

@@ -13,11 +13,18 @@ const FIX_LIFETIME_MS = 20_000;
 export const FIX_REQUEST_TIMEOUT_MS = 10_000;
 
 /**
- * Returns the time until `fix` must be replaced, or 0 if it has expired or is invalid.
- *
  * Receivers stamp a fix with either the phone's clock or satellite time. These differ on a phone
  * whose clock is wrong, so the age is measured against the nearer of the two clocks.
  */
+export function calculateFixAgeMs(
+  fix: LocationFix,
+  deviceNowMs: number,
+  serverNowMs: number
+): number {
+  return Math.min(Math.abs(deviceNowMs - fix.timestampMs), Math.abs(serverNowMs - fix.timestampMs));
+}
+
+/** Returns the time until `fix` must be replaced, or 0 if it has expired or is invalid. */
 export function calculateRemainingLifetimeMs(
   fix: LocationFix,
   deviceNowMs: number,
@@ -27,9 +34,5 @@ export function calculateRemainingLifetimeMs(
   if (fix.accuracyM < 0) {
     return 0;
   }
-  const ageMs = Math.min(
-    Math.abs(deviceNowMs - fix.timestampMs),
-    Math.abs(serverNowMs - fix.timestampMs)
-  );
-  return Math.max(0, FIX_LIFETIME_MS - ageMs);
+  return Math.max(0, FIX_LIFETIME_MS - calculateFixAgeMs(fix, deviceNowMs, serverNowMs));
 }

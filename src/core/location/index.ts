@@ -1,5 +1,10 @@
 export type { LocationAccess } from './access';
-export { calculateRemainingLifetimeMs, FIX_REQUEST_TIMEOUT_MS, type LocationFix } from './fix';
+export {
+  calculateFixAgeMs,
+  calculateRemainingLifetimeMs,
+  FIX_REQUEST_TIMEOUT_MS,
+  type LocationFix,
+} from './fix';
 export { applyJumpFilter, INITIAL_JUMP_FILTER_STATE } from './jumpFilter';
 export {
   getLinkStatus,

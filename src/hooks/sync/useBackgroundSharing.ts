@@ -1,6 +1,7 @@
 /** Starts and stops the location task. Both platforms allow a start only in the foreground. */
 
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import type { LocationTask } from '../../services/device/types';
 import { showRetryToast } from '../../services/toasts';
@@ -13,13 +14,13 @@ import { useCurrentLocationAccess } from '../useLocationAccess';
 function startTaskIfLeased(locationTask: LocationTask): void {
   // Retry may be pressed after sharing has been stopped.
   if (useSharingLeaseStore.getState().lease === null) return;
-  locationTask
-    .startTask()
-    .catch(() =>
-      showRetryToast("Couldn't start sharing with the screen off.", () =>
-        startTaskIfLeased(locationTask)
-      )
+  locationTask.startTask().catch(() => {
+    // A system prompt sends an Android app to the background, and its return starts the task.
+    if (AppState.currentState === 'background') return;
+    showRetryToast("Couldn't start sharing with the screen off.", () =>
+      startTaskIfLeased(locationTask)
     );
+  });
 }
 
 export function useBackgroundSharing(operationId: string | null, isForeground: boolean): void {

@@ -2,15 +2,18 @@
 
 import { useSessionStore } from '../../state/sessionStore';
 import { useIsForeground } from '../useIsForeground';
+import { useAlertCleanup } from './useAlertCleanup';
 import { useBackgroundSharing } from './useBackgroundSharing';
 import { useLeaveDelivery } from './useLeaveDelivery';
 import { useLobbyUpdates } from './useLobbyUpdates';
 import { useLocationTracking } from './useLocationTracking';
+import { useNotificationPermission } from './useNotificationPermission';
 import { useOperationCache } from './useOperationCache';
 import { useOperationChannel } from './useOperationChannel';
 import { useOverlayImageSync } from './useOverlayImageSync';
 import { usePositionPublisher } from './usePositionPublisher';
 import { useRealtimeConnection } from './useRealtimeConnection';
+import { useSosDelivery } from './useSosDelivery';
 
 /** Call it once, above the navigator. */
 export function useLiveSync(): void {
@@ -25,6 +28,9 @@ export function useLiveSync(): void {
   useLocationTracking(operationId, isForeground);
   usePositionPublisher(isForeground);
   useBackgroundSharing(operationId, isForeground);
+  useNotificationPermission();
+  useSosDelivery(operationId, isForeground);
+  useAlertCleanup(operationId);
   // Last, so that the hooks above have unsubscribed when it closes the socket deliberately.
   useRealtimeConnection(isForeground);
 }

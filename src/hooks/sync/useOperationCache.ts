@@ -9,15 +9,14 @@ import {
   writeOperationCache,
 } from '../../services/storage/operationCache';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
-import { useSessionStore } from '../../state/sessionStore';
+import { isJoinedOperation } from '../../state/sessionStore';
 
 async function restoreOperation(): Promise<void> {
   const cache = await readOperationCache();
   if (cache === null) return;
   const { operation, ownPlayer } = cache;
   // During the read, the player may have left or a snapshot may have arrived.
-  const isJoinedOperation = operation.id === useSessionStore.getState().session?.operationId;
-  if (isJoinedOperation && useLiveOperationStore.getState().operation === null) {
+  if (isJoinedOperation(operation.id) && useLiveOperationStore.getState().operation === null) {
     useLiveOperationStore.setState({
       operation,
       ownPlayerNumber: ownPlayer.playerNumber,

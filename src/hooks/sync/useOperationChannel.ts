@@ -2,42 +2,56 @@
 
 import { useEffect } from 'react';
 
+import type { NotificationService } from '../../services/device/types';
 import {
   openOperationChannel,
   type OperationListener,
 } from '../../services/realtime/operationChannel';
 import { exitOperation } from '../../state/exitOperation';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
+import { receiveAlerts } from '../../state/receiveAlerts';
 import { recordServerTime } from '../../state/serverClockStore';
 import { useServices } from '../../state/ServicesContext';
+import { useSharedMarkerStore } from '../../state/sharedMarkerStore';
 import { updateMembership } from '../../state/updateMembership';
 
-const storeListener: OperationListener = {
-  onStatusChange: (status) => useLiveOperationStore.getState().setConnectionStatus(status),
+function createStoreListener(notifications: NotificationService): OperationListener {
+  return {
+    onStatusChange: (status) => useLiveOperationStore.getState().setConnectionStatus(status),
 
-  onSnapshot(snapshot) {
-    recordServerTime(snapshot.serverTime);
-    useLiveOperationStore.getState().applySnapshot(snapshot);
-    updateMembership(snapshot);
-  },
+    onSnapshot(snapshot) {
+      recordServerTime(snapshot.serverTime);
+      useLiveOperationStore.getState().applySnapshot(snapshot);
+      useSharedMarkerStore.getState().replaceSharedMarkers(snapshot.sharedMarkers);
+      updateMembership(snapshot);
+      void receiveAlerts(notifications, snapshot);
+    },
 
-  onPlayers: (event) => useLiveOperationStore.getState().applyPlayersEvent(event),
-  onCount: (event) => useLiveOperationStore.getState().applyCountEvent(event),
-  onOverlay: (overlay) => useLiveOperationStore.getState().setOverlay(overlay),
-  onExit: exitOperation,
-};
+    onPlayers: (event) => useLiveOperationStore.getState().applyPlayersEvent(event),
+    onCount: (event) => useLiveOperationStore.getState().applyCountEvent(event),
+    onOverlay: (overlay) => useLiveOperationStore.getState().setOverlay(overlay),
+    onSharedMarker: (marker) => useSharedMarkerStore.getState().addSharedMarker(marker),
+    onSharedMarkerDeleted: (id) => useSharedMarkerStore.getState().removeSharedMarker(id),
+    onAlerts: (openAlerts) => void receiveAlerts(notifications, openAlerts),
+    onExit: exitOperation,
+  };
+}
+
+function clearLiveState(): void {
+  useLiveOperationStore.getState().clearOperation();
+  useSharedMarkerStore.getState().replaceSharedMarkers([]);
+}
 
 export function useOperationChannel(operationId: string | null, isForeground: boolean): void {
-  const { connection } = useServices();
-  const clearOperation = useLiveOperationStore((state) => state.clearOperation);
+  const { connection, device } = useServices();
 
   useEffect(() => {
     if (operationId === null || !isForeground) return;
-    return openOperationChannel(connection, operationId, storeListener);
-  }, [connection, operationId, isForeground]);
+    return openOperationChannel(connection, operationId, createStoreListener(device.notifications));
+  }, [connection, device, operationId, isForeground]);
 
   useEffect(() => {
     if (operationId === null) return;
-    return clearOperation;
-  }, [operationId, clearOperation]);
+    return clearLiveState;
+  }, [operationId]);
 }

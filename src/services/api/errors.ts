@@ -81,3 +81,9 @@ export function isTransientError(error: unknown): boolean {
 export function getExitReason(code: ErrorCode): ExitReason | null {
   return EXIT_REASON_BY_CODE[code] ?? null;
 }
+
+/** As `getExitReason`, for the error of a failed request. */
+export function getRequestExitReason(error: unknown): ExitReason | null {
+  const apiError = getApiError(error);
+  return apiError && getExitReason(apiError.code);
+}

@@ -10,6 +10,7 @@ import { imageCache } from './imageCache';
 import { linkService } from './linkService';
 import { locationService } from './locationService';
 import { locationTask } from './locationTask';
+import { notificationService } from './notificationService';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 import type { DeviceServices } from './types';
@@ -27,6 +28,7 @@ export function createPhoneDevice(): DeviceServices {
     imageCache,
     qrScanner,
     links: linkService,
+    notifications: notificationService,
     async shareText(message) {
       await Share.share({ message });
     },

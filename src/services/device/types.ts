@@ -13,6 +13,7 @@ import type {
 } from 'react-native-maps';
 
 import type { LocationAccess, LocationFix } from '../../core/location';
+import type { LocalNotification } from '../../core/notifications';
 
 export type MapViewHandle = Pick<NativeMapView, 'animateCamera' | 'getCamera' | 'fitToCoordinates'>;
 export type MarkerHandle = Pick<MapMarker, 'redraw'>;
@@ -110,6 +111,12 @@ export interface LinkService {
   watchUrls(onUrl: (url: string) => void): Subscription;
 }
 
+export interface NotificationService {
+  /** Shows the system prompt if the system still allows it. Resolves to whether it is granted. */
+  requestPermission(): Promise<boolean>;
+  showNotification(notification: LocalNotification): Promise<void>;
+}
+
 export interface AppConfig {
   apiUrl: string | null;
   hasMapsKey: boolean;
@@ -127,6 +134,7 @@ export interface DeviceServices {
   imageCache: ImageCache;
   qrScanner: QrScanner;
   links: LinkService;
+  notifications: NotificationService;
   /** Opens the system's share sheet. Cancelling it is not an error. */
   shareText(message: string): Promise<void>;
   /** Resolves to what `FormData.append` takes in order to upload `file`. */

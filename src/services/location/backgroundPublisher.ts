@@ -15,6 +15,7 @@ import {
 import type { LocationService } from '../device/types';
 
 export interface BackgroundPublisher {
+  hasCurrentFix: () => boolean;
   /** Takes any new fixes, and sends the newest current one if it is due. */
   publishIfDue: (
     newFixes: readonly LocationFix[],
@@ -60,6 +61,8 @@ export function createBackgroundPublisher(
   }
 
   return {
+    hasCurrentFix: () => getCurrentFix() !== null,
+
     async publishIfDue(newFixes, sendFix) {
       addFixes(newFixes);
       const fix = getCurrentFix();

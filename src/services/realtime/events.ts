@@ -10,10 +10,13 @@ import type {
   LeaveAcknowledgement,
   LeaveRequest,
   MemberCountEvent,
+  OpenAlerts,
   OperationSnapshot,
   Overlay,
   PlayersEvent,
   PositionReport,
+  SharedMarker,
+  SharedMarkerDeletedEvent,
 } from '../api/schema.generated';
 
 interface ServerEvents {
@@ -21,6 +24,9 @@ interface ServerEvents {
   /** python-socketio sends a null payload as no argument. */
   overlay: (overlay?: Overlay | null) => void;
   count: (event: CountEvent | MemberCountEvent) => void;
+  sharedMarker: (marker: SharedMarker) => void;
+  sharedMarkerDeleted: (event: SharedMarkerDeletedEvent) => void;
+  alerts: (openAlerts: OpenAlerts) => void;
   ended: (event: EndedEvent) => void;
   resync: () => void;
 }

@@ -6,9 +6,11 @@ import { getExitReason, type ExitReason } from '../api/errors';
 import type {
   ErrorResponse,
   MemberCountEvent,
+  OpenAlerts,
   OperationSnapshot,
   Overlay,
   PlayersEvent,
+  SharedMarker,
 } from '../api/schema.generated';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
@@ -23,6 +25,9 @@ export interface OperationListener {
   onPlayers: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
   onCount: (event: MemberCountEvent) => void;
   onOverlay: (overlay: Overlay | null) => void;
+  onSharedMarker: (marker: SharedMarker) => void;
+  onSharedMarkerDeleted: (markerId: string) => void;
+  onAlerts: (openAlerts: OpenAlerts) => void;
   /** The server has ended the membership. The channel is closed by then. */
   onExit: (reason: ExitReason) => void;
 }
@@ -130,6 +135,9 @@ export function openOperationChannel(
     resync: requestSnapshot,
     players: (event) => runAfterSnapshot(() => handlePlayers(event)),
     overlay: (overlay) => runAfterSnapshot(() => listener.onOverlay(overlay ?? null)),
+    sharedMarker: (marker) => runAfterSnapshot(() => listener.onSharedMarker(marker)),
+    sharedMarkerDeleted: ({ id }) => runAfterSnapshot(() => listener.onSharedMarkerDeleted(id)),
+    alerts: (openAlerts) => runAfterSnapshot(() => listener.onAlerts(openAlerts)),
     count: (event) => {
       // Until `join` is handled, the socket receives the lobby's counts of every operation.
       if ('activeCountByUnitId' in event) runAfterSnapshot(() => listener.onCount(event));

@@ -70,6 +70,7 @@ const ownPlayerSchema: z.ZodType<Player> = z.object({
   unitId: z.string(),
   state: z.enum(['active', 'stale', 'left']),
   isMarshal: z.boolean().default(false),
+  isHit: z.boolean().default(false),
   lastSeen: z.string(),
   lat: z.null(),
   lng: z.null(),

@@ -15,9 +15,11 @@ import { buildErrorResponse, buildPositionReceipt } from '../factories';
 import { setAppState } from '../platformState';
 import { simulateRestart } from '../storeRegistry';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'http://api.test' } } }));
 jest.mock('expo-location');
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-secure-store');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));

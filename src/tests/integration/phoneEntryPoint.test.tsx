@@ -12,8 +12,10 @@ import { advanceTime } from '../advanceTime';
 import { buildSnapshot } from '../factories';
 import { getFakeSocket } from '../fakeSocket';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-location');
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-secure-store');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-constants', () => ({

@@ -3,9 +3,11 @@
 import { act } from '@testing-library/react-native';
 
 import { useLiveSync } from '../../hooks/sync/useLiveSync';
+import { useAnnouncements, useSosAlerts } from '../../hooks/useAlerts';
 import { useLinkStatus } from '../../hooks/useLinkStatus';
 import { useLiveOperation, useMarkerPlayers } from '../../hooks/useLiveOperation';
 import { useOverlayImage } from '../../hooks/useOverlayImage';
+import { useOwnSos } from '../../hooks/useOwnSos';
 import { useSessionStore } from '../../state/sessionStore';
 import { advanceTime } from '../advanceTime';
 import { buildPlayersEvent, buildSnapshot } from '../factories';
@@ -21,6 +23,9 @@ function useLiveSession() {
   return {
     operation,
     overlayImage,
+    sos: useOwnSos(),
+    sosAlerts: useSosAlerts(),
+    announcements: useAnnouncements().announcements,
     linkStatus: useLinkStatus(),
     markerPlayers: useMarkerPlayers(),
   };
@@ -54,6 +59,11 @@ export async function renderLiveSession({
     setEchoEnabled: (isEnabled) => (isEchoEnabled = isEnabled),
     getOperation: () => result.current.operation,
     getOverlayImage: () => result.current.overlayImage,
+    raiseSos: () => act(async () => result.current.sos.raiseSos()),
+    cancelSos: () => act(async () => result.current.sos.cancelSos()),
+    getSosStatus: () => result.current.sos.ownSos?.status ?? null,
+    getSosCallsigns: () => result.current.sosAlerts.map((alert) => alert.senderCallsign),
+    getAnnouncementMessages: () => result.current.announcements.map((alert) => alert.message),
     getLinkStatus: () => result.current.linkStatus,
     getMarkerCallsigns: () => result.current.markerPlayers.map((player) => player.displayCallsign),
     getMarkerLatitudes: () => result.current.markerPlayers.map((player) => player.lat),

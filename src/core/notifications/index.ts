@@ -1,0 +1,1 @@
+export { buildAlertNotification, type LocalNotification } from './alertNotification';

@@ -1,0 +1,56 @@
+/** Retries the SOS outbox for as long as the app runs. */
+
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+
+import { createRetryTimer } from '../../services/realtime/retryTimer';
+import { showNoticeToast } from '../../services/toasts';
+import { flushSosOutbox } from '../../state/flushSosOutbox';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
+import { useServices } from '../../state/ServicesContext';
+import { useSosOutboxStore } from '../../state/sosOutboxStore';
+
+const KEEP_AWAKE_TAG = 'unsentSos';
+
+export function useSosDelivery(operationId: string | null, isForeground: boolean): void {
+  const { apiClient } = useServices();
+  const { unsentSos, unsentCancellations, queueCancellation } = useSosOutboxStore();
+  const isJoined = useLiveOperationStore((state) => state.connectionStatus === 'joined');
+  const hasUnsentSos = unsentSos !== null;
+
+  // `isJoined` and `isForeground` are dependencies so that a change of either skips the backoff.
+  useEffect(() => {
+    if (unsentSos === null && unsentCancellations.length === 0) return;
+    let isCancelled = false;
+    const retryTimer = createRetryTimer(() => void flushAndReschedule());
+
+    async function flushAndReschedule(): Promise<void> {
+      await flushSosOutbox(apiClient);
+      if (!isCancelled) retryTimer.schedule();
+    }
+
+    void flushAndReschedule();
+    return () => {
+      isCancelled = true;
+      retryTimer.reset();
+    };
+  }, [apiClient, unsentSos, unsentCancellations, isJoined, isForeground]);
+
+  // Without background sharing, an automatic screen lock would suspend the retries.
+  useEffect(() => {
+    if (!hasUnsentSos) return;
+    const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    activation.catch(() => undefined);
+    return () =>
+      void activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => undefined);
+  }, [hasUnsentSos]);
+
+  useEffect(() => {
+    if (isForeground && unsentSos !== null && unsentSos.operationId !== operationId) {
+      queueCancellation(unsentSos);
+      showNoticeToast(
+        'Your SOS was not sent, because you are no longer in the operation. If you need help, call emergency services.'
+      );
+    }
+  }, [unsentSos, operationId, isForeground, queueCancellation]);
+}
