@@ -4,7 +4,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP', 'POP_TO_TOP'];
 
 /** Props for `DiscardDialog`. */
 export interface DiscardGuard {

@@ -1,5 +1,6 @@
 /** The app's one stack. Its screens follow from state, so joining and leaving need no `navigate`. */
 
+import { StackActions } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -9,6 +10,7 @@ import type { JSX } from 'react';
 import { useProfileStore } from '../state/profileStore';
 import { useSessionStore } from '../state/sessionStore';
 import { colors } from '../styles';
+import { AlertLayer } from './AlertLayer';
 import { RouteStatusBar } from './RouteStatusBar';
 import type { RouteParamsByName } from './types';
 import { AcceptInviteWrapper } from './wrappers/AcceptInviteWrapper';
@@ -47,6 +49,13 @@ export function RootNavigator(): JSX.Element {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
+      layout={({ state, navigation, children }) => (
+        <AlertLayer
+          onShowMap={() => state.index > 0 && navigation.dispatch(StackActions.popToTop())}
+        >
+          {children}
+        </AlertLayer>
+      )}
       screenLayout={({ route, children }) => (
         <>
           <RouteStatusBar routeName={route.name} />

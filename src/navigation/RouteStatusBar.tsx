@@ -2,8 +2,9 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { JSX } from 'react';
+import { useContext, type JSX } from 'react';
 
+import { AlertBarContext } from '../components/common';
 import type { RouteParamsByName } from './types';
 
 type RouteName = keyof RouteParamsByName;
@@ -16,6 +17,9 @@ export interface RouteStatusBarProps {
 
 export function RouteStatusBar({ routeName }: RouteStatusBarProps): JSX.Element | null {
   const isFocused = useIsFocused();
+  const hasAlertBar = useContext(AlertBarContext) !== null;
   if (!isFocused) return null;
-  return <StatusBar style={DARK_ROUTE_NAMES.includes(routeName) ? 'light' : 'dark'} />;
+  return (
+    <StatusBar style={hasAlertBar || DARK_ROUTE_NAMES.includes(routeName) ? 'light' : 'dark'} />
+  );
 }

@@ -3,6 +3,7 @@ export { AlertBarContext, AlertBarOutlet } from './AlertBarOutlet';
 export { AppText, type AppTextProps } from './AppText';
 export { Badge, type BadgeProps } from './Badge';
 export { BottomSheet, type BottomSheetProps } from './BottomSheet';
+export { ButtonRow, type ButtonRowProps } from './ButtonRow';
 export { Card, type CardProps } from './Card';
 export { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 export { FieldError, type FieldErrorProps } from './FieldError';

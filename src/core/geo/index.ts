@@ -5,3 +5,4 @@ export { parseGridReference, type GridTarget } from './gridReference';
 export { formatMgrs } from './mgrs';
 export { parseCoordinates } from './parseCoordinates';
 export type { Position } from './position';
+export { formatRelativePosition } from './relativePosition';

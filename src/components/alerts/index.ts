@@ -1,0 +1,6 @@
+export { AlertBar, type AlertBarProps } from './AlertBar';
+export { AnnouncementBanner, type AnnouncementBannerProps } from './AnnouncementBanner';
+export { OwnSosBanner, type OwnSosBannerProps } from './OwnSosBanner';
+export { SosBanner, type SosBannerProps } from './SosBanner';
+export { SosButton, type SosButtonProps } from './SosButton';
+export { SosSheet, type SosSheetProps } from './SosSheet';

@@ -1,0 +1,1 @@
+export { formatAcknowledgements, formatSosAge } from './sosDetails';
