@@ -54,10 +54,12 @@ class RealtimeHub:
             self.player_feed.queue_update(player)
             self.operation_feed.queue_count(player.operation_id)
 
-    def refresh_counts(self) -> None:
+    def repeat_counts_and_alerts(self) -> None:
+        """Recover from events that another process queued and lost in a crash."""
         for connection in self.connections.list_joined():
             if connection.membership:
                 self.operation_feed.queue_count(connection.membership.operation_id)
+                self.operation_feed.queue_alerts(connection.membership.operation_id)
 
     async def emit_to_force(self, force_id: UUID, event: str, payload: Schema) -> None:
         await self.server.emit(event, payload.model_dump(mode="json"), to=get_force_room(force_id))

@@ -25,6 +25,8 @@ from app.services.access import (
 _MAX_OPEN_ANNOUNCEMENTS = 3
 _MAX_ACKNOWLEDGED_CALLSIGNS = 5
 
+_MAX_POSITION_AGE_SECONDS = 7 * 24 * 3600
+
 
 async def load_open_alerts(
     context: AppContext, session: AsyncSession, operation_id: UUID
@@ -55,11 +57,7 @@ async def create_alert(
     now = context.get_time()
     alert = _build_record(request.id, request.kind, sender.player, now)
     alert.message = request.message or None
-    if request.lat is not None:
-        alert.lat, alert.lng, alert.position_received_at = request.lat, request.lng, now
-    elif request.kind is AlertKind.SOS and last_known.lat is not None:
-        alert.lat, alert.lng = last_known.lat, last_known.lng
-        alert.position_received_at = last_known.last_seen
+    _set_position(alert, request, last_known)
     if request.kind is AlertKind.ANNOUNCEMENT:
         alert.expires_at = now + timedelta(seconds=context.settings.announcement_lifetime_seconds)
 
@@ -167,6 +165,20 @@ def _build_record(
         sender_callsign=sender.display_callsign,
         created_at=now,
     )
+
+
+def _set_position(alert: AlertRecord, request: AlertCreate, last_known: Player) -> None:
+    """Use the position in `request` or, for an SOS, the last known one if that is newer."""
+    if request.lat is not None:
+        # Clamped, not validated: a wrong phone clock must not make the server refuse an SOS.
+        age_seconds = min(max(request.position_age_seconds or 0, 0), _MAX_POSITION_AGE_SECONDS)
+        alert.lat, alert.lng = request.lat, request.lng
+        alert.position_received_at = alert.created_at - timedelta(seconds=age_seconds)
+    if alert.kind is not AlertKind.SOS or last_known.lat is None:
+        return
+    if alert.position_received_at is None or alert.position_received_at < last_known.last_seen:
+        alert.lat, alert.lng = last_known.lat, last_known.lng
+        alert.position_received_at = last_known.last_seen
 
 
 def _mark_cleared(alert: AlertRecord, now: datetime) -> None:

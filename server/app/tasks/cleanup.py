@@ -8,7 +8,7 @@ from app.services.retention import delete_expired_records, erase_expired_positio
 
 
 async def run_cleanup(context: AppContext, hub: RealtimeHub) -> None:
-    hub.refresh_counts()
+    hub.repeat_counts_and_alerts()
     async with context.open_session() as session:
         for operation_id in await end_idle_operations(context, session):
             await hub.publish_end(operation_id)

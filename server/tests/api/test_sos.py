@@ -77,6 +77,13 @@ async def test_background_position_is_answered_with_sos(game, sender):
     assert [alert["id"] for alert in get_body(response)["alerts"]] == [SOS_ID]
 
 
+async def test_cleanup_repeats_open_sos(server, sender):
+    await server.run_cleanup_after(seconds=60)
+
+    [event] = sender.socket.get_payloads("alerts")
+    assert [alert["id"] for alert in event["alerts"]] == [SOS_ID]
+
+
 async def test_sos_stays_after_sender_leaves(game, sender):
     await sender.socket.leave(game.id)
 
@@ -101,6 +108,26 @@ class TestPosition:
         alert = get_body(await game.send_alert(player))
 
         assert (alert["lat"], alert["positionReceivedAt"]) == (1, "2030-06-01T10:00:00Z")
+
+    @pytest.mark.parametrize(
+        ("age_seconds", "expected"),
+        [
+            (60, (3, "2030-06-01T10:09:00Z")),
+            (900, (1, "2030-06-01T10:00:00Z")),
+            (-5, (3, "2030-06-01T10:10:00Z")),
+            (1e30, (1, "2030-06-01T10:00:00Z")),
+        ],
+    )
+    async def test_is_newer_of_sent_and_last_known(self, server, game, age_seconds, expected):
+        player = await game.add_player()
+        await game.put_position(player, 1, 2)
+        server.clock.advance(minutes=10)
+
+        alert = get_body(
+            await game.send_alert(player, lat=3, lng=4, positionAgeSeconds=age_seconds)
+        )
+
+        assert (alert["lat"], alert["positionReceivedAt"]) == expected
 
     async def test_is_null_without_any_fix(self, game):
         assert get_body(await game.send_alert(await game.add_player()))["lat"] is None
