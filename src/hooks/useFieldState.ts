@@ -4,14 +4,17 @@ import { useIsFocused } from '@react-navigation/native';
 
 import type { Position } from '../core/geo';
 import type { LinkStatus, LocationFix } from '../core/location';
-import type { Operation, Player } from '../services/api/schema.generated';
+import type { Alert, Operation, Player, SharedMarker } from '../services/api/schema.generated';
 import { useLocationStore } from '../state/locationStore';
 import { useSessionStore } from '../state/sessionStore';
+import { useSosAlerts } from './useAlerts';
 import { useHeading } from './useHeading';
 import { useLinkStatus } from './useLinkStatus';
 import { useLiveOperation, useMarkerPlayers, useOwnPlayer } from './useLiveOperation';
 import { useOverlayImage, type OverlayImageState } from './useOverlayImage';
 import { useOwnFix } from './useOwnFix';
+import { useServerNow } from './useServerNow';
+import { useSharedMarkers } from './useSharedMarkers';
 
 export interface FieldState {
   /** Null, like `ownPlayer`, until the operation has loaded. */
@@ -23,12 +26,16 @@ export interface FieldState {
   isFixCurrent: boolean;
   headingDegrees: number | null;
   otherPlayers: readonly (Player & Position)[];
+  sharedMarkers: readonly SharedMarker[];
+  sosAlerts: readonly Alert[];
   target: Position | null;
   linkStatus: LinkStatus;
+  nowMs: number;
 }
 
 export function useFieldState(): FieldState {
   const operation = useLiveOperation();
+  const nowMs = useServerNow();
   return {
     operation,
     overlayImage: useOverlayImage(operation?.overlay ?? null),
@@ -37,7 +44,10 @@ export function useFieldState(): FieldState {
     isFixCurrent: useLocationStore((state) => state.gpsStatus === 'tracking'),
     headingDegrees: useHeading(useIsFocused()),
     otherPlayers: useMarkerPlayers(),
+    sharedMarkers: useSharedMarkers(nowMs),
+    sosAlerts: useSosAlerts(),
     target: useSessionStore((state) => state.session?.target ?? null),
     linkStatus: useLinkStatus(),
+    nowMs,
   };
 }

@@ -1,20 +1,22 @@
 /** The main screen of a game: the team on a satellite map, the own position and the target. */
 
-import { useState, type JSX } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/common';
 import {
   CameraButton,
+  FieldHint,
   FieldPanels,
-  FieldStatus,
   FieldToolbar,
+  FieldWarning,
   GpsSearchCover,
   PositionBar,
   TargetCard,
   type ToolbarCallbacks,
 } from '../components/field';
-import { FieldMap, useFollowingCamera } from '../components/map';
+import { FieldMap, useFollowingCamera, type MarkerSubject } from '../components/map';
 import type { Position } from '../core/geo';
 import { calculateOverlayCorners, getOverlayCenter } from '../core/overlay';
 import type { FieldState } from '../hooks/useFieldState';
@@ -22,15 +24,21 @@ import { colors } from '../styles';
 
 export interface FieldMapScreenProps extends ToolbarCallbacks {
   field: FieldState;
+  sosButton: ReactNode;
+  hitButton: ReactNode;
   onTargetChange: (target: Position | null) => void;
-  onSelectPlayer: (playerNumber: number) => void;
+  onSelect: (subject: MarkerSubject) => void;
+  onMarkPosition: (position: Position) => void;
   onEnterGridReference: () => void;
 }
 
 export function FieldMapScreen({
   field,
+  sosButton,
+  hitButton,
   onTargetChange,
-  onSelectPlayer,
+  onSelect,
+  onMarkPosition,
   onEnterGridReference,
   ...toolbarCallbacks
 }: FieldMapScreenProps): JSX.Element {
@@ -40,6 +48,7 @@ export function FieldMapScreen({
   const cameraPosition =
     ownFix ?? (overlay && getOverlayCenter(overlay)) ?? otherPlayers[0] ?? null;
   const camera = useFollowingCamera(cameraPosition);
+  const insets = useSafeAreaInsets();
   const [cardHeight, setCardHeight] = useState(0);
 
   return (
@@ -48,10 +57,11 @@ export function FieldMapScreen({
         <FieldMap
           field={field}
           camera={camera}
-          // Equal padding lifts Google's logo above the card without shifting the map.
-          padding={{ top: cardHeight, bottom: cardHeight, left: 0, right: 0 }}
-          onPressGround={onTargetChange}
-          onPressPlayer={onSelectPlayer}
+          // Padding both edges lifts Google's logo above the card without shifting the map.
+          padding={{ top: insets.top + cardHeight, bottom: cardHeight, left: 0, right: 0 }}
+          onSetTarget={onTargetChange}
+          onLongPress={onMarkPosition}
+          onSelect={onSelect}
         />
         {cameraPosition === null && <GpsSearchCover />}
         <FieldPanels
@@ -64,22 +74,14 @@ export function FieldMapScreen({
                 isFixCurrent={field.isFixCurrent}
                 linkStatus={linkStatus}
               />
-              <FieldStatus
-                linkStatus={linkStatus}
-                overlayImage={field.overlayImage}
-                hasOtherPlayers={otherPlayers.length > 0}
-              />
+              <FieldWarning field={field} />
             </>
           }
+          hint={<FieldHint field={field} />}
+          sosButton={sosButton}
           buttons={
             cameraPosition && (
               <>
-                <IconButton
-                  icon="keypad"
-                  label="Enter grid reference"
-                  variant="floating"
-                  onPress={() => onEnterGridReference()}
-                />
                 <CameraButton
                   isFollowing={camera.isFollowing}
                   onRecenter={camera.startFollowing}
@@ -87,6 +89,13 @@ export function FieldMapScreen({
                     overlay && (() => camera.showPositions(calculateOverlayCorners(overlay)))
                   }
                 />
+                <IconButton
+                  icon="keypad"
+                  label="Enter grid reference"
+                  variant="floating"
+                  onPress={() => onEnterGridReference()}
+                />
+                {hitButton}
               </>
             )
           }
@@ -96,6 +105,7 @@ export function FieldMapScreen({
                 target={target}
                 ownPosition={ownFix}
                 onShow={() => camera.centerOn(target)}
+                onShare={() => onMarkPosition(target)}
                 onClear={() => onTargetChange(null)}
               />
             )

@@ -4,6 +4,7 @@ import { useState, type JSX } from 'react';
 
 import {
   ActionButton,
+  ButtonRow,
   Card,
   ConfirmDialog,
   IconButton,
@@ -20,7 +21,9 @@ export interface OperationInfoScreenProps
   extends Omit<RosterProps, 'players' | 'header' | 'footer'>, OperationCommands {
   roster: RosterState;
   marshalCallsigns: readonly string[];
+  hasOpenSos: boolean;
   isOffline: boolean;
+  onAnnounce: () => void;
   onOpenInvite: () => void;
   onOpenEditor: () => void;
   onBack: () => void;
@@ -29,9 +32,11 @@ export interface OperationInfoScreenProps
 export function OperationInfoScreen({
   roster,
   marshalCallsigns,
+  hasOpenSos,
   isOffline,
   lockCommand,
   endCommand,
+  onAnnounce,
   onOpenInvite,
   onOpenEditor,
   onBack,
@@ -102,12 +107,22 @@ export function OperationInfoScreen({
       }
       isScrollable={false}
       footer={
-        isCommander && (
-          <ActionButton
-            label="End Operation"
-            variant="dangerOutline"
-            onPress={() => setIsConfirmingEnd(true)}
-          />
+        (isCommander || rosterProps.ownPlayer.isMarshal) && (
+          <ButtonRow>
+            <ActionButton
+              label="Announce"
+              icon="megaphone-outline"
+              variant="secondary"
+              onPress={onAnnounce}
+            />
+            {isCommander && (
+              <ActionButton
+                label="End Operation"
+                variant="dangerOutline"
+                onPress={() => setIsConfirmingEnd(true)}
+              />
+            )}
+          </ButtonRow>
         )
       }
       onBack={onBack}
@@ -120,9 +135,13 @@ export function OperationInfoScreen({
       />
       <ConfirmDialog
         isVisible={isConfirmingEnd}
-        icon="flag-outline"
+        icon={hasOpenSos ? 'medkit-outline' : 'flag-outline'}
         title={`End ${name}?`}
-        message="Every player returns to the lobby and stops sharing their position. This can't be undone."
+        message={
+          hasOpenSos
+            ? "An SOS is still open. Ending removes the injured player's position from every phone, and can't be undone."
+            : "Every player returns to the lobby and stops sharing their position. This can't be undone."
+        }
         confirmLabel="End"
         cancelLabel="Cancel"
         isBusy={endCommand.isPending}

@@ -35,6 +35,8 @@ export const colors = {
 
   target: '#FFC233',
   frozen: '#667385',
+  objectiveMarker: '#9A6200',
+  dangerMarker: '#7A3FD1',
   haloFill: 'rgba(255, 255, 255, 0.18)',
   haloStroke: 'rgba(255, 255, 255, 0.7)',
 

@@ -4,11 +4,16 @@ import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../styles';
+import { spacing, touchTarget } from '../../styles';
 import { StatusBarScrim } from './StatusBarScrim';
+
+const BUTTON_COLUMN_WIDTH = touchTarget.map + spacing.sm;
 
 export interface FieldPanelsProps {
   header: ReactNode;
+  hint: ReactNode;
+  sosButton: ReactNode;
+  /** Stacked upwards from the corner, in more columns if one does not fit. */
   buttons: ReactNode;
   card: ReactNode;
   /** Reports how much of the map's bottom edge `card` covers, in points. */
@@ -17,6 +22,8 @@ export interface FieldPanelsProps {
 
 export function FieldPanels({
   header,
+  hint,
+  sosButton,
   buttons,
   card,
   onCardHeightChange,
@@ -26,7 +33,11 @@ export function FieldPanels({
     <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + spacing.sm }]}>
       <StatusBarScrim />
       <View style={styles.header}>{header}</View>
-      <View style={styles.buttons}>{buttons}</View>
+      <View style={styles.middle}>
+        <View style={styles.hint}>{hint}</View>
+        {sosButton}
+        <View style={[StyleSheet.absoluteFill, styles.buttons]}>{buttons}</View>
+      </View>
       <View
         testID="card-slot"
         style={card ? styles.card : null}
@@ -40,7 +51,19 @@ export function FieldPanels({
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none', paddingHorizontal: spacing.md },
-  header: { pointerEvents: 'box-none', flex: 1, gap: spacing.sm },
-  buttons: { alignSelf: 'flex-end', gap: spacing.sm, marginBottom: spacing.md },
+  header: { pointerEvents: 'box-none', gap: spacing.sm },
+  middle: { pointerEvents: 'box-none', flex: 1, marginTop: spacing.sm, marginBottom: spacing.md },
+  hint: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    left: BUTTON_COLUMN_WIDTH,
+    right: BUTTON_COLUMN_WIDTH,
+  },
+  buttons: {
+    pointerEvents: 'box-none',
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    gap: spacing.sm,
+  },
   card: { paddingBottom: spacing.md },
 });

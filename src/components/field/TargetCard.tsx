@@ -11,18 +11,27 @@ import {
   formatMgrs,
   type Position,
 } from '../../core/geo';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, radius, spacing, touchTarget } from '../../styles';
-import { ActionButton, AppText, Touchable } from '../common';
+import { ActionButton, AppText, IconButton, Touchable } from '../common';
 import { MapPanel } from './MapPanel';
 
 export interface TargetCardProps {
   target: Position;
   ownPosition: Position | null;
   onShow: () => void;
+  onShare: () => void;
   onClear: () => void;
 }
 
-export function TargetCard({ target, ownPosition, onShow, onClear }: TargetCardProps): JSX.Element {
+export function TargetCard({
+  target,
+  ownPosition,
+  onShow,
+  onShare,
+  onClear,
+}: TargetCardProps): JSX.Element {
+  const isNarrow = useIsNarrowScreen();
   return (
     <MapPanel testID="target-card" stripeColor={colors.target} style={styles.card}>
       <View style={styles.row}>
@@ -50,7 +59,7 @@ export function TargetCard({ target, ownPosition, onShow, onClear }: TargetCardP
           {ownPosition ? (
             <>
               <AppText
-                variant="display"
+                variant={isNarrow ? 'title' : 'display'}
                 color={colors.textOnDark}
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -65,6 +74,12 @@ export function TargetCard({ target, ownPosition, onShow, onClear }: TargetCardP
             <AppText color={colors.textSecondaryOnDark}>Distance needs a GPS fix</AppText>
           )}
         </Touchable>
+        <IconButton
+          icon="flag-outline"
+          label="Mark for your force"
+          variant="raised"
+          onPress={() => onShare()}
+        />
         <ActionButton label="Clear" variant="raised" style={styles.button} onPress={onClear} />
       </View>
     </MapPanel>

@@ -1,8 +1,9 @@
 export { CameraButton, type CameraButtonProps } from './CameraButton';
 export { FieldPanels, type FieldPanelsProps } from './FieldPanels';
-export { FieldStatus, type FieldStatusProps } from './FieldStatus';
+export { FieldHint, FieldWarning, type FieldNoticeProps } from './FieldNotices';
 export { FieldToolbar, type FieldToolbarProps, type ToolbarCallbacks } from './FieldToolbar';
 export { GpsSearchCover } from './GpsSearchCover';
+export { HitButton, type HitButtonProps } from './HitButton';
 export { LeaveDialog, type LeaveDialogProps } from './LeaveDialog';
 export { MapBanner, type MapBannerProps } from './MapBanner';
 export { MapHint, type MapHintProps } from './MapHint';

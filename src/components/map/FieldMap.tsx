@@ -4,16 +4,16 @@ import { useEffect, useRef, type JSX } from 'react';
 import type { EdgePadding } from 'react-native-maps';
 
 import type { Position } from '../../core/geo';
-import { isLinkInterrupted } from '../../core/location';
 import { findMarkerAt, layOutMarkers, projectPosition } from '../../core/markers';
 import { findAssignment } from '../../core/roster';
 import type { FieldState } from '../../hooks/useFieldState';
 import { colors } from '../../styles';
 import { AccuracyCircle } from './AccuracyCircle';
+import { listFieldMarkers, type MarkerSubject } from './fieldMarkers';
 import { FieldOverlay } from './FieldOverlay';
 import { OwnMarker } from './OwnMarker';
-import { PlayerMarkers } from './PlayerMarkers';
 import { SatelliteMap } from './SatelliteMap';
+import { SymbolMarker } from './SymbolMarker';
 import { TargetLine } from './TargetLine';
 import { TargetMarker } from './TargetMarker';
 import type { FollowingCamera } from './useFollowingCamera';
@@ -22,24 +22,33 @@ export interface FieldMapProps {
   field: FieldState;
   camera: FollowingCamera;
   padding: EdgePadding;
-  onPressGround: (position: Position) => void;
-  onPressPlayer: (playerNumber: number) => void;
+  onSetTarget: (position: Position) => void;
+  onLongPress: (position: Position) => void;
+  onSelect: (subject: MarkerSubject) => void;
 }
 
 export function FieldMap({
   field,
   camera,
   padding,
-  onPressGround,
-  onPressPlayer,
+  onSetTarget,
+  onLongPress,
+  onSelect,
 }: FieldMapProps): JSX.Element {
-  const { operation, overlayImage, ownPlayer, ownFix, otherPlayers, target } = field;
+  const { operation, overlayImage, ownPlayer, ownFix, target } = field;
+  const { otherPlayers, sharedMarkers, sosAlerts, linkStatus, nowMs } = field;
   const { zoom, mapProps, zoomOutTo } = camera;
-  const markers = layOutMarkers(otherPlayers, {
-    zoom,
-    ownUnitId: ownPlayer?.unitId,
-    ownPosition: ownFix,
+  // Without `headingDegrees` among the inputs, a compass update reuses the memoized layout.
+  const items = listFieldMarkers({
+    operation,
+    ownPlayer,
+    otherPlayers,
+    sharedMarkers,
+    sosAlerts,
+    linkStatus,
+    nowMs,
   });
+  const markers = layOutMarkers(items, { zoom, ownPosition: ownFix });
   const ownColor =
     findAssignment(operation?.forces ?? [], ownPlayer?.unitId)?.color ?? colors.primary;
 
@@ -50,15 +59,21 @@ export function FieldMap({
     shownTargetRef.current = target;
   }, [target, zoomOutTo]);
 
+  const setShownTarget = (position: Position): void => {
+    shownTargetRef.current = position;
+    onSetTarget(position);
+  };
+
   const handlePress = (position: Position, isMarkerPress: boolean): void => {
     const point = projectPosition(position, zoom);
-    const marker = findMarkerAt(markers, point);
+    const item = findMarkerAt(markers, point)?.item;
     const isOwnMarker = ownFix && findMarkerAt([{ symbol: projectPosition(ownFix, zoom) }], point);
-    if (marker) {
-      onPressPlayer(marker.player.playerNumber);
+    if (item?.subject) {
+      onSelect(item.subject);
+    } else if (item) {
+      setShownTarget({ lat: item.lat, lng: item.lng });
     } else if (!isMarkerPress && !isOwnMarker) {
-      shownTargetRef.current = position;
-      onPressGround(position);
+      setShownTarget(position);
     }
   };
 
@@ -68,6 +83,7 @@ export function FieldMap({
       padding={padding}
       onPress={(position) => handlePress(position, false)}
       onMarkerPress={(position) => handlePress(position, true)}
+      onLongPress={onLongPress}
       {...mapProps}
     >
       {operation?.overlay && overlayImage.uri !== null && (
@@ -83,14 +99,14 @@ export function FieldMap({
           headingDegrees={field.headingDegrees}
         />
       )}
-      {operation && ownPlayer && (
-        <PlayerMarkers
-          markers={markers}
-          forces={operation.forces}
-          ownForceId={ownPlayer.forceId}
-          isFrozen={isLinkInterrupted(field.linkStatus)}
+      {markers.map(({ item: { id, subject, ...markerProps }, label }) => (
+        // A different zIndex needs a new native marker.
+        <SymbolMarker
+          key={`${id}:${markerProps.zIndex}`}
+          labelSide={label?.side}
+          {...markerProps}
         />
-      )}
+      ))}
     </SatelliteMap>
   );
 }

@@ -23,6 +23,7 @@ export interface SatelliteMapProps {
   padding: EdgePadding;
   onReady?: () => void;
   onPress?: (position: Position) => void;
+  onLongPress?: (position: Position) => void;
   /** Android only: on iOS a tap passes through markers to `onPress`. */
   onMarkerPress?: (position: Position) => void;
   /** Called when the user starts to pan or zoom. */
@@ -39,6 +40,7 @@ export function SatelliteMap({
   padding,
   onReady,
   onPress,
+  onLongPress,
   onMarkerPress,
   onGestureStart,
   onCameraIdle,
@@ -81,6 +83,7 @@ export function SatelliteMap({
       moveOnMarkerPress={false}
       onMapReady={handleReady}
       onPress={handlePress}
+      onLongPress={({ nativeEvent }) => onLongPress?.(convertToPosition(nativeEvent.coordinate))}
       onPoiClick={({ nativeEvent }) => onPress?.(convertToPosition(nativeEvent.coordinate))}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart?.()}
       onRegionChangeComplete={() => onCameraIdle?.()}

@@ -6,6 +6,8 @@ export const Z_INDEXES = {
   targetLine: 3,
   targetMarker: 10,
   playerMarker: 20,
-  ownUnitMarker: 21,
+  sharedMarker: 21,
+  ownUnitMarker: 22,
   ownMarker: 30,
+  sosMarker: 40,
 } as const;

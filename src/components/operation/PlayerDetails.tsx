@@ -36,6 +36,7 @@ export function PlayerDetails({
           {assignment?.label}
         </AppText>
         {player.isMarshal && <Badge icon="shield-checkmark" tone="action" label="Marshal" />}
+        {isVisible && player.isHit && <Badge icon="skull" tone="danger" label="Hit" />}
         {isVisible && (
           <Badge
             icon={isCurrent ? 'radio-outline' : 'time-outline'}

@@ -7,8 +7,16 @@ import type { Position } from '../../core/geo';
 import { hasPosition } from '../../core/players';
 import type { PlayerCommands } from '../../hooks/usePlayerCommands';
 import { colors } from '../../styles';
-import { ActionButton, AppText, BottomSheet, Card, Icon, ListRow, SwitchRow } from '../common';
-import { ButtonRow } from './ButtonRow';
+import {
+  ActionButton,
+  AppText,
+  BottomSheet,
+  ButtonRow,
+  Card,
+  Icon,
+  ListRow,
+  SwitchRow,
+} from '../common';
 import { PlayerDetails, type PlayerDetailsProps } from './PlayerDetails';
 import { UnitChooser } from './UnitChooser';
 

@@ -58,6 +58,7 @@ export function Roster({
       isOwnPlayer && 'You',
       isOwnPlayer && operation.isCommander && 'Commander',
       player.isMarshal && 'Marshal',
+      'isHit' in player && player.isHit && 'Hit',
       !isOwnPlayer && formatPlayerStatus(player, ownPosition, nowMs),
     ];
     return parts.filter(Boolean).join(' · ');

@@ -1,8 +1,6 @@
 /** Marker sizes in points. A marker's size must be known before its text is laid out. */
 
-export const SYMBOL_SIZE = 18;
-/** A symbol with the gap that separates it from its label. */
-export const SYMBOL_FRAME_SIZE = 24;
+export const LABEL_GAP = 3;
 export const OWN_SYMBOL_SIZE = 30;
 export const LABEL_HEIGHT = 21;
 export const LABEL_PADDING = 6;

@@ -1,16 +1,10 @@
-/** Chooses a side of each player's symbol for the label, or drops a label that would overlap. */
+/** Chooses a side of each symbol for its label, or drops a label that would overlap. */
 
 import partition from 'lodash/partition';
 
 import type { Position } from '../geo';
-import {
-  estimateLabelWidth,
-  LABEL_HEIGHT,
-  OWN_SYMBOL_SIZE,
-  SYMBOL_FRAME_SIZE,
-  SYMBOL_SIZE,
-} from './dimensions';
-import { projectPosition, type Point } from './projection';
+import { estimateLabelWidth, LABEL_GAP, LABEL_HEIGHT, OWN_SYMBOL_SIZE } from './dimensions';
+import { projectPosition } from './projection';
 import { areOverlapping, createSquare, type Rectangle } from './rectangle';
 
 /** In order of preference. */
@@ -27,21 +21,20 @@ interface Label extends Rectangle {
   side: LabelSide;
 }
 
-interface LabelledPlayer extends Position {
-  displayCallsign: string;
-  unitId: string;
+export interface MarkerItem extends Position {
+  labelText: string;
+  symbolSize: number;
+  hasPriority: boolean;
 }
 
-export interface PlacedMarker<TPlayer> {
-  player: TPlayer;
-  isOwnUnit: boolean;
+export interface PlacedMarker<TItem> {
+  item: TItem;
   symbol: Rectangle;
   label?: Label;
 }
 
 export interface LayoutContext {
   zoom: number;
-  ownUnitId: string | undefined;
   ownPosition: Position | null;
 }
 
@@ -49,41 +42,41 @@ function isClear(area: Rectangle, obstacles: readonly Rectangle[]): boolean {
   return !obstacles.some((obstacle) => areOverlapping(area, obstacle));
 }
 
-function listLabelCandidates(symbol: Point, text: string): Label[] {
+function listLabelCandidates(symbol: Rectangle, text: string): Label[] {
   const width = estimateLabelWidth(text);
+  const offset = symbol.width / 2 + LABEL_GAP;
   return LABEL_DIRECTIONS.map(({ side, x, y }) => ({
     side,
-    x: symbol.x + (x * (SYMBOL_FRAME_SIZE + width)) / 2,
-    y: symbol.y + (y * (SYMBOL_FRAME_SIZE + LABEL_HEIGHT)) / 2,
+    x: symbol.x + x * (offset + width / 2),
+    y: symbol.y + y * (offset + LABEL_HEIGHT / 2),
     width,
     height: LABEL_HEIGHT,
   }));
 }
 
 /**
- * Returns a marker for each of `players`, in the same order. The own unit's labels are placed
- * first, and only they may cover a symbol: that of a player in another unit.
+ * Returns a marker for each of `items`, in the same order. Labels with priority are placed first,
+ * and only they may cover a symbol: that of an item without priority.
  */
-export function layOutMarkers<TPlayer extends LabelledPlayer>(
-  players: readonly TPlayer[],
-  { zoom, ownUnitId, ownPosition }: LayoutContext
-): PlacedMarker<TPlayer>[] {
-  const markers = players.map<PlacedMarker<TPlayer>>((player) => ({
-    player,
-    isOwnUnit: player.unitId === ownUnitId,
-    symbol: createSquare(projectPosition(player, zoom), SYMBOL_SIZE),
+export function layOutMarkers<TItem extends MarkerItem>(
+  items: readonly TItem[],
+  { zoom, ownPosition }: LayoutContext
+): PlacedMarker<TItem>[] {
+  const markers = items.map<PlacedMarker<TItem>>((item) => ({
+    item,
+    symbol: createSquare(projectPosition(item, zoom), item.symbolSize),
   }));
-  const [ownUnitMarkers, otherMarkers] = partition(markers, 'isOwnUnit');
+  const [priorityMarkers, otherMarkers] = partition(markers, ({ item }) => item.hasPriority);
   const otherSymbols = otherMarkers.map(({ symbol }) => symbol);
-  const reservedAreas = ownUnitMarkers.map(({ symbol }) => symbol);
+  const reservedAreas = priorityMarkers.map(({ symbol }) => symbol);
   if (ownPosition)
     reservedAreas.push(createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE));
 
-  for (const marker of [...ownUnitMarkers, ...otherMarkers]) {
-    const candidates = listLabelCandidates(marker.symbol, marker.player.displayCallsign).filter(
-      (label) => isClear(label, reservedAreas)
+  for (const marker of [...priorityMarkers, ...otherMarkers]) {
+    const candidates = listLabelCandidates(marker.symbol, marker.item.labelText).filter((label) =>
+      isClear(label, reservedAreas)
     );
-    const fallback = marker.isOwnUnit ? candidates[0] : undefined;
+    const fallback = marker.item.hasPriority ? candidates[0] : undefined;
     marker.label = candidates.find((label) => isClear(label, otherSymbols)) ?? fallback;
     if (marker.label) reservedAreas.push(marker.label);
   }

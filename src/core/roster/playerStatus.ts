@@ -1,12 +1,6 @@
 /** Where a player is relative to the user, or when the player was last heard from. */
 
-import {
-  calculateBearingDegrees,
-  calculateDistanceMeters,
-  formatCompassPoint,
-  formatDistance,
-  type Position,
-} from '../geo';
+import { formatRelativePosition, type Position } from '../geo';
 import { hasPosition, type LivePlayer } from '../players';
 import { formatAge } from '../time';
 
@@ -32,6 +26,5 @@ export function formatPlayerStatus(
   if (!isPlayerCurrent(player, nowMs)) return `Last seen ${formatAge(player.lastSeen, nowMs)}`;
   if (!hasPosition(player)) return 'No GPS fix yet';
   if (ownPosition === null) return 'Active';
-  const distance = formatDistance(calculateDistanceMeters(ownPosition, player));
-  return `${distance} ${formatCompassPoint(calculateBearingDegrees(ownPosition, player))}`;
+  return formatRelativePosition(ownPosition, player);
 }

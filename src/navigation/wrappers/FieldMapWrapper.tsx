@@ -8,12 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common';
 import { LeaveDialog } from '../../components/field';
 import { isLocationBlocked, LocationAccessSheet } from '../../components/location';
+import type { MarkerSubject } from '../../components/map';
 import { GridReferenceSheet } from '../../components/target';
 import type { Position } from '../../core/geo';
 import { useFieldState } from '../../hooks/useFieldState';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLeaveOperation } from '../../hooks/useLeaveOperation';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useOwnSos } from '../../hooks/useOwnSos';
 import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -21,10 +23,17 @@ import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
 import type { RouteProps } from '../types';
 import { BackgroundSharingPrompt } from './BackgroundSharingPrompt';
+import { HitButtonWrapper } from './HitButtonWrapper';
+import { NewMarkerSheetWrapper } from './NewMarkerSheetWrapper';
 import { PlayerSheetWrapper } from './PlayerSheetWrapper';
+import { SharedMarkerSheetWrapper } from './SharedMarkerSheetWrapper';
+import { SosButtonWrapper } from './SosButtonWrapper';
 
 type FieldModal =
-  { name: 'leave' } | { name: 'gridReference' } | { name: 'player'; playerNumber: number };
+  | { name: 'leave' }
+  | { name: 'gridReference' }
+  | { name: 'newMarker'; position: Position }
+  | MarkerSubject;
 
 /** Keeps the screen on for as long as it is mounted. */
 function KeepAwake(): null {
@@ -34,9 +43,11 @@ function KeepAwake(): null {
 
 export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Element {
   const field = useFieldState();
+  const { operation } = field;
   const isFocused = useIsFocused();
   const isKeepAwakeEnabled = useSettingsStore((settings) => settings.isKeepAwakeEnabled);
   const setTarget = useSessionStore((state) => state.setTarget);
+  const { ownSos } = useOwnSos();
   const leaveOperation = useLeaveOperation();
   const { access, requestAccess, openSettings } = useLocationAccess();
   const [modal, setModal] = useState<FieldModal | null>(null);
@@ -47,7 +58,8 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
     if (isBlocked) navigation.popTo('FieldMap');
   }, [isBlocked, navigation]);
 
-  const closeModal = (): void => setModal(null);
+  // A request that finishes late closes only the modal that started it.
+  const closeModal = (): void => setModal((openModal) => (openModal === modal ? null : openModal));
   const handleLeaveRequest = (): void => setModal({ name: 'leave' });
   useHardwareBack(handleLeaveRequest);
   usePendingInvite();
@@ -58,14 +70,23 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
     closeModal();
   };
 
+  const handleMarkPosition = (position: Position): void => {
+    if (!operation) return;
+    playSelectionHaptic();
+    setModal({ name: 'newMarker', position });
+  };
+
   return (
     <>
       {isKeepAwakeEnabled && isFocused && <KeepAwake />}
       <View aria-hidden={isBlocked} style={StyleSheet.absoluteFill}>
         <FieldMapScreen
           field={field}
+          sosButton={<SosButtonWrapper />}
+          hitButton={operation && <HitButtonWrapper operationId={operation.id} />}
           onTargetChange={handleTargetChange}
-          onSelectPlayer={(playerNumber) => setModal({ name: 'player', playerNumber })}
+          onSelect={setModal}
+          onMarkPosition={handleMarkPosition}
           onEnterGridReference={() => setModal({ name: 'gridReference' })}
           onOpenUnlock={() => navigation.navigate('UnlockSubgroup')}
           onOpenCalibration={() => navigation.navigate('OverlayCalibration')}
@@ -79,6 +100,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
         onRequestAccess={requestAccess}
         onOpenSettings={openSettings}
       >
+        <SosButtonWrapper isWide />
         <ActionButton label="Leave Operation" variant="secondary" onPress={handleLeaveRequest} />
       </LocationAccessSheet>
       {!isBlocked && modal === null && <BackgroundSharingPrompt />}
@@ -88,17 +110,33 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
         onSubmit={handleTargetChange}
         onClose={closeModal}
       />
-      {modal?.name === 'player' && field.operation && (
+      {modal?.name === 'player' && operation && (
         <PlayerSheetWrapper
-          operation={field.operation}
+          operation={operation}
           playerNumber={modal.playerNumber}
+          onSetTarget={handleTargetChange}
+          onClose={closeModal}
+        />
+      )}
+      {modal?.name === 'newMarker' && operation && (
+        <NewMarkerSheetWrapper
+          operation={operation}
+          position={modal.position}
+          onClose={closeModal}
+        />
+      )}
+      {modal?.name === 'sharedMarker' && operation && (
+        <SharedMarkerSheetWrapper
+          operationId={operation.id}
+          markerId={modal.markerId}
           onSetTarget={handleTargetChange}
           onClose={closeModal}
         />
       )}
       <LeaveDialog
         isVisible={modal?.name === 'leave'}
-        operationName={field.operation?.name}
+        operationName={operation?.name}
+        sosStatus={ownSos?.status}
         onConfirm={leaveOperation}
         onCancel={closeModal}
       />

@@ -12,12 +12,21 @@ describe('taps', () => {
   // Android reports a tap on a marker as `marker-press`, and iOS as a `press` on the map.
   describe.each(['marker-press', 'press'])('reported as %s', (action) => {
     it("should select the player and keep the target on a player's marker", async () => {
-      const { onSelectPlayer, onTargetChange } = await renderScreen();
+      const { onSelect, onTargetChange } = await renderScreen();
 
       pressMap(TEAMMATE, action);
 
-      expect(onSelectPlayer).toHaveBeenCalledWith(2);
+      expect(onSelect).toHaveBeenCalledWith({ name: 'player', playerNumber: 2 });
       expect(onTargetChange).not.toHaveBeenCalled();
+    });
+
+    it('should make an SOS marker the target', async () => {
+      const sosAlerts = [{ id: 'alert-1', senderCallsign: 'Wolf', ...TARGET }];
+      const { onTargetChange } = await renderScreen({ sosAlerts });
+
+      pressMap({ ...TARGET, lat: TARGET.lat + 0.0001 }, action);
+
+      expect(onTargetChange).toHaveBeenCalledWith(TARGET);
     });
 
     it('should keep the target on the own marker', async () => {

@@ -48,13 +48,13 @@ describe('markers', () => {
   it('should draw a teammate as a circle in the force color', async () => {
     await renderScreen();
 
-    expect(screen.getByTestId('player-circle')).toHaveStyle({ backgroundColor: '#1D63D8' });
+    expect(screen.getByTestId('circle-symbol')).toHaveStyle({ backgroundColor: '#1D63D8' });
   });
 
   it('should draw a player of another force as a diamond in that force color', async () => {
     await renderScreen({ otherPlayers: [OPPONENT] });
 
-    expect(screen.getByTestId('player-diamond')).toHaveStyle({ backgroundColor: '#CF2E2E' });
+    expect(screen.getByTestId('diamond-symbol')).toHaveStyle({ backgroundColor: '#CF2E2E' });
   });
 
   it('should draw a circle with the accuracy as its radius', async () => {
@@ -99,7 +99,7 @@ describe('link status', () => {
   it.each(['offline', 'gpsLost'])('should grey other players when %s', async (linkStatus) => {
     await renderScreen({ linkStatus });
 
-    expect(screen.getByTestId('player-circle')).toHaveStyle({ backgroundColor: '#667385' });
+    expect(screen.getByTestId('circle-symbol')).toHaveStyle({ backgroundColor: '#667385' });
   });
 
   it.each(['connecting', 'waitingForGps', 'live'])(

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFix, buildOperation, buildPlayer } from '../../tests/factories';
+import { buildFix, buildOperation, buildPlayer, SERVER_TIME } from '../../tests/factories';
 import { renderWithServices } from '../../tests/renderWithServices';
 import { FieldMapScreen } from '../FieldMapScreen';
 
@@ -17,11 +17,14 @@ export async function renderScreen(overrides = {}) {
     isFixCurrent: true,
     headingDegrees: null,
     otherPlayers: [TEAMMATE],
+    sharedMarkers: [],
+    sosAlerts: [],
+    nowMs: Date.parse(SERVER_TIME),
     target: null,
     linkStatus: 'live',
     ...overrides,
   };
-  const callbacks = { onTargetChange: jest.fn(), onSelectPlayer: jest.fn() };
+  const callbacks = { onTargetChange: jest.fn(), onSelect: jest.fn() };
   const buildScreen = (changes) => (
     <FieldMapScreen field={{ ...field, ...changes }} {...callbacks} />
   );

@@ -1,6 +1,6 @@
 import { layOutMarkers } from '..';
 
-const CONTEXT = { zoom: 17, ownUnitId: 'alpha', ownPosition: null };
+const CONTEXT = { zoom: 17, ownPosition: null };
 const DEGREES_PER_POINT = 360 / (256 * 2 ** 17);
 
 /** Returns the position that is `x` points east and `y` points south of 0° N 0° E. */
@@ -8,15 +8,15 @@ function buildPosition(x, y) {
   return { lat: -y * DEGREES_PER_POINT, lng: x * DEGREES_PER_POINT };
 }
 
-/** Takes `[x, y, unitId]` for each player and returns their label sides in the same order. */
+/** Takes `[x, y, hasPriority]` for each item and returns their label sides in the same order. */
 function getLabelSides(rows, context = {}) {
-  const players = rows.map(([x, y, unitId = 'beta'], playerNumber) => ({
-    playerNumber,
-    displayCallsign: 'Rook',
-    unitId,
+  const items = rows.map(([x, y, hasPriority = false]) => ({
+    labelText: 'Rook',
+    symbolSize: 18,
+    hasPriority,
     ...buildPosition(x, y),
   }));
-  return layOutMarkers(players, { ...CONTEXT, ...context }).map(({ label }) => label?.side);
+  return layOutMarkers(items, { ...CONTEXT, ...context }).map(({ label }) => label?.side);
 }
 
 const SURROUNDING_PLAYERS = [
@@ -70,11 +70,11 @@ describe('layOutMarkers', () => {
     ).toEqual(['bottom', 'bottom']);
   });
 
-  it('should let the own unit choose first', () => {
+  it('should let an item with priority choose first', () => {
     expect(
       getLabelSides([
         [0, 0],
-        [40, 0, 'alpha'],
+        [40, 0, true],
       ])
     ).toEqual(['top', 'bottom']);
   });
@@ -89,7 +89,7 @@ describe('layOutMarkers', () => {
     ]);
   });
 
-  it('should keep the label of a surrounded player of the own unit', () => {
-    expect(getLabelSides([[0, 0, 'alpha'], ...SURROUNDING_PLAYERS])[0]).toBe('bottom');
+  it('should keep the label of a surrounded player with priority', () => {
+    expect(getLabelSides([[0, 0, true], ...SURROUNDING_PLAYERS])[0]).toBe('bottom');
   });
 });

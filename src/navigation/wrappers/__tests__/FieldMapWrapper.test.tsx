@@ -1,50 +1,24 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { useAlertStore } from '../../../state/alertStore';
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
 import { useSessionStore } from '../../../state/sessionStore';
 import { useSettingsStore } from '../../../state/settingsStore';
 import { advanceTime } from '../../../tests/advanceTime';
-import { enterOperation } from '../../../tests/enterOperation';
-import { buildPlayer, buildPlayersEvent, buildSnapshot } from '../../../tests/factories';
+import {
+  buildAlert,
+  buildPlayer,
+  buildPlayersEvent,
+  buildSnapshot,
+} from '../../../tests/factories';
 import { createFakeDevice, createFakeLocationService } from '../../../tests/fakeDevice';
-import { renderWithServices } from '../../../tests/renderWithServices';
 import { pressButton } from '../../../tests/userActions';
-import { FieldMapWrapper } from '../FieldMapWrapper';
-import { OperationInfoWrapper } from '../OperationInfoWrapper';
+import { pressMap, renderFieldMap } from './renderFieldMap';
 
 jest.mock('expo-keep-awake');
-
-const Stack = createNativeStackNavigator();
-
-async function renderFieldMap({ snapshot = buildSnapshot(), device = createFakeDevice() } = {}) {
-  enterOperation(snapshot);
-  renderWithServices(
-    <NavigationContainer>
-      <Stack.Navigator>
-        <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
-        <Stack.Screen name="OperationInfo" component={OperationInfoWrapper} />
-      </Stack.Navigator>
-    </NavigationContainer>,
-    { device }
-  );
-  await advanceTime(0);
-}
-
-function pressMap() {
-  fireEvent.press(screen.getByTestId('field-map'), {
-    nativeEvent: { coordinate: { latitude: 49.601, longitude: 14.2 } },
-  });
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  useSettingsStore.getState().setBackgroundSharingEnabled(false);
-});
 
 describe('markers', () => {
   it('should render one player marker when one of 150 players moves', async () => {
@@ -136,6 +110,15 @@ describe('leaving', () => {
     await pressButton('Leave');
 
     expect(screen.getByText('Leave Pine Ridge?')).toBeOnTheScreen();
+  });
+
+  it('should say that a received SOS stays open', async () => {
+    useAlertStore.getState().upsertAlert(buildAlert({ kind: 'sos', senderPlayerNumber: 1 }));
+    await renderFieldMap();
+
+    await pressButton('Leave');
+
+    expect(screen.getByText(/Your SOS stays open/)).toBeOnTheScreen();
   });
 
   it('should keep the session on Stay', async () => {

@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useAlertStore } from '../../../state/alertStore';
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
 import { useSessionStore } from '../../../state/sessionStore';
 import { advanceTime } from '../../../tests/advanceTime';
 import { apiMock, getRequests } from '../../../tests/apiMock';
 import { enterOperation } from '../../../tests/enterOperation';
 import {
+  buildAlert,
   buildForce,
   buildOperation,
   buildPlayer,
@@ -162,6 +164,15 @@ describe('End Operation', () => {
     renderInfo({ isCommander: false });
 
     expect(screen.queryByRole('button', { name: 'End Operation' })).toBeNull();
+  });
+
+  it('should warn of an open SOS', async () => {
+    useAlertStore.getState().upsertAlert(buildAlert({ kind: 'sos', senderPlayerNumber: 2 }));
+    renderInfo({ isCommander: true });
+
+    await pressButton('End Operation');
+
+    expect(screen.getByText(/An SOS is still open/)).toBeOnTheScreen();
   });
 
   it('should send nothing when the confirmation is cancelled', async () => {

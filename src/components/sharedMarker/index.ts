@@ -1,0 +1,3 @@
+export { APPEARANCE_BY_KIND } from './appearance';
+export { NewMarkerSheet, type NewMarkerSheetProps } from './NewMarkerSheet';
+export { SharedMarkerSheet, type SharedMarkerSheetProps } from './SharedMarkerSheet';

@@ -1,0 +1,1 @@
+export { MAX_NOTE_LENGTH, sharedMarkerFormSchema, type SharedMarkerFormValues } from './formSchema';

@@ -1,0 +1,56 @@
+/** Shares a new marker. The sheet stays open with its input until the server has stored it. */
+
+import { randomUUID } from 'expo-crypto';
+import isMatch from 'lodash/isMatch';
+import { useRef, type JSX } from 'react';
+
+import { NewMarkerSheet } from '../../components/sharedMarker';
+import type { Position } from '../../core/geo';
+import type { SharedMarkerFormValues } from '../../core/sharedMarker';
+import { useCommand } from '../../hooks/useCommand';
+import { useOwnPlayer } from '../../hooks/useLiveOperation';
+import { useOwnFix } from '../../hooks/useOwnFix';
+import type { Operation, SharedMarkerCreate } from '../../services/api/schema.generated';
+import { createSharedMarker } from '../../services/api/sharedMarkers';
+import { isCurrentOperation } from '../../state/isCurrentOperation';
+import { useSharedMarkerStore } from '../../state/sharedMarkerStore';
+
+export interface NewMarkerSheetWrapperProps {
+  operation: Operation;
+  position: Position;
+  onClose: () => void;
+}
+
+export function NewMarkerSheetWrapper({
+  operation,
+  position,
+  onClose,
+}: NewMarkerSheetWrapperProps): JSX.Element {
+  const ownPlayer = useOwnPlayer();
+  const ownFix = useOwnFix();
+  const addSharedMarker = useSharedMarkerStore((state) => state.addSharedMarker);
+  const lastRequestRef = useRef<SharedMarkerCreate>(null);
+  const { send, isPending } = useCommand<SharedMarkerCreate>(async (apiClient, request) => {
+    const marker = await createSharedMarker(apiClient, operation.id, request);
+    if (isCurrentOperation(operation.id)) addSharedMarker(marker);
+  }, onClose);
+
+  const handleShare = (values: SharedMarkerFormValues): void => {
+    // Repeating an unchanged request reuses its id, so a lost response creates no duplicate.
+    if (!lastRequestRef.current || !isMatch(lastRequestRef.current, values)) {
+      lastRequestRef.current = { id: randomUUID(), ...position, ...values };
+    }
+    send(lastRequestRef.current);
+  };
+
+  return (
+    <NewMarkerSheet
+      forceName={operation.forces.find(({ id }) => id === ownPlayer?.forceId)?.name ?? 'your force'}
+      position={position}
+      ownPosition={ownFix}
+      isSharing={isPending}
+      onShare={handleShare}
+      onCancel={onClose}
+    />
+  );
+}
