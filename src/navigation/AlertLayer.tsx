@@ -7,13 +7,14 @@ import { useState, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AlertBar, AnnouncementBanner, OwnSosBanner } from '../components/alerts';
+import { AlertBar, AnnouncementBanner, OwnSosBanner, SosClearedBanner } from '../components/alerts';
 import { AlertBarContext } from '../components/common';
 import type { Position } from '../core/geo';
 import { useAccordion } from '../hooks/useAccordion';
 import { useAnnouncements, useSosAlerts } from '../hooks/useAlerts';
 import { useOwnSos } from '../hooks/useOwnSos';
 import { useServerNow } from '../hooks/useServerNow';
+import { useSosClearedNotice } from '../hooks/useSosClearedNotice';
 import { useSessionStore } from '../state/sessionStore';
 import { SosBannerWrapper } from './wrappers/SosBannerWrapper';
 
@@ -26,6 +27,7 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
   const operationId = useSessionStore((state) => state.session?.operationId);
   const setTarget = useSessionStore((state) => state.setTarget);
   const { ownSos, cancelSos } = useOwnSos();
+  const { isSosCleared, dismissNotice } = useSosClearedNotice(ownSos, operationId !== undefined);
   const sosAlerts = [...useSosAlerts()].reverse();
   const { announcements, dismissAnnouncement } = useAnnouncements();
   const nowMs = useServerNow();
@@ -37,7 +39,8 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
     ...(ownSos ? [ownSosKey] : []),
     ...sosAlerts.map(({ id }) => id),
   ]);
-  const hasAlerts = ownSos !== null || sosAlerts.length > 0 || announcements.length > 0;
+  const hasAlerts =
+    ownSos !== null || isSosCleared || sosAlerts.length > 0 || announcements.length > 0;
 
   function handleSetTarget(alertId: string, position: Position): void {
     setTarget(position);
@@ -56,6 +59,7 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
             onCancelSos={cancelSos}
           />
         )}
+        {isSosCleared && <SosClearedBanner onDismiss={dismissNotice} />}
         {sosAlerts.map((alert) => (
           <SosBannerWrapper
             key={alert.id}

@@ -17,8 +17,8 @@ export interface AlertBannerProps extends Partial<CollapseProps> {
   icon: IconName;
   title: string;
   summary: ReactNode;
-  /** A control at the end of the title row. */
-  accessory?: ReactNode;
+  dismissLabel?: string;
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 
@@ -28,7 +28,8 @@ export function AlertBanner({
   icon,
   title,
   summary,
-  accessory,
+  dismissLabel = 'Dismiss',
+  onDismiss,
   isCollapsed = false,
   onToggle,
   children,
@@ -45,7 +46,14 @@ export function AlertBanner({
             {summary}
           </AppText>
         </View>
-        {accessory}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            label={dismissLabel}
+            color={colors.textOnDark}
+            onPress={() => onDismiss()}
+          />
+        )}
         {onToggle && (
           <IconButton
             icon={isCollapsed ? 'chevron-down' : 'chevron-up'}

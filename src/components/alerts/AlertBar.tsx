@@ -17,16 +17,14 @@ export function AlertBar({ insets, onHeightChange, children }: AlertBarProps): J
   return (
     <View
       testID="alert-bar"
-      style={[
-        styles.bar,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
+      style={[styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <ScrollView
         bounces={false}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
+        style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
       >
         {children}

@@ -5,7 +5,6 @@ import type { JSX } from 'react';
 import { formatAge } from '../../core/time';
 import type { Alert } from '../../services/api/schema.generated';
 import { colors } from '../../styles';
-import { IconButton } from '../common';
 import { AlertBanner } from './AlertBanner';
 
 export interface AnnouncementBannerProps {
@@ -27,14 +26,8 @@ export function AnnouncementBanner({
       icon="megaphone"
       title={message ?? ''}
       summary={`${senderCallsign} · ${formatAge(createdAt, nowMs)}`}
-      accessory={
-        <IconButton
-          icon="close"
-          label="Dismiss announcement"
-          color={colors.textOnDark}
-          onPress={() => onDismiss()}
-        />
-      }
+      dismissLabel="Dismiss announcement"
+      onDismiss={onDismiss}
     />
   );
 }

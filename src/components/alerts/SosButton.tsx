@@ -5,7 +5,6 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
 import { AppText, Touchable } from '../common';
-import { MapHint } from '../field';
 
 const HOLD_DURATION_MS = 2_000;
 /** How far a shaking or gloved finger may slide off the button without ending the hold. */
@@ -52,6 +51,12 @@ export function SosButton({ isWide = false, onRaise, onTap }: SosButtonProps): J
     if (!hasRaisedRef.current) onTap?.();
   }
 
+  const fill = (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.fill, { transform: [{ scaleX: progress }] }]}
+    />
+  );
+
   return (
     <View style={styles.row}>
       <Touchable
@@ -68,9 +73,7 @@ export function SosButton({ isWide = false, onRaise, onTap }: SosButtonProps): J
         onPressOut={() => setIsHeld(false)}
         onPress={handlePress}
       >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.fill, { transform: [{ scaleX: progress }] }]}
-        />
+        {fill}
         <AppText
           variant={isWide ? 'button' : 'cardTitle'}
           color={colors.textOnDark}
@@ -80,13 +83,21 @@ export function SosButton({ isWide = false, onRaise, onTap }: SosButtonProps): J
           {label}
         </AppText>
       </Touchable>
-      {isHeld && !isWide && <MapHint icon="medkit" message="Keep holding to send SOS" />}
+      {/* The finger covers the small button, so its progress is repeated beside it. */}
+      {isHeld && !isWide && (
+        <View style={[styles.button, styles.progress]}>
+          {fill}
+          <AppText variant="bodyStrong" color={colors.textOnDark} align="center">
+            Keep holding
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { pointerEvents: 'box-none', flexDirection: 'row', gap: spacing.sm },
+  row: { pointerEvents: 'box-none', flexDirection: 'row', zIndex: 1 },
   button: {
     minWidth: touchTarget.map,
     minHeight: touchTarget.map,
@@ -97,5 +108,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.danger,
   },
   wide: { flex: 1, borderRadius: radius.card },
+  progress: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    left: touchTarget.map + spacing.sm,
+    width: 160,
+  },
   fill: { transformOrigin: 'left', backgroundColor: colors.navy },
 });

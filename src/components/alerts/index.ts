@@ -3,4 +3,5 @@ export { AnnouncementBanner, type AnnouncementBannerProps } from './Announcement
 export { OwnSosBanner, type OwnSosBannerProps } from './OwnSosBanner';
 export { SosBanner, type SosBannerProps } from './SosBanner';
 export { SosButton, type SosButtonProps } from './SosButton';
+export { SosClearedBanner, type SosClearedBannerProps } from './SosClearedBanner';
 export { SosSheet, type SosSheetProps } from './SosSheet';
