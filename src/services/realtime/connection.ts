@@ -2,7 +2,6 @@
 
 import { io } from 'socket.io-client';
 
-import { REQUEST_TIMEOUT_MS } from '../api/client';
 import type { ErrorResponse } from '../api/schema.generated';
 import type { TokenProvider } from '../api/tokenProvider';
 import type { AppSocket } from './events';
@@ -40,7 +39,6 @@ export function createRealtimeConnection(
   const socket: AppSocket = io(origin, {
     path: `${pathname.replace(/\/$/, '')}/socket.io`,
     transports: ['websocket'],
-    timeout: REQUEST_TIMEOUT_MS,
     autoConnect: false,
     forceNew: true,
     auth: (sendHandshake) => void authenticate(sendHandshake),

@@ -1,7 +1,6 @@
 /** Follows one operation on the socket: a snapshot after every connect, then the changes to it. */
 
 import type { ConnectionStatus } from '../../core/location';
-import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { getExitReason, type ExitReason } from '../api/errors';
 import type {
   ErrorResponse,
@@ -17,6 +16,8 @@ import { subscribeToSocket } from './events';
 import { createRetryTimer } from './retryTimer';
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 5_000;
+/** Snapshots queue when a whole operation reconnects, and retrying sooner would lengthen the queue. */
+const JOIN_TIMEOUT_MS = 30_000;
 const UNKNOWN_PLAYER_THROTTLE_MS = 5_000;
 
 export interface OperationListener {
@@ -64,7 +65,7 @@ export function openOperationChannel(
     }
     const join: PendingJoin = { deferredHandlers: [], mustRepeat: false };
     pendingJoin = join;
-    socket.timeout(REQUEST_TIMEOUT_MS).emit('join', { operationId }, (timeoutError, response) => {
+    socket.timeout(JOIN_TIMEOUT_MS).emit('join', { operationId }, (timeoutError, response) => {
       if (pendingJoin !== join) {
         return;
       }

@@ -125,10 +125,19 @@ describe('openOperationChannel', () => {
     expect(getJoinCount()).toBe(joinCount);
   });
 
-  it('should reconnect when join is not acknowledged within 10 s', () => {
+  it('should accept a snapshot that a busy server sends after 20 s', () => {
     socket.acceptConnection();
 
-    jest.advanceTimersByTime(10_000);
+    jest.advanceTimersByTime(20_000);
+    socket.acknowledgeRequest('join', buildSnapshot());
+
+    expect(getStatuses()).toEqual(['connecting', 'offline', 'joined']);
+  });
+
+  it('should reconnect when join is not acknowledged within 30 s', () => {
+    socket.acceptConnection();
+
+    jest.advanceTimersByTime(30_000);
 
     expect(reconnect).toHaveBeenCalledTimes(1);
   });
