@@ -31,7 +31,7 @@ export class SimulatedPlayer {
     readonly callsign: string,
     readonly deviceId: string,
     readonly http: AxiosInstance,
-    private readonly token: string
+    readonly token: string
   ) {}
 
   static async registerDevice(
@@ -59,16 +59,25 @@ export class SimulatedPlayer {
     return (await this.http.post<Operation>('/operations', request)).data;
   }
 
-  /** Joins the unit and resolves once the socket is in the operation. It rejoins after an outage. */
-  async joinOperation(operation: Operation, unitPath: UnitPath, password: string): Promise<Player> {
+  async createMembership(
+    operation: Operation,
+    unitPath: UnitPath,
+    password: string
+  ): Promise<Player> {
     const request: PlayerCreate = {
       unitId: findUnit(operation, unitPath).id,
       callsign: this.callsign,
       passwordHash: hashPassword(operation.salt, password),
     };
     const response = await this.http.post<Player>(`/operations/${operation.id}/players`, request);
-    await this.openSocket(operation.id);
     return response.data;
+  }
+
+  /** Joins the unit and resolves once the socket is in the operation. It rejoins after an outage. */
+  async joinOperation(operation: Operation, unitPath: UnitPath, password: string): Promise<Player> {
+    const player = await this.createMembership(operation, unitPath, password);
+    await this.openSocket(operation.id);
+    return player;
   }
 
   /** Publishes the position now, and again every 5 s until the next call. */

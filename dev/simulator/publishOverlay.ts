@@ -9,6 +9,18 @@ export interface OverlayOptions extends Partial<OverlayUpdate> {
   fileName?: 'field-map.png' | 'field-map-rotated.png';
 }
 
+export async function uploadFieldMap(
+  commander: SimulatedPlayer,
+  operationId: string,
+  fileName: string
+): Promise<OverlayImage> {
+  const form = new FormData();
+  const content = await readFile(path.join(__dirname, '../fixtures', fileName));
+  form.append('file', new Blob([content], { type: 'image/png' }), fileName);
+  const uploadPath = `/operations/${operationId}/overlay/image`;
+  return (await commander.http.post<OverlayImage>(uploadPath, form)).data;
+}
+
 /** Uploads one of the site's field maps and, unless overridden, places it where it belongs. */
 export async function publishOverlay(
   commander: SimulatedPlayer,
@@ -16,13 +28,7 @@ export async function publishOverlay(
   { fileName = 'field-map.png', ...overrides }: OverlayOptions = {}
 ): Promise<Overlay> {
   const { center, widthMeters, rotationDeg } = site.maps.find(({ file }) => file === fileName)!;
-  const overlayPath = `/operations/${operationId}/overlay`;
-
-  const form = new FormData();
-  const content = await readFile(path.join(__dirname, '../fixtures', fileName));
-  form.append('file', new Blob([content], { type: 'image/png' }), fileName);
-  const { data: image } = await commander.http.post<OverlayImage>(`${overlayPath}/image`, form);
-
+  const image = await uploadFieldMap(commander, operationId, fileName);
   const update: OverlayUpdate = {
     imagePath: image.imagePath,
     centerLat: center.lat,
@@ -32,5 +38,5 @@ export async function publishOverlay(
     opacity: 0.6,
     ...overrides,
   };
-  return (await commander.http.put<Overlay>(overlayPath, update)).data;
+  return (await commander.http.put<Overlay>(`/operations/${operationId}/overlay`, update)).data;
 }

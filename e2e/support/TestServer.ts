@@ -2,6 +2,7 @@ import getPort from 'get-port';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import type { QueryResultRow } from 'pg';
 
 import { buildServerEnvironment, runQuery } from '../../dev/setup/database';
 import { waitForUrl } from '../../dev/setup/prerequisites';
@@ -41,14 +42,17 @@ export class TestServer {
     });
   }
 
-  async startProcess(): Promise<void> {
-    this.childProcess = spawn('uv', ['run', '--no-sync', ...this.command], {
+  /** Resolves to the process id once the server answers. */
+  async startProcess(): Promise<number> {
+    const [program, ...programArguments] = this.command;
+    this.childProcess = spawn(`.venv/bin/${program}`, programArguments, {
       cwd: SERVER_DIRECTORY,
       env: this.environment,
       stdio: 'inherit',
     });
     this.exitPromise = once(this.childProcess, 'exit');
     await waitForUrl(`${this.url}/health`);
+    return this.childProcess.pid!;
   }
 
   async stopProcess(): Promise<void> {
@@ -56,7 +60,7 @@ export class TestServer {
     await this.exitPromise;
   }
 
-  async queryRows(sql: string): Promise<unknown[]> {
+  async queryRows(sql: string): Promise<QueryResultRow[]> {
     return (await runQuery(sql, [], this.databaseName)).rows;
   }
 }

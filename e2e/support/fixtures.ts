@@ -15,7 +15,7 @@ export interface DeviceOptions extends LaunchOptions {
 }
 
 interface Fixtures {
-  /** What `uv run` starts: the production server, except in the stub's own test. */
+  /** A program of the server's virtual environment: the production server, except in the stub's own test. */
   serverCommand: string[];
   /** Environment variables for the server; set them with `test.use`. */
   serverSettings: Record<string, string>;
