@@ -23,6 +23,7 @@ def build_server_config(app: ASGIApp, settings: Settings) -> uvicorn.Config:
         app,
         host=settings.host,
         port=settings.port,
+        forwarded_allow_ips=settings.forwarded_allow_ips,
         log_config=None,
         ws="websockets-sansio",
         ws_max_size=settings.max_socket_message_bytes,

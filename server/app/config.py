@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 import limits
-from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, SecretStr
+from pydantic import AfterValidator, Field, PositiveFloat, PositiveInt, RedisDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,9 +38,12 @@ class Settings(DatabaseSettings):
 
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)
+    # Comma-separated addresses or networks of the proxies whose X-Forwarded-For is trusted.
+    forwarded_allow_ips: str = "127.0.0.1,::1"
     cors_origins: list[str] = []
     log_level: Literal["debug", "info", "warning", "error"] = "info"
     upload_directory: Path = Path("uploads")
+    redis_url: RedisDsn | None = None
     sentry_dsn: str | None = None
 
     batch_interval_seconds: PositiveFloat = 0.5
@@ -67,6 +70,8 @@ class Settings(DatabaseSettings):
     max_game_day_lead_days: PositiveInt = 60
     max_json_body_bytes: PositiveInt = 64 * 1024
     max_socket_message_bytes: PositiveInt = 4 * 1024
+    max_socket_messages_per_second: PositiveInt = 20
+    max_socket_flood_seconds: PositiveInt = 5
     max_upload_bytes: PositiveInt = 20 * 1024 * 1024
     max_image_side_px: PositiveInt = 2048
 

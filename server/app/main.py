@@ -1,7 +1,7 @@
 """Combines the HTTP API, Socket.IO and the background tasks into one ASGI application."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 from functools import partial
 
 from fastapi import FastAPI
@@ -26,7 +26,8 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> ASGIApp:
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        async with run_tasks(list_tasks(context, hub)):
+        cluster_connection = hub.cluster.run() if hub.cluster else nullcontext()
+        async with cluster_connection, run_tasks(list_tasks(context, hub)):
             yield
         await run_logging_failure("save_positions", partial(save_buffered_positions, context, hub))
         await hub.server.shutdown()

@@ -8,6 +8,7 @@ from uuid import UUID
 from socketio import AsyncServer
 
 from app.context import AppContext
+from app.realtime.flood_detector import FloodDetector
 from app.realtime.position_buffer import PositionBuffer
 from app.realtime.rooms import LOBBY_ROOM, get_subscribed_rooms
 from app.services.access import Membership, load_memberships
@@ -17,6 +18,7 @@ from app.services.access import Membership, load_memberships
 class Connection:
     sid: str
     uid: UUID
+    flood_detector: FloodDetector
     # What the client asked for with `join`. It grants nothing: `membership` does.
     requested_operation_id: UUID | None = None
     membership: Membership | None = None
@@ -33,7 +35,11 @@ class ConnectionRegistry:
         self._sync_numbers = itertools.count(1)
 
     async def add(self, sid: str, uid: UUID) -> None:
-        self._connections_by_sid[sid] = Connection(sid, uid)
+        settings = self._context.settings
+        flood_detector = FloodDetector(
+            settings.max_socket_messages_per_second, settings.max_socket_flood_seconds
+        )
+        self._connections_by_sid[sid] = Connection(sid, uid, flood_detector)
         await self._server.enter_room(sid, LOBBY_ROOM)
 
     def remove(self, sid: str) -> None:
@@ -81,9 +87,9 @@ class ConnectionRegistry:
         self, connection: Connection, membership: Membership | None
     ) -> None:
         previous, connection.membership = connection.membership, membership
-        if previous and (membership is None or membership.assignment != previous.assignment):
-            # That position is addressed to the rooms of the previous assignment.
-            self._positions.discard_unsent(previous.player_id)
+        if previous:
+            assignment = membership.assignment if membership else None
+            self._positions.discard_outdated(previous.player_id, assignment)
         previous_rooms, rooms = get_subscribed_rooms(previous), get_subscribed_rooms(membership)
         for room in previous_rooms - rooms:
             await self._server.leave_room(connection.sid, room)

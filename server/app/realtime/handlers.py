@@ -1,5 +1,6 @@
 """Handlers of the Socket.IO events that clients send."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from typing import Any, TypeVar
@@ -24,6 +25,7 @@ from app.services.tokens import verify_token
 PayloadT = TypeVar("PayloadT", bound=Schema)
 
 _CLIENT_EVENTS = ("pos", "join", "leave")
+_CLOSE_TIMEOUT_SECONDS = 5
 
 
 class EventHandlers(AsyncNamespace):
@@ -33,11 +35,17 @@ class EventHandlers(AsyncNamespace):
         self._hub = hub
 
     async def trigger_event(self, event: object, *arguments: Any) -> Any:
-        # python-socketio would pass a message named "connect" or "disconnect" to the lifecycle
-        # handlers, which would take the socket out of the registry and leave it in its rooms.
-        is_client_message = self._hub.server.manager.is_connected(arguments[0], "/")
-        if is_client_message and event not in _CLIENT_EVENTS:
-            return None
+        sid = arguments[0]
+        is_client_message = self._hub.server.manager.is_connected(sid, "/")
+        if is_client_message:
+            flood_detector = self._hub.connections.get(sid).flood_detector
+            if flood_detector.record_message(self._context.get_time().timestamp()):
+                await self._close_transport(sid)
+                return None
+            # python-socketio would pass a message named "connect" or "disconnect" to the lifecycle
+            # handlers, which would take the socket out of the registry and leave it in its rooms.
+            if event not in _CLIENT_EVENTS:
+                return None
         return await super().trigger_event(str(event), *arguments)
 
     async def on_connect(self, sid: str, _environ: object, auth: object = None) -> None:
@@ -65,6 +73,13 @@ class EventHandlers(AsyncNamespace):
 
     async def on_leave(self, sid: str, *arguments: object) -> dict[str, Any]:
         return await self._acknowledge(self._leave, LeaveRequest, sid, arguments)
+
+    async def _close_transport(self, sid: str) -> None:
+        # A Socket.IO disconnect alone would leave the WebSocket open to further messages.
+        server = self._hub.server
+        if engine_sid := server.manager.eio_sid_from_sid(sid, "/"):
+            with suppress(TimeoutError):
+                await asyncio.wait_for(server.eio.disconnect(engine_sid), _CLOSE_TIMEOUT_SECONDS)
 
     async def _acknowledge(
         self,

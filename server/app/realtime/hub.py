@@ -7,6 +7,7 @@ from socketio import AsyncServer
 
 from app.context import AppContext
 from app.models import PlayerRecord
+from app.realtime.cluster import ClusterManager, SyncScope
 from app.realtime.connections import ConnectionRegistry
 from app.realtime.operation_feed import OperationFeed
 from app.realtime.player_feed import PlayerFeed
@@ -20,7 +21,10 @@ from app.services.players import MembershipChange
 
 class RealtimeHub:
     def __init__(self, context: AppContext) -> None:
+        redis_url = context.settings.redis_url
+        self.cluster = ClusterManager(str(redis_url), self._sync_local_rooms) if redis_url else None
         self.server = AsyncServer(
+            client_manager=self.cluster,
             async_mode="asgi",
             transports=["websocket"],
             async_handlers=False,  # The events of one socket are handled in order.
@@ -45,9 +49,7 @@ class RealtimeHub:
         await self.sync_device(uid)
 
     async def sync_device(self, uid: UUID) -> None:
-        await self.connections.sync_rooms(
-            [connection for connection in self.connections.list_joined() if connection.uid == uid]
-        )
+        await self._sync_rooms(SyncScope(uid=uid))
 
     def publish_presence_changes(self, players: Iterable[PlayerRecord]) -> None:
         for player in players:
@@ -72,19 +74,25 @@ class RealtimeHub:
     async def publish_edit(self, operation_id: UUID) -> None:
         self.operation_feed.queue_operation_resync(operation_id)
         self.operation_feed.queue_lobby_resync()
-        await self.sync_operation(operation_id)
+        await self._sync_rooms(SyncScope(operation_id=operation_id))
 
     async def publish_end(self, operation_id: UUID) -> None:
         payload = EndedEvent(operation_id=operation_id).model_dump(mode="json")
         for room in (get_operation_room(operation_id), LOBBY_ROOM):
             await self.server.emit("ended", payload, to=room)
-        await self.sync_operation(operation_id)
+        await self._sync_rooms(SyncScope(operation_id=operation_id))
 
-    async def sync_operation(self, operation_id: UUID) -> None:
+    async def _sync_rooms(self, scope: SyncScope) -> None:
+        if self.cluster:
+            await self.cluster.request_sync(scope)
+        await self._sync_local_rooms(scope)
+
+    async def _sync_local_rooms(self, scope: SyncScope) -> None:
         await self.connections.sync_rooms(
             [
                 connection
                 for connection in self.connections.list_joined()
-                if connection.requested_operation_id == operation_id
+                if connection.uid == scope.uid
+                or connection.requested_operation_id == scope.operation_id
             ]
         )

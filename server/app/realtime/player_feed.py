@@ -47,10 +47,7 @@ class PlayerFeed:
     def queue_membership_change(self, change: MembershipChange) -> None:
         player = change.player
         previous, current = change.previous_assignment, get_assignment(player)
-        if previous is None or current is None or previous.force_id != current.force_id:
-            self._positions.discard(player.id)
-        elif previous != current:
-            self._positions.discard_unsent(player.id)
+        self._positions.discard_outdated(player.id, current)
         for room in get_recipient_rooms(previous) - get_recipient_rooms(current):
             self._updates_by_room[room].pop(player.player_number, None)
             self._removals_by_room[room].add(player.player_number)

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Iterable
 
 from app.schemas.players import Player, PlayerState
+from app.services.access import Assignment
 from app.services.presence import ReceivedPosition
 
 
@@ -20,12 +21,14 @@ class PositionBuffer:
         player_id = position.sender.player_id
         self._unsent[player_id] = self._unsaved[player_id] = position
 
-    def discard(self, player_id: int) -> None:
-        self.discard_unsent(player_id)
-        self._unsaved.pop(player_id, None)
-
-    def discard_unsent(self, player_id: int) -> None:
-        self._unsent.pop(player_id, None)
+    def discard_outdated(self, player_id: int, assignment: Assignment | None) -> None:
+        """Discard what must not be emitted or saved, now that the player has `assignment`."""
+        unsent, unsaved = self._unsent.get(player_id), self._unsaved.get(player_id)
+        if unsent and unsent.sender.assignment != assignment:
+            del self._unsent[player_id]
+        force_id = assignment.force_id if assignment else None
+        if unsaved and unsaved.sender.assignment.force_id != force_id:
+            del self._unsaved[player_id]
 
     def pop_unsent(self) -> Iterable[ReceivedPosition]:
         unsent, self._unsent = self._unsent, {}

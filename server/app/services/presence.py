@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, DateTime, Double, Integer, literal
+from sqlalchemy import ARRAY, BigInteger, DateTime, Double, Integer, Uuid, literal
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -46,6 +46,7 @@ async def save_positions(
     received = (
         func.unnest(
             player_ids,
+            literal([position.sender.assignment.force_id for position in positions], ARRAY(Uuid)),
             literal([position.lat for position in positions], ARRAY(Double)),
             literal([position.lng for position in positions], ARRAY(Double)),
             literal([position.accuracy_m for position in positions], ARRAY(Integer)),
@@ -53,7 +54,7 @@ async def save_positions(
                 [position.received_at for position in positions], ARRAY(DateTime(timezone=True))
             ),
         )
-        .table_valued("player_id", "lat", "lng", "accuracy_m", "received_at")
+        .table_valued("player_id", "force_id", "lat", "lng", "accuracy_m", "received_at")
         .render_derived()
         .columns
     )
@@ -61,6 +62,7 @@ async def save_positions(
         update(PlayerRecord)
         .where(
             col(PlayerRecord.id) == received.player_id,
+            col(PlayerRecord.force_id) == received.force_id,
             col(PlayerRecord.last_seen) <= received.received_at,
             IS_MEMBER,
         )

@@ -120,3 +120,13 @@ async def test_timestamp_from_phone_is_ignored(game):
 
     [stored_player] = (await player.socket.join(game.id))["players"]
     assert (stored_player["lat"], stored_player["lastSeen"]) == (1, "2030-06-01T10:00:00Z")
+
+
+async def test_save_skips_position_sent_in_previous_force(server, game):
+    player = await game.connect_player("BLUE/Alpha")
+    await player.socket.send_position()
+    await server.run_sql(f"UPDATE players SET force_id = '{game.force_ids['RED']}'")
+
+    await server.save_positions()
+
+    assert await server.run_sql("SELECT lat FROM players") == [(None,)]
