@@ -21,6 +21,11 @@ const TEAMMATES = [
   { callsign: 'Mako', position: offsetPosition(-55, -30) },
 ];
 
+/** Turning by the golden angle for each `index` spreads positions evenly around the start. */
+function getSpiralPosition(index: number, radiusMeters: number) {
+  return offsetPosition(radiusMeters * Math.cos(2.4 * index), radiusMeters * Math.sin(2.4 * index));
+}
+
 test('Field Map during a game', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation();
   const { page, setGps, setOffline } = await openDevice({
@@ -114,12 +119,10 @@ test('Field Map after GPS is lost', async ({ openDevice, simulator }) => {
 test('Field Map with 75 teammates at one spawn', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation();
   for (let index = 1; index <= 75; index += 1) {
-    // A spiral at the golden angle fills a disc evenly.
-    const [radiusMeters, angle] = [6 * Math.sqrt(index), 2.4 * index];
     await simulator.addPlayer(operation, {
       callsign: index % 12 === 0 ? `Alpha-${index}` : `Beta-${index}`,
       unit: index % 12 === 0 ? BLUE_ALPHA : BLUE_BETA,
-      position: offsetPosition(radiusMeters * Math.cos(angle), radiusMeters * Math.sin(angle)),
+      position: getSpiralPosition(index, 6 * Math.sqrt(index)),
     });
   }
   const { page } = await openDevice({ callsign: 'Viper-1' });
@@ -127,6 +130,23 @@ test('Field Map with 75 teammates at one spawn', async ({ openDevice, simulator 
 
   await expect(getPlayerMarkers(page)).toHaveCount(75);
   await captureScreen(page, 'map/spawn');
+});
+
+test('Field Map with 220 teammates', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  for (const teammate of TEAMMATES) await simulator.addPlayer(operation, teammate);
+  for (let index = TEAMMATES.length; index < 220; index += 1) {
+    await simulator.addPlayer(operation, {
+      callsign: `Beta-${index}`,
+      unit: BLUE_BETA,
+      position: getSpiralPosition(index, 20 + index ** 2 / 200),
+    });
+  }
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await joinOperation(page);
+
+  await expect(page.getByTestId('cluster-marker').first()).toBeVisible();
+  await captureScreen(page, 'map/clusters');
 });
 
 test('Field Map with the longest names', async ({ openDevice, simulator }) => {

@@ -4,11 +4,12 @@ import { useEffect, useRef, type JSX } from 'react';
 import type { EdgePadding } from 'react-native-maps';
 
 import type { Position } from '../../core/geo';
-import { findMarkerAt, layOutMarkers, projectPosition } from '../../core/markers';
+import { findMarkerAt, projectPosition } from '../../core/markers';
 import { findAssignment } from '../../core/roster';
 import type { FieldState } from '../../hooks/useFieldState';
 import { colors } from '../../styles';
 import { AccuracyCircle } from './AccuracyCircle';
+import { layOutField } from './fieldLayout';
 import { listFieldMarkers, type MarkerSubject } from './fieldMarkers';
 import { FieldOverlay } from './FieldOverlay';
 import { OwnMarker } from './OwnMarker';
@@ -17,6 +18,8 @@ import { SymbolMarker } from './SymbolMarker';
 import { TargetLine } from './TargetLine';
 import { TargetMarker } from './TargetMarker';
 import type { FollowingCamera } from './useFollowingCamera';
+
+const CLUSTER_ZOOM_CHANGE = 2;
 
 export interface FieldMapProps {
   field: FieldState;
@@ -37,7 +40,7 @@ export function FieldMap({
 }: FieldMapProps): JSX.Element {
   const { operation, overlayImage, ownPlayer, ownFix, target } = field;
   const { otherPlayers, sharedMarkers, sosAlerts, linkStatus, nowMs } = field;
-  const { zoom, mapProps, zoomOutTo } = camera;
+  const { viewport, mapProps, zoomOutTo } = camera;
   // Without `headingDegrees` among the inputs, a compass update reuses the memoized layout.
   const items = listFieldMarkers({
     operation,
@@ -48,7 +51,7 @@ export function FieldMap({
     linkStatus,
     nowMs,
   });
-  const markers = layOutMarkers(items, { zoom, ownPosition: ownFix });
+  const markers = viewport ? layOutField(items, viewport, ownFix) : [];
   const ownColor =
     findAssignment(operation?.forces ?? [], ownPlayer?.unitId)?.color ?? colors.primary;
 
@@ -65,11 +68,15 @@ export function FieldMap({
   };
 
   const handlePress = (position: Position, isMarkerPress: boolean): void => {
+    if (!viewport) return;
+    const { zoom } = viewport;
     const point = projectPosition(position, zoom);
     const item = findMarkerAt(markers, point)?.item;
     const isOwnMarker = ownFix && findMarkerAt([{ symbol: projectPosition(ownFix, zoom) }], point);
     if (item?.subject) {
       onSelect(item.subject);
+    } else if (item?.memberCount) {
+      camera.centerOn(item, CLUSTER_ZOOM_CHANGE);
     } else if (item) {
       setShownTarget({ lat: item.lat, lng: item.lng });
     } else if (!isMarkerPress && !isOwnMarker) {

@@ -1,11 +1,11 @@
-/** A colored shape with a label: a player, a shared marker or an SOS. */
+/** A colored shape with a label: a player, a shared marker, an SOS or a cluster. */
 
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LABEL_GAP, type LabelSide } from '../../core/markers';
 import { colors, radius } from '../../styles';
-import { Icon, type IconName } from '../common';
+import { AppText, Icon, type IconName } from '../common';
 import { LabelledMarker } from './LabelledMarker';
 
 /** Only primitive values, which `memo` can compare. */
@@ -18,6 +18,8 @@ export interface SymbolMarkerProps {
   symbolSize: number;
   color: string;
   icon?: IconName;
+  /** Shown inside the symbol of a cluster. */
+  memberCount?: number;
   labelText: string;
   labelColor: string;
   labelSide?: LabelSide;
@@ -33,6 +35,7 @@ export const SymbolMarker = memo(function SymbolMarker({
   symbolSize,
   color,
   icon,
+  memberCount,
   labelText,
   labelColor,
   labelSide,
@@ -47,7 +50,7 @@ export const SymbolMarker = memo(function SymbolMarker({
       label={labelText}
       labelColor={labelColor}
       labelSide={labelSide}
-      appearanceKey={[shape, color, icon].join()}
+      appearanceKey={[shape, color, icon, memberCount].join()}
     >
       <View
         testID={`${shape}-symbol`}
@@ -62,6 +65,11 @@ export const SymbolMarker = memo(function SymbolMarker({
           <Icon name={icon} size={symbolSize - 10} color={colors.textOnDark} />
         </View>
       )}
+      {memberCount !== undefined && (
+        <AppText variant="captionStrong" color={colors.textOnDark} allowFontScaling={false}>
+          {memberCount}
+        </AppText>
+      )}
     </LabelledMarker>
   );
 });
@@ -69,6 +77,6 @@ export const SymbolMarker = memo(function SymbolMarker({
 const styles = StyleSheet.create({
   symbol: { position: 'absolute', borderWidth: 2, borderColor: colors.surface },
   circle: { borderRadius: radius.round },
-  diamond: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
+  diamond: { borderRadius: 2, transform: [{ rotate: '45deg' }, { scale: 0.84 }] },
   square: { borderRadius: 8 },
 });

@@ -1,15 +1,18 @@
-/** Decides how each SOS, shared marker and player looks on the map. */
+/**
+ * Decides how each SOS, shared marker and player looks on the map. It bypasses index files that
+ * load React Native, so that the benchmark can run it in Node.
+ */
 
 import truncate from 'lodash/truncate';
 
 import type { Position } from '../../core/geo';
 import { isLinkInterrupted } from '../../core/location';
-import type { MarkerItem } from '../../core/markers';
+import type { ClusterItem, MarkerItem } from '../../core/markers';
 import { formatAge } from '../../core/time';
 import type { FieldState } from '../../hooks/useFieldState';
 import type { Alert, Player, SharedMarker } from '../../services/api/schema.generated';
-import { colors } from '../../styles';
-import { APPEARANCE_BY_KIND } from '../sharedMarker';
+import { colors } from '../../styles/theme';
+import { APPEARANCE_BY_KIND } from '../sharedMarker/appearance';
 import type { SymbolMarkerProps } from './SymbolMarker';
 import { Z_INDEXES } from './zIndexes';
 
@@ -21,9 +24,9 @@ const MAX_LABEL_NOTE_LENGTH = 18;
 export type MarkerSubject =
   { name: 'player'; playerNumber: number } | { name: 'sharedMarker'; markerId: string };
 
-export interface FieldMarker extends MarkerItem, SymbolMarkerProps {
+export interface FieldMarker extends ClusterItem, MarkerItem, SymbolMarkerProps {
   id: string;
-  /** The card that a tap opens. Without one, a tap makes the marker the target. */
+  /** The card that a tap opens. An SOS and a cluster have none. */
   subject?: MarkerSubject;
 }
 
@@ -59,6 +62,7 @@ function describeSharedMarker(
     id: marker.id,
     subject: { name: 'sharedMarker', markerId: marker.id },
     testID: 'shared-marker',
+    clusterKey: 'sharedMarker',
     lat: marker.lat,
     lng: marker.lng,
     hasPriority: true,
@@ -84,6 +88,7 @@ function describePlayer(
     id: String(playerNumber),
     subject: { name: 'player', playerNumber },
     testID: 'player-marker',
+    clusterKey: player.forceId,
     lat: player.lat,
     lng: player.lng,
     hasPriority: isOwnUnit,

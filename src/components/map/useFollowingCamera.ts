@@ -1,12 +1,13 @@
 /** Keeps a `SatelliteMap` centered on a moving position until the user takes over the camera. */
 
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Position } from '../../core/geo';
-import { measureDistance, projectPosition } from '../../core/markers';
+import { measureDistance, projectPosition, type Viewport } from '../../core/markers';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { MapViewHandle } from '../../services/device/types';
-import { convertToLatLng } from './coordinates';
+import { convertToLatLng, convertToPosition } from './coordinates';
 import { FIELD_ZOOM, type SatelliteMapProps } from './SatelliteMap';
 
 const ANIMATION_DURATION_MS = 300;
@@ -21,14 +22,14 @@ export interface FollowingCamera {
     SatelliteMapProps,
     'ref' | 'initialCenter' | 'onReady' | 'onGestureStart' | 'onCameraIdle'
   >;
-  /** Updated when the camera stops. */
-  zoom: number;
+  /** Updated when the camera stops. Null while there is no position to show. */
+  viewport: Viewport | null;
   isFollowing: boolean;
   startFollowing: () => void;
   /** Centers on the followed position, zoomed out as far as needed to show `otherPosition`. */
   zoomOutTo: (otherPosition: Position) => void;
-  /** Stops following and moves to `center` at the same zoom. */
-  centerOn: (center: Position) => void;
+  /** Stops following and moves to `center`, adding `zoomChange` levels. */
+  centerOn: (center: Position, zoomChange?: number) => void;
   /** Stops following and fits `positions` into the view. */
   showPositions: (positions: readonly Position[]) => void;
 }
@@ -38,6 +39,8 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
   const hasFieldZoomRef = useRef(position !== null);
   const [isFollowing, setIsFollowing] = useState(false);
   const [zoom, setZoom] = useState(FIELD_ZOOM);
+  const [idleCenter, setIdleCenter] = useState<Position | null>(null);
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const duration = isMotionReduced ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
   const { lat, lng } = position ?? {};
@@ -73,9 +76,12 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
     );
   };
 
-  const centerOn = (center: Position): void => {
+  const centerOn = (center: Position, zoomChange = 0): void => {
     stopFollowing();
-    mapRef.current?.animateCamera({ center: convertToLatLng(center) }, { duration });
+    mapRef.current?.animateCamera(
+      { center: convertToLatLng(center), zoom: zoom + zoomChange },
+      { duration }
+    );
   };
 
   const showPositions = (positions: readonly Position[]): void => {
@@ -88,12 +94,16 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
 
   const readCamera = (): void => {
     mapRef.current?.getCamera().then(
-      (camera) => setZoom(camera.zoom ?? FIELD_ZOOM),
+      (camera) => {
+        setZoom(camera.zoom ?? FIELD_ZOOM);
+        setIdleCenter(convertToPosition(camera.center));
+      },
       // The request is rejected only if the map has been unmounted since.
       () => undefined
     );
   };
 
+  const viewportCenter = isFollowing ? position : (idleCenter ?? position);
   return {
     mapProps: {
       ref: mapRef,
@@ -102,7 +112,7 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
       onGestureStart: stopFollowing,
       onCameraIdle: readCamera,
     },
-    zoom,
+    viewport: viewportCenter && { center: viewportCenter, zoom, width, height },
     isFollowing,
     startFollowing,
     zoomOutTo,

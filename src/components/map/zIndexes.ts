@@ -6,8 +6,9 @@ export const Z_INDEXES = {
   targetLine: 3,
   targetMarker: 10,
   playerMarker: 20,
-  sharedMarker: 21,
-  ownUnitMarker: 22,
+  clusterMarker: 21,
+  sharedMarker: 22,
+  ownUnitMarker: 23,
   ownMarker: 30,
   sosMarker: 40,
 } as const;

@@ -1,5 +1,5 @@
 import type { SharedMarkerKind } from '../../services/api/schema.generated';
-import { colors } from '../../styles';
+import { colors } from '../../styles/theme';
 import type { IconName } from '../common';
 
 interface KindAppearance {

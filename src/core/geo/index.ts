@@ -1,4 +1,4 @@
-export { convertToDegrees, convertToRadians, normalizeDegrees } from './angles';
+export { convertToDegrees, convertToRadians, normalizeDegrees, normalizeLongitude } from './angles';
 export { calculateBearingDegrees, formatBearing, formatCompassPoint } from './bearing';
 export { calculateDistanceMeters, formatDistance } from './distance';
 export { parseGridReference, type GridTarget } from './gridReference';

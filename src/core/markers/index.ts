@@ -1,3 +1,4 @@
+export { clusterItems, type Cluster, type ClusterItem } from './clustering';
 export {
   estimateLabelWidth,
   LABEL_GAP,
@@ -6,5 +7,6 @@ export {
   OWN_SYMBOL_SIZE,
 } from './dimensions';
 export { findMarkerAt } from './hitTest';
-export { layOutMarkers, type LabelSide, type MarkerItem } from './markerLayout';
+export { layOutMarkers, type LabelSide, type MarkerItem, type PlacedMarker } from './markerLayout';
 export { measureDistance, projectPosition } from './projection';
+export { filterOnScreen, type Viewport } from './viewport';

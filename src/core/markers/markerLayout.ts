@@ -5,7 +5,7 @@ import partition from 'lodash/partition';
 import type { Position } from '../geo';
 import { estimateLabelWidth, LABEL_GAP, LABEL_HEIGHT, OWN_SYMBOL_SIZE } from './dimensions';
 import { projectPosition } from './projection';
-import { areOverlapping, createSquare, type Rectangle } from './rectangle';
+import { createSquare, filterOverlapping, type Rectangle } from './rectangle';
 
 /** In order of preference. */
 const LABEL_DIRECTIONS = [
@@ -23,6 +23,7 @@ interface Label extends Rectangle {
 
 export interface MarkerItem extends Position {
   labelText: string;
+  isLabelHidden?: boolean;
   symbolSize: number;
   hasPriority: boolean;
 }
@@ -38,12 +39,22 @@ export interface LayoutContext {
   ownPosition: Position | null;
 }
 
-function isClear(area: Rectangle, obstacles: readonly Rectangle[]): boolean {
-  return !obstacles.some((obstacle) => areOverlapping(area, obstacle));
+/** Returns the area that a label of `width` can cover on any side of `symbol`. */
+function calculateLabelReach(symbol: Rectangle, width: number): Rectangle {
+  const frameSize = symbol.width + 2 * LABEL_GAP;
+  return {
+    x: symbol.x,
+    y: symbol.y,
+    width: frameSize + 2 * width,
+    height: frameSize + 2 * LABEL_HEIGHT,
+  };
 }
 
-function listLabelCandidates(symbol: Rectangle, text: string): Label[] {
-  const width = estimateLabelWidth(text);
+function isClear(area: Rectangle, obstacles: readonly Rectangle[]): boolean {
+  return filterOverlapping(obstacles, area).length === 0;
+}
+
+function listLabelCandidates(symbol: Rectangle, width: number): Label[] {
   const offset = symbol.width / 2 + LABEL_GAP;
   return LABEL_DIRECTIONS.map(({ side, x, y }) => ({
     side,
@@ -73,11 +84,16 @@ export function layOutMarkers<TItem extends MarkerItem>(
     reservedAreas.push(createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE));
 
   for (const marker of [...priorityMarkers, ...otherMarkers]) {
-    const candidates = listLabelCandidates(marker.symbol, marker.item.labelText).filter((label) =>
-      isClear(label, reservedAreas)
+    if (marker.item.isLabelHidden) continue;
+    const width = estimateLabelWidth(marker.item.labelText);
+    const reach = calculateLabelReach(marker.symbol, width);
+    const nearbyAreas = filterOverlapping(reservedAreas, reach);
+    const nearbySymbols = filterOverlapping(otherSymbols, reach);
+    const candidates = listLabelCandidates(marker.symbol, width).filter((label) =>
+      isClear(label, nearbyAreas)
     );
     const fallback = marker.item.hasPriority ? candidates[0] : undefined;
-    marker.label = candidates.find((label) => isClear(label, otherSymbols)) ?? fallback;
+    marker.label = candidates.find((label) => isClear(label, nearbySymbols)) ?? fallback;
     if (marker.label) reservedAreas.push(marker.label);
   }
   return markers;

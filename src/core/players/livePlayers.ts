@@ -51,14 +51,15 @@ export function applyPlayerBatch<TPlayer extends LivePlayer>(
       hasUnknownPlayer = true;
       continue;
     }
-    players.set(playerNumber, {
-      ...player,
+    const changes: Partial<LivePlayer> = {
       state: 'active',
       lat: latE6 / MICRODEGREES_PER_DEGREE,
       lng: lngE6 / MICRODEGREES_PER_DEGREE,
       accuracyM,
       lastSeen: batch.serverTime,
-    });
+    };
+    // Spreading an object that was itself made by spreading takes about twice as long in V8.
+    players.set(playerNumber, Object.assign({}, player, changes));
   }
   return { players, hasUnknownPlayer };
 }

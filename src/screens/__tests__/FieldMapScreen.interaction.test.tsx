@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildFix } from '../../tests/factories';
+import { buildFix, buildPlayer } from '../../tests/factories';
 import { pressMap, renderScreen, TARGET, TEAMMATE } from './renderFieldMapScreen';
 
 function panMap() {
@@ -22,7 +22,10 @@ describe('taps', () => {
 
     it('should make an SOS marker the target', async () => {
       const sosAlerts = [{ id: 'alert-1', senderCallsign: 'Wolf', ...TARGET }];
-      const { onTargetChange } = await renderScreen({ sosAlerts });
+      const { onTargetChange } = await renderScreen({
+        sosAlerts,
+        ownFix: buildFix({ ...TARGET, lat: 49.609 }),
+      });
 
       pressMap({ ...TARGET, lat: TARGET.lat + 0.0001 }, action);
 
@@ -36,6 +39,42 @@ describe('taps', () => {
 
       expect(onTargetChange).not.toHaveBeenCalled();
     });
+  });
+});
+
+describe('large games', () => {
+  const otherPlayers = Array.from({ length: 1000 }, (_, index) =>
+    buildPlayer({ ...TEAMMATE, playerNumber: index + 2 })
+  );
+
+  it('should mount one cluster for 1,000 players at one position', async () => {
+    await renderScreen({ otherPlayers });
+
+    expect(screen.getByTestId('cluster-marker')).toHaveTextContent('1000');
+    expect(screen.queryByTestId('player-marker')).toBeNull();
+  });
+
+  it('should zoom in on a pressed cluster', async () => {
+    const { animateCamera } = await renderScreen({ otherPlayers });
+
+    pressMap(TEAMMATE);
+
+    expect(animateCamera.mock.lastCall[0]).toEqual({
+      center: { latitude: expect.closeTo(49.6005, 6), longitude: expect.closeTo(14.2, 6) },
+      zoom: 19,
+    });
+  });
+
+  it('should mount only the markers around the position where the camera has stopped', async () => {
+    const distantPlayer = buildPlayer({ playerNumber: 3, displayCallsign: 'Nomad', lat: 49.62 });
+    const { getCamera } = await renderScreen({ otherPlayers: [TEAMMATE, distantPlayer] });
+    expect(screen.getByTestId('player-marker')).toHaveTextContent('Juno');
+    getCamera.mockResolvedValue({ center: { latitude: 49.62, longitude: 14.2 }, zoom: 17 });
+
+    panMap();
+    await act(async () => fireEvent(screen.getByTestId('field-map'), 'regionChangeComplete'));
+
+    expect(screen.getByTestId('player-marker')).toHaveTextContent('Nomad');
   });
 });
 
@@ -110,6 +149,7 @@ describe('camera', () => {
 
     expect(animateCamera.mock.lastCall[0]).toEqual({
       center: { latitude: 49.610333, longitude: 14.213382 },
+      zoom: 17,
     });
   });
 

@@ -1,12 +1,7 @@
 import { layOutMarkers } from '..';
+import { buildPosition } from './buildPosition';
 
 const CONTEXT = { zoom: 17, ownPosition: null };
-const DEGREES_PER_POINT = 360 / (256 * 2 ** 17);
-
-/** Returns the position that is `x` points east and `y` points south of 0° N 0° E. */
-function buildPosition(x, y) {
-  return { lat: -y * DEGREES_PER_POINT, lng: x * DEGREES_PER_POINT };
-}
 
 /** Takes `[x, y, hasPriority]` for each item and returns their label sides in the same order. */
 function getLabelSides(rows, context = {}) {
