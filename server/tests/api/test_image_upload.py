@@ -4,10 +4,13 @@ import pytest
 from PIL import ExifTags, Image, ImageChops, ImageCms, ImageStat, PngImagePlugin
 
 from tests.support.device_client import get_body, get_error
-from tests.support.images import build_image, decode_image, read_fixture
-
-MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=part"}
-MULTIPART_START = b'--part\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+from tests.support.images import (
+    MULTIPART_HEADERS,
+    MULTIPART_START,
+    build_image,
+    decode_image,
+    read_fixture,
+)
 
 
 async def upload_and_download(game, content):

@@ -5,6 +5,9 @@ from PIL import Image
 
 FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
 
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=part"}
+MULTIPART_START = b'--part\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+
 
 def read_fixture(file_name):
     return (FIXTURE_DIRECTORY / file_name).read_bytes()
