@@ -6,6 +6,7 @@ import type { AxiosInstance } from 'axios';
 import { getErrorMessage } from '../services/api/errors';
 import { playSuccessHaptic } from '../services/haptics';
 import { useServices } from '../state/ServicesContext';
+import { useSessionStore } from '../state/sessionStore';
 import { useRetryToast } from './useRetryToast';
 
 export interface Command<TInput> {
@@ -15,22 +16,25 @@ export interface Command<TInput> {
   pendingInput: TInput | undefined;
 }
 
+/** `failureSummary` says what failed, for a request whose control may have closed by then. */
 export function useCommand<TInput = void>(
   sendRequest: (apiClient: AxiosInstance, input: TInput) => Promise<unknown>,
-  onSuccess?: (input: TInput) => unknown
+  onSuccess?: (input: TInput) => unknown,
+  failureSummary = ''
 ): Command<TInput> {
   const { apiClient } = useServices();
   const { showFailure, hideFailure } = useRetryToast();
-  const { mutate, isPending, variables } = useMutation({
+  const { mutateAsync, isPending, variables } = useMutation({
     mutationFn: (input: TInput) => sendRequest(apiClient, input),
     onSuccess: (_response, input) => onSuccess?.(input),
   });
 
   function send(input: TInput): void {
     hideFailure();
-    mutate(input, {
-      onSuccess: playSuccessHaptic,
-      onError: (error) => showFailure(getErrorMessage(error), () => send(input)),
+    // Unlike the callbacks of `mutate`, this promise also settles after the control has unmounted.
+    mutateAsync(input).then(playSuccessHaptic, (error: unknown) => {
+      if (useSessionStore.getState().session === null) return;
+      showFailure([failureSummary, getErrorMessage(error)].join(' ').trim(), () => send(input));
     });
   }
 

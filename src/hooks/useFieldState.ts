@@ -1,14 +1,11 @@
 /** Everything that the Field Map displays. */
 
-import { useIsFocused } from '@react-navigation/native';
-
 import type { Position } from '../core/geo';
 import type { LinkStatus, LocationFix } from '../core/location';
 import type { Alert, Operation, Player, SharedMarker } from '../services/api/schema.generated';
 import { useLocationStore } from '../state/locationStore';
 import { useSessionStore } from '../state/sessionStore';
 import { useSosAlerts } from './useAlerts';
-import { useHeading } from './useHeading';
 import { useLinkStatus } from './useLinkStatus';
 import { useLiveOperation, useMarkerPlayers, useOwnPlayer } from './useLiveOperation';
 import { useOverlayImage, type OverlayImageState } from './useOverlayImage';
@@ -24,7 +21,6 @@ export interface FieldState {
   ownFix: LocationFix | null;
   /** False when `ownFix` is only the last known position. */
   isFixCurrent: boolean;
-  headingDegrees: number | null;
   otherPlayers: readonly (Player & Position)[];
   sharedMarkers: readonly SharedMarker[];
   sosAlerts: readonly Alert[];
@@ -42,7 +38,6 @@ export function useFieldState(): FieldState {
     ownPlayer: useOwnPlayer(),
     ownFix: useOwnFix(),
     isFixCurrent: useLocationStore((state) => state.gpsStatus === 'tracking'),
-    headingDegrees: useHeading(useIsFocused()),
     otherPlayers: useMarkerPlayers(),
     sharedMarkers: useSharedMarkers(nowMs),
     sosAlerts: useSosAlerts(),

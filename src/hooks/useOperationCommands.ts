@@ -2,7 +2,7 @@
 
 import { endOperation, updateOperation } from '../services/api/operations';
 import { exitOperation } from '../state/exitOperation';
-import { isCurrentOperation } from '../state/isCurrentOperation';
+import { isJoinedOperation } from '../state/sessionStore';
 import { useLiveOperationStore } from '../state/liveOperationStore';
 import { useCommand, type Command } from './useCommand';
 
@@ -16,11 +16,15 @@ export function useOperationCommands(operationId: string): OperationCommands {
   return {
     lockCommand: useCommand<boolean>(
       (apiClient, areForcesLocked) => updateOperation(apiClient, operationId, { areForcesLocked }),
-      (areForcesLocked) => isCurrentOperation(operationId) && setForcesLocked(areForcesLocked)
+      (areForcesLocked) => {
+        if (isJoinedOperation(operationId)) setForcesLocked(areForcesLocked);
+      }
     ),
     endCommand: useCommand(
       (apiClient) => endOperation(apiClient, operationId),
-      () => isCurrentOperation(operationId) && exitOperation('ended')
+      () => {
+        if (isJoinedOperation(operationId)) exitOperation('ended');
+      }
     ),
   };
 }

@@ -19,12 +19,18 @@ export function usePlayerCommands(player: PlayerReference): PlayerCommands {
   return {
     moveCommand: useCommand<string>(
       (apiClient, unitId) => updatePlayer(apiClient, player, { unitId }),
-      refetchRoster
+      refetchRoster,
+      'Player not moved.'
     ),
     marshalCommand: useCommand<boolean>(
       (apiClient, isMarshal) => updatePlayer(apiClient, player, { isMarshal }),
-      refetchRoster
+      refetchRoster,
+      'Marshal role not changed.'
     ),
-    removeCommand: useCommand((apiClient) => removePlayer(apiClient, player), refetchRoster),
+    removeCommand: useCommand(
+      (apiClient) => removePlayer(apiClient, player),
+      refetchRoster,
+      'Player not removed.'
+    ),
   };
 }

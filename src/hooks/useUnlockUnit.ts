@@ -5,9 +5,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { unlockUnit } from '../services/api/unlocks';
 import { playErrorHaptic, playSuccessHaptic } from '../services/haptics';
 import { hashPassword } from '../services/passwordHashing';
-import { isCurrentOperation } from '../state/isCurrentOperation';
 import { useServices } from '../state/ServicesContext';
-import { useSessionStore } from '../state/sessionStore';
+import { isJoinedOperation, useSessionStore } from '../state/sessionStore';
 
 export interface UnlockVariables {
   operationId: string;
@@ -25,7 +24,7 @@ export function useUnlockUnit(): UseMutationResult<string[], Error, UnlockVariab
       return unlockUnit(apiClient, operationId, { unitId: unit.id, passwordHash });
     },
     onSuccess: (unlockedUnitIds, { operationId }) => {
-      if (!isCurrentOperation(operationId)) return;
+      if (!isJoinedOperation(operationId)) return;
       playSuccessHaptic();
       updateSession({ unlockedUnitIds });
     },

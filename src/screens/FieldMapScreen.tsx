@@ -24,6 +24,7 @@ import { colors } from '../styles';
 
 export interface FieldMapScreenProps extends ToolbarCallbacks {
   field: FieldState;
+  ownMarker: ReactNode;
   sosButton: ReactNode;
   hitButton: ReactNode;
   onTargetChange: (target: Position | null) => void;
@@ -34,6 +35,7 @@ export interface FieldMapScreenProps extends ToolbarCallbacks {
 
 export function FieldMapScreen({
   field,
+  ownMarker,
   sosButton,
   hitButton,
   onTargetChange,
@@ -57,6 +59,7 @@ export function FieldMapScreen({
         <FieldMap
           field={field}
           camera={camera}
+          ownMarker={ownMarker}
           // Padding both edges lifts Google's logo above the card without shifting the map.
           padding={{ top: insets.top + cardHeight, bottom: cardHeight, left: 0, right: 0 }}
           onSetTarget={onTargetChange}
@@ -80,8 +83,8 @@ export function FieldMapScreen({
           hint={<FieldHint field={field} />}
           sosButton={sosButton}
           buttons={
-            cameraPosition && (
-              <>
+            <>
+              {cameraPosition && (
                 <CameraButton
                   isFollowing={camera.isFollowing}
                   onRecenter={camera.startFollowing}
@@ -89,15 +92,17 @@ export function FieldMapScreen({
                     overlay && (() => camera.showPositions(calculateOverlayCorners(overlay)))
                   }
                 />
+              )}
+              {cameraPosition && (
                 <IconButton
                   icon="keypad"
                   label="Enter grid reference"
                   variant="floating"
                   onPress={() => onEnterGridReference()}
                 />
-                {hitButton}
-              </>
-            )
+              )}
+              {hitButton}
+            </>
           }
           card={
             target && (

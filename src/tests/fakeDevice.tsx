@@ -86,7 +86,12 @@ function createFakePrimitive(testID: string, handle = {}) {
 
 /** Each primitive renders a View that carries its props, under a `testID` such as `map-marker`. */
 export function createFakeMap() {
-  const mapHandle = { animateCamera: jest.fn(), getCamera: jest.fn(), fitToCoordinates: jest.fn() };
+  const mapHandle = {
+    animateCamera: jest.fn(),
+    setCamera: jest.fn(),
+    getCamera: jest.fn(),
+    fitToCoordinates: jest.fn(),
+  };
   const markerHandle = { redraw: jest.fn() };
   return {
     MapView: createFakePrimitive('map-view', mapHandle),

@@ -17,6 +17,14 @@ export function createCameraHandle(
   );
   const getCenter = () => map.containerPointToLatLng(map.getSize().divideBy(2).add(centerOffset));
 
+  const setCamera: MapViewHandle['setCamera'] = ({
+    center = toCoordinate(getCenter()),
+    zoom = map.getZoom(),
+  }) => {
+    const centerPixel = map.project(toLeafletPosition(center), zoom).subtract(centerOffset);
+    runCameraMove(() => map.setView(map.unproject(centerPixel, zoom), zoom, { animate: false }));
+  };
+
   return {
     getCamera: async () => ({
       center: toCoordinate(getCenter()),
@@ -24,10 +32,8 @@ export function createCameraHandle(
       heading: 0,
       pitch: 0,
     }),
-    animateCamera: ({ center = toCoordinate(getCenter()), zoom = map.getZoom() }) => {
-      const centerPixel = map.project(toLeafletPosition(center), zoom).subtract(centerOffset);
-      runCameraMove(() => map.setView(map.unproject(centerPixel, zoom), zoom, { animate: false }));
-    },
+    setCamera,
+    animateCamera: setCamera,
     fitToCoordinates: (coordinates = [], { edgePadding = NO_PADDING } = {}) => {
       runCameraMove(() =>
         map.fitBounds(latLngBounds(coordinates.map(toLeafletPosition)), {

@@ -1,18 +1,17 @@
 /** The top panel: who the user is, their MGRS reference and its accuracy. */
 
 import type { JSX } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { formatDistance, formatMgrs } from '../../core/geo';
 import type { LinkStatus, LocationFix } from '../../core/location';
 import { findAssignment } from '../../core/roster';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Operation, Player } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
 import { AppText } from '../common';
 import { LinkStatusLabel } from './LinkStatusLabel';
 import { MapPanel } from './MapPanel';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface PositionBarProps {
   operation: Operation | null;
@@ -29,7 +28,7 @@ export function PositionBar({
   isFixCurrent,
   linkStatus,
 }: PositionBarProps): JSX.Element {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const assignment = findAssignment(operation?.forces ?? [], player?.unitId);
   const role = player?.isMarshal ? 'Marshal · ' : '';
   const identity =

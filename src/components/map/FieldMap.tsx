@@ -1,18 +1,14 @@
 /** Draws the state of a game on the satellite map, and resolves what a tap has hit. */
 
-import { useEffect, useRef, type JSX } from 'react';
+import { useEffect, useRef, type JSX, type ReactNode } from 'react';
 import type { EdgePadding } from 'react-native-maps';
 
 import type { Position } from '../../core/geo';
 import { findMarkerAt, projectPosition } from '../../core/markers';
-import { findAssignment } from '../../core/roster';
 import type { FieldState } from '../../hooks/useFieldState';
-import { colors } from '../../styles';
-import { AccuracyCircle } from './AccuracyCircle';
 import { layOutField } from './fieldLayout';
 import { listFieldMarkers, type MarkerSubject } from './fieldMarkers';
 import { FieldOverlay } from './FieldOverlay';
-import { OwnMarker } from './OwnMarker';
 import { SatelliteMap } from './SatelliteMap';
 import { SymbolMarker } from './SymbolMarker';
 import { TargetLine } from './TargetLine';
@@ -25,6 +21,7 @@ export interface FieldMapProps {
   field: FieldState;
   camera: FollowingCamera;
   padding: EdgePadding;
+  ownMarker: ReactNode;
   onSetTarget: (position: Position) => void;
   onLongPress: (position: Position) => void;
   onSelect: (subject: MarkerSubject) => void;
@@ -34,26 +31,14 @@ export function FieldMap({
   field,
   camera,
   padding,
+  ownMarker,
   onSetTarget,
   onLongPress,
   onSelect,
 }: FieldMapProps): JSX.Element {
-  const { operation, overlayImage, ownPlayer, ownFix, target } = field;
-  const { otherPlayers, sharedMarkers, sosAlerts, linkStatus, nowMs } = field;
+  const { operation, overlayImage, ownFix, target } = field;
   const { viewport, mapProps, zoomOutTo } = camera;
-  // Without `headingDegrees` among the inputs, a compass update reuses the memoized layout.
-  const items = listFieldMarkers({
-    operation,
-    ownPlayer,
-    otherPlayers,
-    sharedMarkers,
-    sosAlerts,
-    linkStatus,
-    nowMs,
-  });
-  const markers = viewport ? layOutField(items, viewport, ownFix) : [];
-  const ownColor =
-    findAssignment(operation?.forces ?? [], ownPlayer?.unitId)?.color ?? colors.primary;
+  const markers = viewport ? layOutField(listFieldMarkers(field), viewport, ownFix) : [];
 
   const shownTargetRef = useRef(target);
   useEffect(() => {
@@ -98,14 +83,7 @@ export function FieldMap({
       )}
       {ownFix && target && <TargetLine from={ownFix} to={target} />}
       {target && <TargetMarker position={target} />}
-      {ownFix && field.isFixCurrent && <AccuracyCircle fix={ownFix} />}
-      {ownFix && (
-        <OwnMarker
-          position={ownFix}
-          color={field.isFixCurrent ? ownColor : colors.frozen}
-          headingDegrees={field.headingDegrees}
-        />
-      )}
+      {ownMarker}
       {markers.map(({ item: { id, subject, ...markerProps }, label }) => (
         // A different zIndex needs a new native marker.
         <SymbolMarker

@@ -57,6 +57,8 @@ export function SatelliteMap({
   }));
 
   const handleReady = (): void => {
+    // Android repeats the event each time the screen is uncovered.
+    if (isReady) return;
     setIsReady(true);
     onReady?.();
   };

@@ -18,7 +18,7 @@ import { Z_INDEXES } from './zIndexes';
 
 const CLUSTER_SYMBOL_SIZE = 36;
 
-function describeCluster({ id, members }: Cluster<FieldMarker>): FieldMarker {
+function buildClusterMarker({ id, members }: Cluster<FieldMarker>): FieldMarker {
   const { shape = 'circle', color = colors.primary } = members[0] ?? {};
   const isOfPlayers = shape !== 'square';
   return {
@@ -46,6 +46,6 @@ export function layOutField(
   const { zoom } = viewport;
   const { singleItems, clusters } = clusterItems(filterOnScreen(items, viewport), zoom);
   // Reordering children would remove and insert their native markers.
-  const clusterMarkers = sortBy(clusters, 'id').map(describeCluster);
+  const clusterMarkers = sortBy(clusters, 'id').map(buildClusterMarker);
   return layOutMarkers([...singleItems, ...clusterMarkers], { zoom, ownPosition });
 }

@@ -6,7 +6,7 @@
 import truncate from 'lodash/truncate';
 
 import type { Position } from '../../core/geo';
-import { isLinkInterrupted } from '../../core/location';
+import { areMarkersFrozen } from '../../core/location';
 import type { ClusterItem, MarkerItem } from '../../core/markers';
 import { formatAge } from '../../core/time';
 import type { FieldState } from '../../hooks/useFieldState';
@@ -30,7 +30,7 @@ export interface FieldMarker extends ClusterItem, MarkerItem, SymbolMarkerProps 
   subject?: MarkerSubject;
 }
 
-function describeSos({ id, lat, lng, senderCallsign }: Alert): FieldMarker[] {
+function buildSosMarkers({ id, lat, lng, senderCallsign }: Alert): FieldMarker[] {
   if (lat === null || lng === null) return [];
   return [
     {
@@ -51,11 +51,7 @@ function describeSos({ id, lat, lng, senderCallsign }: Alert): FieldMarker[] {
   ];
 }
 
-function describeSharedMarker(
-  marker: SharedMarker,
-  labelColor: string,
-  nowMs: number
-): FieldMarker {
+function buildSharedMarker(marker: SharedMarker, labelColor: string, nowMs: number): FieldMarker {
   const { name, icon, color } = APPEARANCE_BY_KIND[marker.kind];
   const title = truncate(marker.note ?? name, { length: MAX_LABEL_NOTE_LENGTH, omission: '…' });
   return {
@@ -77,7 +73,7 @@ function describeSharedMarker(
   };
 }
 
-function describePlayer(
+function buildPlayerMarker(
   player: Player & Position,
   ownPlayer: Player | null,
   color: string
@@ -121,23 +117,23 @@ export function listFieldMarkers({
   | 'linkStatus'
   | 'nowMs'
 >): FieldMarker[] {
-  const isFrozen = isLinkInterrupted(linkStatus);
+  const isFrozen = areMarkersFrozen(linkStatus);
   const getForceColor = (forceId: string): string =>
     operation?.forces.find(({ id }) => id === forceId)?.color ?? colors.primary;
 
   return [
-    ...sosAlerts.flatMap(describeSos),
+    ...sosAlerts.flatMap(buildSosMarkers),
     ...sharedMarkers.map((marker) => {
       // Only a marshal sees another force's markers.
       const isOwnForce = marker.forceId === ownPlayer?.forceId;
-      return describeSharedMarker(
+      return buildSharedMarker(
         marker,
         isOwnForce ? colors.navy : getForceColor(marker.forceId),
         nowMs
       );
     }),
     ...otherPlayers.map((player) =>
-      describePlayer(player, ownPlayer, isFrozen ? colors.frozen : getForceColor(player.forceId))
+      buildPlayerMarker(player, ownPlayer, isFrozen ? colors.frozen : getForceColor(player.forceId))
     ),
   ];
 }

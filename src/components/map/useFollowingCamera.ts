@@ -2,6 +2,7 @@
 
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Camera } from 'react-native-maps';
 
 import type { Position } from '../../core/geo';
 import { measureDistance, projectPosition, type Viewport } from '../../core/markers';
@@ -11,8 +12,6 @@ import { convertToLatLng, convertToPosition } from './coordinates';
 import { FIELD_ZOOM, type SatelliteMapProps } from './SatelliteMap';
 
 const ANIMATION_DURATION_MS = 300;
-// react-native-maps replaces a duration of 0 with its default of 500 ms.
-const INSTANT_DURATION_MS = 1;
 /** Points around the map's center that no panel covers on the smallest phone. */
 const UNCOVERED_RADIUS = 120;
 
@@ -34,6 +33,14 @@ export interface FollowingCamera {
   showPositions: (positions: readonly Position[]) => void;
 }
 
+function moveCamera(map: MapViewHandle | null, camera: Partial<Camera>, isAnimated: boolean): void {
+  if (isAnimated) {
+    map?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
+  } else {
+    map?.setCamera(camera);
+  }
+}
+
 export function useFollowingCamera(position: Position | null): FollowingCamera {
   const mapRef = useRef<MapViewHandle>(null);
   const hasFieldZoomRef = useRef(position !== null);
@@ -41,24 +48,20 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
   const [zoom, setZoom] = useState(FIELD_ZOOM);
   const [idleCenter, setIdleCenter] = useState<Position | null>(null);
   const { width, height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const duration = isMotionReduced ? INSTANT_DURATION_MS : ANIMATION_DURATION_MS;
+  const isAnimated = !useReducedMotion();
   const { lat, lng } = position ?? {};
 
   useEffect(() => {
     if (!isFollowing || lat === undefined || lng === undefined) return;
     const center = convertToLatLng({ lat, lng });
     if (hasFieldZoomRef.current) {
-      mapRef.current?.animateCamera({ center }, { duration });
+      moveCamera(mapRef.current, { center }, isAnimated);
     } else {
       // Not animated: the next position would interrupt the animation at an arbitrary zoom.
-      mapRef.current?.animateCamera(
-        { center, zoom: FIELD_ZOOM },
-        { duration: INSTANT_DURATION_MS }
-      );
+      mapRef.current?.setCamera({ center, zoom: FIELD_ZOOM });
       hasFieldZoomRef.current = true;
     }
-  }, [isFollowing, duration, lat, lng]);
+  }, [isFollowing, isAnimated, lat, lng]);
 
   const startFollowing = (): void => setIsFollowing(true);
   const stopFollowing = (): void => setIsFollowing(false);
@@ -70,17 +73,15 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
       projectPosition(otherPosition, zoom)
     );
     const levelCount = Math.max(0, Math.log2(distance / UNCOVERED_RADIUS));
-    mapRef.current?.animateCamera(
-      { center: convertToLatLng(position), zoom: zoom - levelCount },
-      { duration: INSTANT_DURATION_MS }
-    );
+    mapRef.current?.setCamera({ center: convertToLatLng(position), zoom: zoom - levelCount });
   };
 
   const centerOn = (center: Position, zoomChange = 0): void => {
     stopFollowing();
-    mapRef.current?.animateCamera(
+    moveCamera(
+      mapRef.current,
       { center: convertToLatLng(center), zoom: zoom + zoomChange },
-      { duration }
+      isAnimated
     );
   };
 
@@ -88,7 +89,7 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
     stopFollowing();
     hasFieldZoomRef.current = false;
     mapRef.current?.fitToCoordinates(positions.map(convertToLatLng), {
-      animated: !isMotionReduced,
+      animated: isAnimated,
     });
   };
 

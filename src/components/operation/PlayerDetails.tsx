@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDistance, type Position } from '../../core/geo';
 import { hasPosition } from '../../core/players';
-import { findAssignment, isPlayerCurrent } from '../../core/roster';
+import { findAssignment, isPlayerCurrent, isVisiblePlayer } from '../../core/roster';
 import { formatAge } from '../../core/time';
 import type { Force, Player, RosterEntry } from '../../services/api/schema.generated';
 import { spacing } from '../../styles';
@@ -27,7 +27,7 @@ export function PlayerDetails({
   nowMs,
 }: PlayerDetailsProps): JSX.Element {
   const assignment = findAssignment(forces, player.unitId);
-  const isVisible = 'lastSeen' in player;
+  const isVisible = isVisiblePlayer(player);
   const isCurrent = isPlayerCurrent(player, nowMs);
   return (
     <>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Position } from '../../core/geo';
 import { hasPosition } from '../../core/players';
+import { isVisiblePlayer } from '../../core/roster';
 import type { PlayerCommands } from '../../hooks/usePlayerCommands';
 import { colors } from '../../styles';
 import {
@@ -41,7 +42,10 @@ export function PlayerSheet({
   const { player, forces } = detailsProps;
   const [step, setStep] = useState<Step>({ name: 'details' });
   const showDetails = (): void => setStep({ name: 'details' });
-  const cancelButton = <ActionButton label="Cancel" variant="secondary" onPress={showDetails} />;
+  const isSending = commands?.moveCommand.isPending || commands?.removeCommand.isPending;
+  const cancelButton = (
+    <ActionButton label={isSending ? 'Hide' : 'Cancel'} variant="secondary" onPress={showDetails} />
+  );
 
   // The move has succeeded.
   if (step.name === 'move' && step.fromUnitId !== player.unitId) showDetails();
@@ -115,7 +119,7 @@ export function PlayerSheet({
       )}
       <ButtonRow>
         <ActionButton label="Close" variant="secondary" onPress={onClose} />
-        {'lat' in player && hasPosition(player) && (
+        {isVisiblePlayer(player) && hasPosition(player) && (
           <ActionButton
             label="Set as target"
             icon="locate"

@@ -27,7 +27,7 @@ export function PositionDetails({
   ownPosition,
   accuracy,
 }: PositionDetailsProps): JSX.Element {
-  const facts = [
+  const measurements = [
     {
       name: 'Distance',
       value: ownPosition && formatDistance(calculateDistanceMeters(ownPosition, position)),
@@ -49,8 +49,8 @@ export function PositionDetails({
           {formatMgrs(position)}
         </AppText>
       </View>
-      {facts.map(({ name, value }) => (
-        <View key={name} accessible style={styles.fact}>
+      {measurements.map(({ name, value }) => (
+        <View key={name} accessible style={styles.measurement}>
           <AppText variant="caption" color={colors.textSecondary}>
             {name}
           </AppText>
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   referenceRow: { width: '100%' },
   reference: { fontSize: 22, lineHeight: 30 },
-  fact: { flexGrow: 1 },
+  measurement: { flexGrow: 1 },
 });

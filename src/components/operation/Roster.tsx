@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { useState, type JSX, type ReactElement, type ReactNode } from 'react';
 
 import type { Position } from '../../core/geo';
-import { formatPlayerStatus, isPlayerCurrent } from '../../core/roster';
+import { formatPlayerStatus, isPlayerCurrent, isVisiblePlayer } from '../../core/roster';
 import type { Operation, Player, RosterEntry } from '../../services/api/schema.generated';
 import { colors } from '../../styles';
 import { IconButton, Notice, TextField } from '../common';
@@ -58,7 +58,7 @@ export function Roster({
       isOwnPlayer && 'You',
       isOwnPlayer && operation.isCommander && 'Commander',
       player.isMarshal && 'Marshal',
-      'isHit' in player && player.isHit && 'Hit',
+      isVisiblePlayer(player) && player.isHit && 'Hit',
       !isOwnPlayer && formatPlayerStatus(player, ownPosition, nowMs),
     ];
     return parts.filter(Boolean).join(' · ');

@@ -68,13 +68,8 @@ export function RosterList<TPlayer extends ListedPlayer>({
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      // The empty view turns the gap into a top margin that exists only if `header` has content.
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <View />
-          {header}
-        </View>
-      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
 
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
@@ -113,11 +108,11 @@ export function RosterList<TPlayer extends ListedPlayer>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md },
-  footer: { paddingTop: spacing.lg },
+  header: { gap: spacing.md, marginTop: spacing.md },
+  footer: { paddingTop: spacing.md },
   cardSegment: { borderLeftWidth: 4, backgroundColor: colors.surface },
   cardTop: {
-    marginTop: spacing.lg,
+    marginTop: spacing.md,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },

@@ -70,7 +70,11 @@ export function NewMarkerSheet({
         onSubmitEditing={submitForm}
       />
       <ButtonRow>
-        <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
+        <ActionButton
+          label={isSharing ? 'Hide' : 'Cancel'}
+          variant="secondary"
+          onPress={onCancel}
+        />
         <ActionButton label="Share marker" isBusy={isSharing} onPress={submitForm} />
       </ButtonRow>
     </BottomSheet>

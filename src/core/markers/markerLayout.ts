@@ -50,8 +50,8 @@ function calculateLabelReach(symbol: Rectangle, width: number): Rectangle {
   };
 }
 
-function isClear(area: Rectangle, obstacles: readonly Rectangle[]): boolean {
-  return filterOverlapping(obstacles, area).length === 0;
+function hasNoOverlap(area: Rectangle, rectangles: readonly Rectangle[]): boolean {
+  return filterOverlapping(rectangles, area).length === 0;
 }
 
 function listLabelCandidates(symbol: Rectangle, width: number): Label[] {
@@ -90,10 +90,10 @@ export function layOutMarkers<TItem extends MarkerItem>(
     const nearbyAreas = filterOverlapping(reservedAreas, reach);
     const nearbySymbols = filterOverlapping(otherSymbols, reach);
     const candidates = listLabelCandidates(marker.symbol, width).filter((label) =>
-      isClear(label, nearbyAreas)
+      hasNoOverlap(label, nearbyAreas)
     );
     const fallback = marker.item.hasPriority ? candidates[0] : undefined;
-    marker.label = candidates.find((label) => isClear(label, nearbySymbols)) ?? fallback;
+    marker.label = candidates.find((label) => hasNoOverlap(label, nearbySymbols)) ?? fallback;
     if (marker.label) reservedAreas.push(marker.label);
   }
   return markers;

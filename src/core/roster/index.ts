@@ -1,3 +1,3 @@
 export { findAssignment, type Assignment } from './assignment';
 export { describeMembershipChanges } from './membershipChanges';
-export { formatPlayerStatus, isPlayerCurrent } from './playerStatus';
+export { formatPlayerStatus, isPlayerCurrent, isVisiblePlayer } from './playerStatus';

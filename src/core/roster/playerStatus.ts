@@ -9,10 +9,16 @@ const MAX_CURRENT_AGE_MS = 60_000;
 /** A player whose position and `lastSeen` the user may not see. */
 type HiddenPlayer = Pick<LivePlayer, 'state'>;
 
+export function isVisiblePlayer<TPlayer extends HiddenPlayer>(
+  player: TPlayer
+): player is Extract<TPlayer, LivePlayer> {
+  return 'lastSeen' in player;
+}
+
 /** An offline phone never learns that a player went stale, so the age of `lastSeen` counts too. */
 export function isPlayerCurrent(player: LivePlayer | HiddenPlayer, nowMs: number): boolean {
   const isOutdated =
-    'lastSeen' in player && nowMs - Date.parse(player.lastSeen) > MAX_CURRENT_AGE_MS;
+    isVisiblePlayer(player) && nowMs - Date.parse(player.lastSeen) > MAX_CURRENT_AGE_MS;
   return player.state === 'active' && !isOutdated;
 }
 
@@ -22,7 +28,7 @@ export function formatPlayerStatus(
   ownPosition: Position | null,
   nowMs: number
 ): string {
-  if (!('lastSeen' in player)) return player.state === 'active' ? 'Active' : 'Not active';
+  if (!isVisiblePlayer(player)) return player.state === 'active' ? 'Active' : 'Not active';
   if (!isPlayerCurrent(player, nowMs)) return `Last seen ${formatAge(player.lastSeen, nowMs)}`;
   if (!hasPosition(player)) return 'No GPS fix yet';
   if (ownPosition === null) return 'Active';

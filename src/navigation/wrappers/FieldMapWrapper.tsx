@@ -19,15 +19,20 @@ import { useOwnSos } from '../../hooks/useOwnSos';
 import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
 import type { RouteProps } from '../types';
 import { BackgroundSharingPrompt } from './BackgroundSharingPrompt';
 import { HitButtonWrapper } from './HitButtonWrapper';
 import { NewMarkerSheetWrapper } from './NewMarkerSheetWrapper';
+import { OwnPositionWrapper } from './OwnPositionWrapper';
 import { PlayerSheetWrapper } from './PlayerSheetWrapper';
 import { SharedMarkerSheetWrapper } from './SharedMarkerSheetWrapper';
 import { SosButtonWrapper } from './SosButtonWrapper';
+
+/** Closing one of these would discard unsaved changes. */
+const EDITOR_ROUTE_NAMES = ['OverlayCalibration', 'EditOperation'];
 
 type FieldModal =
   | { name: 'leave' }
@@ -44,6 +49,7 @@ function KeepAwake(): null {
 export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Element {
   const field = useFieldState();
   const { operation } = field;
+  const players = useLiveOperationStore((state) => state.players);
   const isFocused = useIsFocused();
   const isKeepAwakeEnabled = useSettingsStore((settings) => settings.isKeepAwakeEnabled);
   const setTarget = useSessionStore((state) => state.setTarget);
@@ -55,7 +61,10 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
   const isBlocked = isLocationBlocked(access);
   useEffect(() => {
     // Publishing has stopped, so the location card must not stay hidden under another screen.
-    if (isBlocked) navigation.popTo('FieldMap');
+    const isEditing = navigation
+      .getState()
+      .routes.some(({ name }) => EDITOR_ROUTE_NAMES.includes(name));
+    if (isBlocked && !isEditing) navigation.popTo('FieldMap');
   }, [isBlocked, navigation]);
 
   // A request that finishes late closes only the modal that started it.
@@ -82,6 +91,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
       <View aria-hidden={isBlocked} style={StyleSheet.absoluteFill}>
         <FieldMapScreen
           field={field}
+          ownMarker={<OwnPositionWrapper field={field} />}
           sosButton={<SosButtonWrapper />}
           hitButton={operation && <HitButtonWrapper operationId={operation.id} />}
           onTargetChange={handleTargetChange}
@@ -113,7 +123,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
       {modal?.name === 'player' && operation && (
         <PlayerSheetWrapper
           operation={operation}
-          playerNumber={modal.playerNumber}
+          player={players.get(modal.playerNumber)}
           onSetTarget={handleTargetChange}
           onClose={closeModal}
         />

@@ -6,7 +6,7 @@ import { HitButton } from '../../components/field';
 import { useCommand } from '../../hooks/useCommand';
 import { useOwnPlayer } from '../../hooks/useLiveOperation';
 import { updateHitStatus } from '../../services/api/hitStatus';
-import { isCurrentOperation } from '../../state/isCurrentOperation';
+import { isJoinedOperation } from '../../state/sessionStore';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 
 export interface HitButtonWrapperProps {
@@ -18,7 +18,9 @@ export function HitButtonWrapper({ operationId }: HitButtonWrapperProps): JSX.El
   const setOwnHit = useLiveOperationStore((state) => state.setOwnHit);
   const command = useCommand<boolean>(
     (apiClient, newIsHit) => updateHitStatus(apiClient, operationId, { isHit: newIsHit }),
-    (newIsHit) => isCurrentOperation(operationId) && setOwnHit(newIsHit)
+    (newIsHit) => {
+      if (isJoinedOperation(operationId)) setOwnHit(newIsHit);
+    }
   );
   return <HitButton isHit={isHit} command={command} />;
 }

@@ -12,7 +12,7 @@ import { useOwnPlayer } from '../../hooks/useLiveOperation';
 import { useOwnFix } from '../../hooks/useOwnFix';
 import type { Operation, SharedMarkerCreate } from '../../services/api/schema.generated';
 import { createSharedMarker } from '../../services/api/sharedMarkers';
-import { isCurrentOperation } from '../../state/isCurrentOperation';
+import { isJoinedOperation } from '../../state/sessionStore';
 import { useSharedMarkerStore } from '../../state/sharedMarkerStore';
 
 export interface NewMarkerSheetWrapperProps {
@@ -30,10 +30,14 @@ export function NewMarkerSheetWrapper({
   const ownFix = useOwnFix();
   const addSharedMarker = useSharedMarkerStore((state) => state.addSharedMarker);
   const lastRequestRef = useRef<SharedMarkerCreate>(null);
-  const { send, isPending } = useCommand<SharedMarkerCreate>(async (apiClient, request) => {
-    const marker = await createSharedMarker(apiClient, operation.id, request);
-    if (isCurrentOperation(operation.id)) addSharedMarker(marker);
-  }, onClose);
+  const { send, isPending } = useCommand<SharedMarkerCreate>(
+    async (apiClient, request) => {
+      const marker = await createSharedMarker(apiClient, operation.id, request);
+      if (isJoinedOperation(operation.id)) addSharedMarker(marker);
+    },
+    onClose,
+    'Marker not shared.'
+  );
 
   const handleShare = (values: SharedMarkerFormValues): void => {
     // Repeating an unchanged request reuses its id, so a lost response creates no duplicate.

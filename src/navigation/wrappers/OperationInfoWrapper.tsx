@@ -83,7 +83,7 @@ function LoadedOperationInfo({
       {selectedPlayerNumber !== null && (
         <PlayerSheetWrapper
           operation={operation}
-          playerNumber={selectedPlayerNumber}
+          player={roster.players.find(({ playerNumber }) => playerNumber === selectedPlayerNumber)}
           onSetTarget={handleSetTarget}
           onClose={closeSheet}
         />

@@ -5,33 +5,39 @@ import { useEffect, type JSX } from 'react';
 import { PlayerSheet, type PlayerSheetProps } from '../../components/operation';
 import { useOwnFix } from '../../hooks/useOwnFix';
 import { usePlayerCommands } from '../../hooks/usePlayerCommands';
-import { useRoster } from '../../hooks/useRoster';
 import { useServerNow } from '../../hooks/useServerNow';
 import type { Operation } from '../../services/api/schema.generated';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 
 export interface PlayerSheetWrapperProps extends Pick<PlayerSheetProps, 'onSetTarget' | 'onClose'> {
   operation: Operation;
-  playerNumber: number;
+  player?: PlayerSheetProps['player'];
 }
 
 export function PlayerSheetWrapper({
+  player,
+  onClose,
+  ...sheetProps
+}: PlayerSheetWrapperProps): JSX.Element | null {
+  useEffect(() => {
+    if (!player) onClose();
+  }, [player, onClose]);
+
+  return player ? <ListedPlayerSheet player={player} onClose={onClose} {...sheetProps} /> : null;
+}
+
+function ListedPlayerSheet({
   operation,
-  playerNumber,
+  player,
   onSetTarget,
   onClose,
-}: PlayerSheetWrapperProps): JSX.Element | null {
-  const player = useRoster(operation).players.find((entry) => entry.playerNumber === playerNumber);
+}: Required<PlayerSheetWrapperProps>): JSX.Element {
+  const { playerNumber } = player;
   const commands = usePlayerCommands({ operationId: operation.id, playerNumber });
   const isOwnPlayer = useLiveOperationStore((state) => state.ownPlayerNumber === playerNumber);
   const ownFix = useOwnFix();
   const nowMs = useServerNow();
 
-  useEffect(() => {
-    if (!player) onClose();
-  }, [player, onClose]);
-
-  if (!player) return null;
   return (
     <PlayerSheet
       player={player}

@@ -32,7 +32,8 @@ export function SharedMarkerSheetWrapper({
   const removeSharedMarker = useSharedMarkerStore((state) => state.removeSharedMarker);
   const deleteCommand = useCommand(
     (apiClient) => deleteSharedMarker(apiClient, operationId, markerId),
-    () => removeSharedMarker(markerId)
+    () => removeSharedMarker(markerId),
+    'Marker not deleted.'
   );
 
   useEffect(() => {

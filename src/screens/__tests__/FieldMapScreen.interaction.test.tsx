@@ -86,12 +86,12 @@ describe('camera', () => {
   });
 
   it('should zoom to the first fix', async () => {
-    const { animateCamera, updateField } = await renderScreen({ ownFix: null, otherPlayers: [] });
+    const { setCamera, updateField } = await renderScreen({ ownFix: null, otherPlayers: [] });
 
     updateField({ ownFix: buildFix() });
 
-    expect(animateCamera.mock.calls).toEqual([
-      [{ center: { latitude: 49.6, longitude: 14.2 }, zoom: 17 }, { duration: 1 }],
+    expect(setCamera.mock.calls).toEqual([
+      [{ center: { latitude: 49.6, longitude: 14.2 }, zoom: 17 }],
     ]);
   });
 
@@ -114,19 +114,19 @@ describe('camera', () => {
 
   it('should not animate when the system reduces motion', async () => {
     jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(true);
-    const { animateCamera, updateField } = await renderScreen();
+    const { setCamera, updateField } = await renderScreen();
 
     updateField({ ownFix: buildFix({ lat: 49.601 }) });
 
-    expect(animateCamera.mock.lastCall[1]).toEqual({ duration: 1 });
+    expect(setCamera).toHaveBeenLastCalledWith({ center: { latitude: 49.601, longitude: 14.2 } });
   });
 
   it('should zoom out to a distant target that was not tapped', async () => {
-    const { animateCamera, updateField } = await renderScreen();
+    const { setCamera, updateField } = await renderScreen();
 
     updateField({ target: TARGET });
 
-    expect(animateCamera.mock.lastCall[0]).toEqual({
+    expect(setCamera.mock.lastCall[0]).toEqual({
       center: { latitude: 49.6, longitude: 14.2 },
       zoom: expect.closeTo(13, 1),
     });
@@ -159,6 +159,16 @@ describe('camera', () => {
     animateCamera.mockClear();
 
     updateField({ ownFix: buildFix({ lat: 49.601 }) });
+
+    expect(animateCamera).not.toHaveBeenCalled();
+  });
+
+  it('should stay panned when Android reports readiness again', async () => {
+    const { animateCamera } = await renderScreen();
+    panMap();
+    animateCamera.mockClear();
+
+    fireEvent(screen.getByTestId('field-map'), 'mapReady');
 
     expect(animateCamera).not.toHaveBeenCalled();
   });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { OwnPosition } from '../../components/map';
 import { buildFix, buildOperation, buildPlayer, SERVER_TIME } from '../../tests/factories';
 import { renderWithServices } from '../../tests/renderWithServices';
 import { FieldMapScreen } from '../FieldMapScreen';
@@ -8,14 +9,14 @@ export const TEAMMATE = buildPlayer({ playerNumber: 2, displayCallsign: 'Juno', 
 /** 1,500 m from the own fix, at a bearing of 40°. */
 export const TARGET = { lat: 49.610333, lng: 14.213382 };
 
-export async function renderScreen(overrides = {}) {
+export async function renderScreen({ headingDegrees = null, ...overrides } = {}) {
   const field = {
     operation: buildOperation(),
     overlayImage: { status: 'none', uri: null },
     ownPlayer: buildPlayer(),
     ownFix: buildFix(),
     isFixCurrent: true,
-    headingDegrees: null,
+
     otherPlayers: [TEAMMATE],
     sharedMarkers: [],
     sosAlerts: [],
@@ -26,7 +27,11 @@ export async function renderScreen(overrides = {}) {
   };
   const callbacks = { onTargetChange: jest.fn(), onSelect: jest.fn() };
   const buildScreen = (changes) => (
-    <FieldMapScreen field={{ ...field, ...changes }} {...callbacks} />
+    <FieldMapScreen
+      field={{ ...field, ...changes }}
+      ownMarker={<OwnPosition field={{ ...field, ...changes }} headingDegrees={headingDegrees} />}
+      {...callbacks}
+    />
   );
   const { device } = renderWithServices(buildScreen({}));
   await act(async () => fireEvent(screen.getByTestId('field-map'), 'mapReady'));

@@ -15,7 +15,10 @@ import type {
 import type { LocationAccess, LocationFix } from '../../core/location';
 import type { LocalNotification } from '../../core/notifications';
 
-export type MapViewHandle = Pick<NativeMapView, 'animateCamera' | 'getCamera' | 'fitToCoordinates'>;
+export type MapViewHandle = Pick<
+  NativeMapView,
+  'animateCamera' | 'setCamera' | 'getCamera' | 'fitToCoordinates'
+>;
 export type MarkerHandle = Pick<MapMarker, 'redraw'>;
 
 export interface MapPrimitives {

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { useLiveOperationStore } from '../../../state/liveOperationStore';
 import { advanceTime } from '../../../tests/advanceTime';
-import { apiMock, getRequests } from '../../../tests/apiMock';
+import { apiMock, getRequestBodies, getRequests } from '../../../tests/apiMock';
 import { enterOperation } from '../../../tests/enterOperation';
 import { buildOperation, buildPlayer, buildSnapshot, SERVER_TIME } from '../../../tests/factories';
 import { renderWithServices } from '../../../tests/renderWithServices';
@@ -51,10 +51,6 @@ async function openJackalCard() {
 async function pressControl(role, name) {
   await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
-}
-
-function getRequestBodies(url) {
-  return getRequests(url).map((request) => JSON.parse(request.data));
 }
 
 beforeEach(() => {

@@ -8,6 +8,7 @@ import { enterOperation } from '../../../tests/enterOperation';
 import { buildSnapshot, SERVER_TIME } from '../../../tests/factories';
 import { createFakeDevice } from '../../../tests/fakeDevice';
 import { renderWithServices } from '../../../tests/renderWithServices';
+import { pressButton } from '../../../tests/userActions';
 import { FieldMapWrapper } from '../FieldMapWrapper';
 import { OperationInfoWrapper } from '../OperationInfoWrapper';
 
@@ -38,4 +39,10 @@ export function pressMap(eventName = 'press') {
   fireEvent(screen.getByTestId('field-map'), eventName, {
     nativeEvent: { coordinate: { latitude: 49.601, longitude: 14.2 } },
   });
+}
+
+/** Presses a button and lets its request finish. */
+export async function pressAndWait(name) {
+  await pressButton(name);
+  await advanceTime(100);
 }
