@@ -3,7 +3,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState, type JSX } from 'react';
+import { useEffect, useState, type JSX, type PropsWithChildren } from 'react';
 import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -33,16 +33,13 @@ export function App({ device }: AppProps): JSX.Element | null {
   const { apiUrl, hasMapsKey } = device.config;
   return (
     <SafeAreaProvider>
-      <ErrorBoundary
-        FallbackComponent={CrashedApp}
-        onError={(error, { componentStack }) => device.reportCrash(error, componentStack ?? null)}
-      >
+      <CrashBoundary device={device}>
         {apiUrl !== null && hasMapsKey ? (
           <ConfiguredApp device={device} apiUrl={apiUrl} />
         ) : (
           <MisconfiguredApp missingSetting={apiUrl === null ? 'apiUrl' : 'mapsKey'} />
         )}
-      </ErrorBoundary>
+      </CrashBoundary>
       <ToastHost />
     </SafeAreaProvider>
   );
@@ -61,24 +58,38 @@ function ConfiguredApp({ device, apiUrl }: AppProps & { apiUrl: string }): JSX.E
   if (services === null) return null;
   return (
     <ServicesProvider services={services}>
-      <RunningApp />
+      <RunningApp device={device} />
     </ServicesProvider>
   );
 }
 
-function RunningApp(): JSX.Element {
+/** The screens have their own boundary, so that sharing and an unsent SOS outlive their crash. */
+function RunningApp({ device }: AppProps): JSX.Element {
   useLiveSync();
   useIncomingInvites();
   return (
-    <NavigationContainer onReady={hideSplashScreen}>
-      <RootNavigator />
-    </NavigationContainer>
+    <CrashBoundary device={device}>
+      <NavigationContainer onReady={hideSplashScreen}>
+        <RootNavigator />
+      </NavigationContainer>
+    </CrashBoundary>
   );
 }
 
 function MisconfiguredApp(props: ConfigurationErrorScreenProps): JSX.Element {
   useEffect(() => hideSplashScreen(), []);
   return <ConfigurationErrorScreen {...props} />;
+}
+
+function CrashBoundary({ device, children }: PropsWithChildren<AppProps>): JSX.Element {
+  return (
+    <ErrorBoundary
+      FallbackComponent={CrashedApp}
+      onError={(error, { componentStack }) => device.reportCrash(error, componentStack ?? null)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 function CrashedApp({ resetErrorBoundary }: FallbackProps): JSX.Element {

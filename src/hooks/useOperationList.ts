@@ -25,7 +25,6 @@ export interface OperationList {
   /** True only during `refresh`, not during a background refetch. */
   isRefreshing: boolean;
   isLoadingMore: boolean;
-  hasMore: boolean;
   refresh: () => void;
   loadMore: () => void;
 }
@@ -59,7 +58,6 @@ export function useOperationList(searchText: string): OperationList {
     isOffline,
     isRefreshing,
     isLoadingMore: query.isFetchingNextPage,
-    hasMore: query.hasNextPage,
     refresh: () => {
       setIsRefreshing(true);
       void query.refetch().finally(() => setIsRefreshing(false));

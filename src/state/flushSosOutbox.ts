@@ -11,7 +11,7 @@ import { clearAlert, createAlert } from '../services/api/alerts';
 import { getRequestExitReason } from '../services/api/errors';
 import type { AlertCreate } from '../services/api/schema.generated';
 import { useAlertStore } from './alertStore';
-import { exitOperation } from './exitOperation';
+import { exitOperationIfRefused } from './exitOperation';
 import { useLocationStore } from './locationStore';
 import { getServerNowMs } from './serverClockStore';
 import { isJoinedOperation } from './sessionStore';
@@ -43,10 +43,7 @@ async function sendSos(apiClient: AxiosInstance, sos: UnsentSos): Promise<void> 
       confirmSos(alertId);
     }
   } catch (error) {
-    const exitReason = getRequestExitReason(error);
-    if (exitReason && isJoinedOperation(operationId)) {
-      exitOperation(exitReason);
-    }
+    exitOperationIfRefused(operationId, error);
   }
 }
 

@@ -17,3 +17,10 @@ export const overlayImageKeys = {
 export const rosterKeys = {
   detail: (operationId: string) => ['roster', operationId] as const,
 } as const;
+
+export const inviteKeys = {
+  list: (operationId: string) => ['invites', 'list', operationId] as const,
+  lookup: (token: string) => ['invites', 'lookup', token] as const,
+} as const;
+
+export const GAZETTEER_KEY = ['gazetteer'] as const;

@@ -10,19 +10,28 @@ import { useAlertStore } from './alertStore';
 import { useLiveOperationStore } from './liveOperationStore';
 import { useSosOutboxStore } from './sosOutboxStore';
 
-async function notifyOnce(notifications: NotificationService, alert: Alert): Promise<void> {
+async function notifyOfNewAlerts(
+  notifications: NotificationService,
+  alerts: Alert[]
+): Promise<void> {
   const { shownNotificationIds, recordNotification } = useAlertStore.getState();
-  const notification = buildAlertNotification(
-    alert,
-    useLiveOperationStore.getState().ownPlayerNumber
-  );
-  if (notification === null || shownNotificationIds.includes(notification.id)) {
+  const { ownPlayerNumber } = useLiveOperationStore.getState();
+  const newNotifications = alerts.flatMap((alert) => {
+    const notification = buildAlertNotification(alert, ownPlayerNumber);
+    const isNew = notification !== null && !shownNotificationIds.includes(notification.id);
+    return isNew ? { notification, kind: alert.kind } : [];
+  });
+  if (newNotifications.length === 0) {
     return;
   }
-  recordNotification(notification.id);
-  playAlertVibration(alert.kind);
+
+  newNotifications.forEach(({ notification }) => recordNotification(notification.id));
+  playAlertVibration(newNotifications.some(({ kind }) => kind === 'sos') ? 'sos' : 'announcement');
   if (AppState.currentState === 'background') {
-    await notifications.showNotification(notification);
+    // A notification that the system refuses must not keep the others from showing.
+    await Promise.allSettled(
+      newNotifications.map(({ notification }) => notifications.showNotification(notification))
+    );
   }
 }
 
@@ -38,6 +47,5 @@ export async function receiveAlerts(
     confirmSos(unsentSos.alertId);
   }
 
-  // A notification that the system refuses must not keep the others from showing.
-  await Promise.allSettled(openAlerts.alerts.map((alert) => notifyOnce(notifications, alert)));
+  await notifyOfNewAlerts(notifications, openAlerts.alerts);
 }

@@ -31,6 +31,8 @@ type StoredSession = z.infer<typeof storedSessionSchema>;
 export interface ExitNotice {
   reason: ExitReason;
   operationName: string | null;
+  /** The session ended before the player's SOS reached the server. */
+  hasUnsentSos: boolean;
 }
 
 interface SessionState extends StoredSession {

@@ -16,3 +16,9 @@ export function resetApiMock() {
     .onPost('/auth/device')
     .reply(() => [200, { uid: 'uid-1', token: `token-${getRequests('/auth/device').length}` }]);
 }
+
+export function getRequestBodies(url: string, method?: string) {
+  return getRequests(url)
+    .filter((request) => (method ? request.method === method : request.data !== undefined))
+    .map((request) => JSON.parse(request.data));
+}

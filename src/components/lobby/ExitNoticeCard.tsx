@@ -53,6 +53,11 @@ export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.
         <AppText variant="caption" color={colors.textSecondaryOnDark}>
           {message} Your position is no longer shared.
         </AppText>
+        {notice.hasUnsentSos && (
+          <AppText variant="bodyStrong" color={colors.target}>
+            Your SOS was not sent. If you need help, call emergency services.
+          </AppText>
+        )}
       </View>
       <IconButton
         icon="close"

@@ -1,1 +1,2 @@
-export { formatAcknowledgements, formatSosAge } from './sosDetails';
+export { applyAlertResponse, applyServerList, closeAlert, type AlertList } from './alertList';
+export { formatAcknowledgements, formatSosAge, isPositionOutdated } from './sosDetails';

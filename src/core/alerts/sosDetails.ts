@@ -27,10 +27,14 @@ export function formatAcknowledgements({
   return `Acknowledged by ${callsigns.join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}`;
 }
 
+export function isPositionOutdated({ createdAt, positionReceivedAt }: SosTimes): boolean {
+  return positionReceivedAt !== null && differenceInMinutes(createdAt, positionReceivedAt) >= 1;
+}
+
 /** Gives the position's own age if it predates the SOS, because the sender may have moved since. */
 export function formatSosAge({ createdAt, positionReceivedAt }: SosTimes, nowMs: number): string {
   const age = `Raised ${formatAge(createdAt, nowMs)}`;
-  return positionReceivedAt !== null && differenceInMinutes(createdAt, positionReceivedAt) >= 1
+  return positionReceivedAt !== null && isPositionOutdated({ createdAt, positionReceivedAt })
     ? `${age} · Position from ${formatAge(positionReceivedAt, nowMs)}`
     : age;
 }

@@ -7,6 +7,7 @@ export {
 } from './fix';
 export { applyJumpFilter, INITIAL_JUMP_FILTER_STATE } from './jumpFilter';
 export {
+  areMarkersFrozen,
   getLinkStatus,
   isLinkInterrupted,
   type ConnectionStatus,

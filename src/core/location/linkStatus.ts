@@ -25,7 +25,12 @@ export function getLinkStatus(link: LinkState): LinkStatus {
   return link.gpsStatus === 'tracking' ? 'live' : 'waitingForGps';
 }
 
-/** Whether the "Position not sent" banner shows and other players' markers are frozen. */
+/** Whether the "Position not sent" banner shows. */
 export function isLinkInterrupted(status: LinkStatus): boolean {
   return status === 'offline' || status === 'gpsLost';
+}
+
+/** Also true while connecting, when the markers still hold positions from before the background. */
+export function areMarkersFrozen(status: LinkStatus): boolean {
+  return status === 'connecting' || isLinkInterrupted(status);
 }

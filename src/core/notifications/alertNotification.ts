@@ -1,5 +1,6 @@
 /** What a locked phone shows for an alert. */
 
+import { isPositionOutdated } from '../alerts';
 import { formatMgrs } from '../geo';
 
 interface NotifiableAlert {
@@ -22,12 +23,18 @@ export interface LocalNotification {
   body: string;
 }
 
+export const UNSENT_SOS_NOTIFICATION: LocalNotification = {
+  id: 'unsentSos',
+  title: 'Your SOS was not sent',
+  body: 'You are no longer in the operation. If you need help, call emergency services.',
+};
+
 function describeSosPosition({ lat, lng, positionReceivedAt, createdAt }: NotifiableAlert): string {
   if (lat === null || lng === null) {
     return 'Needs help. Position unknown.';
   }
   const mgrs = formatMgrs({ lat, lng });
-  const isLastKnown = Date.parse(positionReceivedAt ?? createdAt) < Date.parse(createdAt);
+  const isLastKnown = isPositionOutdated({ createdAt, positionReceivedAt });
   return isLastKnown ? `Needs help. Last seen at ${mgrs}.` : `Needs help at ${mgrs}.`;
 }
 

@@ -1,1 +1,5 @@
-export { buildAlertNotification, type LocalNotification } from './alertNotification';
+export {
+  buildAlertNotification,
+  UNSENT_SOS_NOTIFICATION,
+  type LocalNotification,
+} from './alertNotification';

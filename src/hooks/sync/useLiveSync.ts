@@ -2,7 +2,6 @@
 
 import { useSessionStore } from '../../state/sessionStore';
 import { useIsForeground } from '../useIsForeground';
-import { useAlertCleanup } from './useAlertCleanup';
 import { useBackgroundSharing } from './useBackgroundSharing';
 import { useLeaveDelivery } from './useLeaveDelivery';
 import { useLobbyUpdates } from './useLobbyUpdates';
@@ -13,6 +12,7 @@ import { useOperationChannel } from './useOperationChannel';
 import { useOverlayImageSync } from './useOverlayImageSync';
 import { usePositionPublisher } from './usePositionPublisher';
 import { useRealtimeConnection } from './useRealtimeConnection';
+import { useSessionCleanup } from './useSessionCleanup';
 import { useSosDelivery } from './useSosDelivery';
 
 /** Call it once, above the navigator. */
@@ -30,7 +30,7 @@ export function useLiveSync(): void {
   useBackgroundSharing(operationId, isForeground);
   useNotificationPermission();
   useSosDelivery(operationId, isForeground);
-  useAlertCleanup(operationId);
+  useSessionCleanup(operationId);
   // Last, so that the hooks above have unsubscribed when it closes the socket deliberately.
   useRealtimeConnection(isForeground);
 }

@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { subscribeToSocket } from '../../services/realtime/events';
-import { applyCountEvent, reloadOperations } from '../../state/operationCache';
+import { applyCountEvent, reloadOperations } from '../../state/operationQueries';
 import { useServices } from '../../state/ServicesContext';
 
 export function useLobbyUpdates(): void {

@@ -3,11 +3,7 @@
 import { useEffect } from 'react';
 
 import { indexPlayers } from '../../core/players';
-import {
-  deleteOperationCache,
-  readOperationCache,
-  writeOperationCache,
-} from '../../services/storage/operationCache';
+import { readOperationCache, writeOperationCache } from '../../services/storage/operationCache';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { isJoinedOperation } from '../../state/sessionStore';
 
@@ -27,11 +23,7 @@ async function restoreOperation(): Promise<void> {
 
 export function useOperationCache(operationId: string | null): void {
   useEffect(() => {
-    if (operationId === null) {
-      // Also runs at each launch without a session, in case the app was killed right after Leave.
-      deleteOperationCache();
-      return;
-    }
+    if (operationId === null) return;
     void restoreOperation();
     return useLiveOperationStore.subscribe(({ operation, ownPlayerNumber, players }, previous) => {
       if (operation === previous.operation || operation === null || ownPlayerNumber === null)

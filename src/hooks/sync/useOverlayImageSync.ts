@@ -12,9 +12,7 @@ export function useOverlayImageSync(operationId: string | null): void {
   const isJoined = useLiveOperationStore((state) => state.connectionStatus === 'joined');
   const imagePath = useLiveOperationStore((state) => state.operation?.overlay?.imagePath ?? null);
   // False between a restart and the first snapshot, when the cached image may still be needed.
-  const isOverlayKnown = useLiveOperationStore(
-    (state) => (state.operation?.id ?? null) === operationId
-  );
+  const isOverlayKnown = useLiveOperationStore((state) => state.operation?.id === operationId);
 
   useEffect(() => {
     if (isOverlayKnown) {

@@ -3,7 +3,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-import { createRetryTimer } from '../../services/realtime/retryTimer';
+import { createRetryTimer } from '../../services/retryTimer';
 import { showNoticeToast } from '../../services/toasts';
 import { flushSosOutbox } from '../../state/flushSosOutbox';
 import { useLiveOperationStore } from '../../state/liveOperationStore';
@@ -26,13 +26,13 @@ export function useSosDelivery(operationId: string | null, isForeground: boolean
 
     async function flushAndReschedule(): Promise<void> {
       await flushSosOutbox(apiClient);
-      if (!isCancelled) retryTimer.schedule();
+      if (!isCancelled) retryTimer.scheduleRetry();
     }
 
     void flushAndReschedule();
     return () => {
       isCancelled = true;
-      retryTimer.reset();
+      retryTimer.resetBackoff();
     };
   }, [apiClient, unsentSos, unsentCancellations, isJoined, isForeground]);
 
@@ -46,11 +46,9 @@ export function useSosDelivery(operationId: string | null, isForeground: boolean
   }, [hasUnsentSos]);
 
   useEffect(() => {
-    if (isForeground && unsentSos !== null && unsentSos.operationId !== operationId) {
+    if (unsentSos !== null && unsentSos.operationId !== operationId) {
       queueCancellation(unsentSos);
-      showNoticeToast(
-        'Your SOS was not sent, because you are no longer in the operation. If you need help, call emergency services.'
-      );
+      showNoticeToast('Your SOS was not sent, because you left the operation.');
     }
-  }, [unsentSos, operationId, isForeground, queueCancellation]);
+  }, [unsentSos, operationId, queueCancellation]);
 }

@@ -21,11 +21,11 @@ const EXIT_REASON_BY_CODE: Partial<Record<ErrorCode, ExitReason>> = {
 const NO_RESPONSE_MESSAGE = "Can't reach the server. Check your connection.";
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
-const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
+const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   invalid_token: "The server didn't recognise this phone. Try again.",
   wrong_password: 'Wrong password',
   not_member: "You're no longer in this operation.",
-  not_commander: 'Only the commander can do that.',
+  not_commander: "Your role in this operation doesn't allow that.",
   not_found: 'This operation no longer exists.',
   unit_not_found: 'That unit no longer exists. Choose another.',
   operation_ended: 'Operation ended',
@@ -43,6 +43,12 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   player_not_found: 'That player is no longer in the operation.',
   force_not_found: 'That force no longer exists.',
   game_day_out_of_range: 'Choose a game day within the next 60 days.',
+  not_in_force: 'Only players of that force can do that.',
+  alert_not_found: 'That alert no longer exists.',
+  marker_limit_reached: 'Your force has too many markers. Delete one first.',
+  id_conflict: UNEXPECTED_ERROR_MESSAGE,
+  method_not_allowed: UNEXPECTED_ERROR_MESSAGE,
+  internal_error: UNEXPECTED_ERROR_MESSAGE,
   payload_too_large: "That's too large to send.",
   validation_failed: "The server didn't accept these details. Check them and try again.",
   locked_out: 'Too many wrong passwords. Wait a minute and try again.',

@@ -5,7 +5,7 @@ import { io } from 'socket.io-client';
 import type { ErrorResponse } from '../api/schema.generated';
 import type { TokenProvider } from '../api/tokenProvider';
 import type { AppSocket } from './events';
-import { createRetryTimer } from './retryTimer';
+import { createRetryTimer } from '../retryTimer';
 
 export interface RealtimeConnection {
   socket: AppSocket;
@@ -54,11 +54,11 @@ export function createRealtimeConnection(
   /** `socket.active` is false when Socket.IO will not reconnect by itself. */
   function retryIfInactive(): void {
     if (isOpen && !socket.active) {
-      retryTimer.schedule();
+      retryTimer.scheduleRetry();
     }
   }
 
-  socket.on('connect', retryTimer.reset);
+  socket.on('connect', retryTimer.resetBackoff);
   socket.on('connect_error', (error: Error & { data?: Partial<ErrorResponse> }) => {
     if (error.data?.code === 'invalid_token' && handshakeToken !== null) {
       tokenProvider.discardToken(handshakeToken);
@@ -83,7 +83,7 @@ export function createRealtimeConnection(
     },
     close() {
       isOpen = false;
-      retryTimer.reset();
+      retryTimer.resetBackoff();
       socket.disconnect();
     },
   };

@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { getExitReason } from '../api/errors';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
-import { createRetryTimer } from './retryTimer';
+import { createRetryTimer } from '../retryTimer';
 
 /** Returns a function that cancels the delivery. */
 export function deliverLeave(
@@ -27,7 +27,7 @@ export function deliverLeave(
       if (error) {
         reconnect();
       } else if ('code' in response && getExitReason(response.code) === null) {
-        retryTimer.schedule();
+        retryTimer.scheduleRetry();
       } else {
         cancelDelivery();
         onDelivered();
@@ -37,7 +37,7 @@ export function deliverLeave(
 
   function cancelDelivery(): void {
     isCancelled = true;
-    retryTimer.reset();
+    retryTimer.resetBackoff();
     unsubscribe();
   }
 

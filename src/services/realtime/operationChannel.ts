@@ -13,7 +13,7 @@ import type {
 } from '../api/schema.generated';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
-import { createRetryTimer } from './retryTimer';
+import { createRetryTimer } from '../retryTimer';
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 5_000;
 /** Snapshots queue when a whole operation reconnects, and retrying sooner would lengthen the queue. */
@@ -89,9 +89,9 @@ export function openOperationChannel(
         return;
       }
       // The status stays: a joined socket keeps its rooms while the database is unavailable.
-      retryTimer.schedule();
+      retryTimer.scheduleRetry();
     } else {
-      retryTimer.reset();
+      retryTimer.resetBackoff();
       clearTimeout(firstSnapshotTimer);
       listener.onSnapshot(response);
       listener.onStatusChange('joined');
@@ -126,7 +126,7 @@ export function openOperationChannel(
   function closeChannel(): void {
     unsubscribe();
     pendingJoin = null;
-    retryTimer.reset();
+    retryTimer.resetBackoff();
     clearTimeout(firstSnapshotTimer);
     clearTimeout(throttleTimer);
   }

@@ -14,6 +14,7 @@ import { advanceTime } from '../advanceTime';
 import { apiMock } from '../apiMock';
 import {
   buildAlert,
+  buildErrorResponse,
   buildFix,
   buildPositionReceipt,
   buildSnapshot,
@@ -52,6 +53,12 @@ describe('in the foreground', () => {
     act(() => socket.deliverEvent('alerts', OPEN_SOS));
 
     expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  });
+
+  it('should play only the SOS vibration when an announcement arrives with it', async () => {
+    await joinWithAlerts(buildAlert(), buildAlert({ id: 'alert-2', kind: 'announcement' }));
+
+    expect(Vibration.vibrate.mock.calls).toEqual([[[0, 800, 500, 800, 500, 800, 500, 800]]]);
   });
 
   it('should raise no notification', async () => {
@@ -138,6 +145,19 @@ describe('in the background task', () => {
     await device.locationTask.deliverFixes([]);
 
     expect(getNotificationTitles()).toEqual(['SOS from Juno']);
+  });
+
+  it('should notify when the operation ends before the own SOS is sent', async () => {
+    apiMock
+      .onPost('/operations/operation-1/alerts')
+      .reply(409, buildErrorResponse('operation_ended'));
+    useSosOutboxStore
+      .getState()
+      .queueSos({ operationId: 'operation-1', alertId: 'own-sos', fix: null });
+
+    await device.locationTask.deliverFixes([]);
+
+    expect(getNotificationTitles()).toContain('Your SOS was not sent');
   });
 
   it('should deliver the unsent SOS of a previous process', async () => {

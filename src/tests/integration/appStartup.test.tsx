@@ -105,6 +105,20 @@ describe('after a restart', () => {
     expect(getFakeSocket().getSentPayloads('join')).toEqual([{ operationId: 'operation-1' }]);
   });
 
+  it('should stay connected when a screen crashes', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    useSessionStore.getState().startSession('operation-1', 'blue-alpha');
+    const device = createFakeDevice();
+    device.map.MapView = () => {
+      throw new Error('MapView failed to render');
+    };
+
+    render(<App device={device} />);
+    await screen.findByText('Something went wrong');
+
+    expect(getFakeSocket().active).toBe(true);
+  });
+
   it('should send a leave that was not delivered before', async () => {
     useSessionStore.getState().startSession('operation-1', 'blue-alpha');
     useSessionStore.getState().leaveSession();

@@ -135,13 +135,16 @@ describe('in the background', () => {
     expect(getRequests(POSITION_URL)).toEqual([]);
   });
 
-  it.each([
-    [11.9, true],
-    [12, false],
-  ])('should, %d h after the app was last open, have isRunning %s', async (hours, expected) => {
-    await deliverFixAfter(hours * HOUR_MS);
+  it('should keep running until 12 h after the app was last open', async () => {
+    await deliverFixAfter(11.9 * HOUR_MS);
 
-    expect(device.locationTask.isRunning()).toBe(expected);
+    expect(device.locationTask.isRunning()).toBe(true);
+  });
+
+  it('should stop 12 h after the app was last open', async () => {
+    await deliverFixAfter(12 * HOUR_MS);
+
+    expect(device.locationTask.isRunning()).toBe(false);
   });
 
   it('should start again when the app is opened after the 12 h limit', async () => {

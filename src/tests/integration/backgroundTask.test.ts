@@ -10,7 +10,7 @@ import { useProfileStore } from '../../state/profileStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
 import { useSharingLeaseStore } from '../../state/sharingLeaseStore';
-import { apiMock, getRequests } from '../apiMock';
+import { apiMock, getRequestBodies } from '../apiMock';
 import { buildErrorResponse, buildPositionReceipt } from '../factories';
 import { setAppState } from '../platformState';
 import { simulateRestart } from '../storeRegistry';
@@ -39,7 +39,7 @@ async function launchTask(taskBody = { data: { locations: [buildLocation()] } })
 }
 
 function getSentPositions() {
-  return getRequests(POSITION_URL).map((request) => JSON.parse(request.data));
+  return getRequestBodies(POSITION_URL);
 }
 
 beforeEach(() => {
@@ -87,7 +87,7 @@ describe('when the system restarts a process that was sharing', () => {
 
     await launchTask();
 
-    expect(JSON.parse(getRequests('/auth/device')[0].data)).toEqual({ deviceId: 'device-1' });
+    expect(getRequestBodies('/auth/device')[0]).toEqual({ deviceId: 'device-1' });
   });
 
   it('should keep running after a network error', async () => {

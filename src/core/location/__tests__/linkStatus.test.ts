@@ -1,4 +1,4 @@
-import { getLinkStatus, isLinkInterrupted } from '../linkStatus';
+import { areMarkersFrozen, getLinkStatus, isLinkInterrupted } from '../linkStatus';
 
 const LIVE_LINK = {
   connectionStatus: 'joined',
@@ -19,6 +19,17 @@ describe('getLinkStatus', () => {
     ['waitingForGps', { gpsStatus: 'lost', hasFix: false }],
   ])('should return %s for %j', (expectedStatus, changes) => {
     expect(getLinkStatus({ ...LIVE_LINK, ...changes })).toBe(expectedStatus);
+  });
+});
+
+describe('areMarkersFrozen', () => {
+  it.each([
+    ['connecting', true],
+    ['offline', true],
+    ['waitingForGps', false],
+    ['live', false],
+  ])('should map %s to %s', (status, expected) => {
+    expect(areMarkersFrozen(status)).toBe(expected);
   });
 });
 

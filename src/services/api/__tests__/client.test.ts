@@ -1,4 +1,4 @@
-import { apiMock, getRequests } from '../../../tests/apiMock';
+import { apiMock, getRequestBodies } from '../../../tests/apiMock';
 import { buildErrorResponse } from '../../../tests/factories';
 import { createFakeDevice } from '../../../tests/fakeDevice';
 import { createServices } from '../../createServices';
@@ -18,7 +18,7 @@ function acceptOnlyToken(token) {
 }
 
 function getRegisteredDeviceIds() {
-  return getRequests('/auth/device').map((request) => JSON.parse(request.data).deviceId);
+  return getRequestBodies('/auth/device').map(({ deviceId }) => deviceId);
 }
 
 describe('apiClient', () => {

@@ -5,7 +5,7 @@ function measureDelaysMs(randomValue) {
   const retryTimer = createRetryTimer(jest.fn());
   return Array.from({ length: 7 }, () => {
     const startMs = Date.now();
-    retryTimer.schedule();
+    retryTimer.scheduleRetry();
     jest.advanceTimersToNextTimer();
     return Date.now() - startMs;
   });
