@@ -98,7 +98,7 @@ export function FieldMapScreen({
                   icon="keypad"
                   label="Enter grid reference"
                   variant="floating"
-                  onPress={() => onEnterGridReference()}
+                  onPress={onEnterGridReference}
                 />
               )}
               {hitButton}

@@ -98,11 +98,7 @@ export function OperationInfoScreen({
       subtitle={`Commander ${commanderCallsign} · ${activeCount} active`}
       headerAction={
         isCommander && (
-          <IconButton
-            icon="qr-code-outline"
-            label="Invite players"
-            onPress={() => onOpenInvite()}
-          />
+          <IconButton icon="qr-code-outline" label="Invite players" onPress={onOpenInvite} />
         )
       }
       isScrollable={false}

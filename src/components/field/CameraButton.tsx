@@ -19,12 +19,7 @@ export function CameraButton({
 }: CameraButtonProps): JSX.Element {
   if (isFollowing && onShowField) {
     return (
-      <IconButton
-        icon="scan"
-        label="Show whole field"
-        variant="floating"
-        onPress={() => onShowField()}
-      />
+      <IconButton icon="scan" label="Show whole field" variant="floating" onPress={onShowField} />
     );
   }
   return (
@@ -33,7 +28,7 @@ export function CameraButton({
       label="Recenter"
       variant="floating"
       color={isFollowing ? colors.successOnDark : undefined}
-      onPress={() => onRecenter()}
+      onPress={onRecenter}
     />
   );
 }

@@ -65,12 +65,7 @@ interface ToolbarButtonProps {
 
 function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarButtonProps): JSX.Element {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      style={styles.button}
-      onPress={() => onPress()}
-    >
+    <Touchable aria-label={label} disabled={isDisabled} style={styles.button} onPress={onPress}>
       <Icon name={icon} size={24} color={colors.textOnDark} />
       <AppText
         variant="captionStrong"

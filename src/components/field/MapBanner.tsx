@@ -26,7 +26,7 @@ export function MapBanner({ icon, message, onRetry }: MapBannerProps): JSX.Eleme
         {message}
       </AppText>
       {onRetry && (
-        <Touchable style={styles.retry} onPress={() => onRetry()}>
+        <Touchable style={styles.retry} onPress={onRetry}>
           <AppText variant="heading" color={colors.navy} style={styles.retryLabel}>
             Retry
           </AppText>

@@ -54,7 +54,7 @@ export function TargetCard({
         <Touchable
           accessibilityHint="Shows the target on the map"
           style={styles.reading}
-          onPress={() => onShow()}
+          onPress={onShow}
         >
           {ownPosition ? (
             <>
@@ -78,7 +78,7 @@ export function TargetCard({
           icon="flag-outline"
           label="Mark for your force"
           variant="raised"
-          onPress={() => onShare()}
+          onPress={onShare}
         />
         <ActionButton label="Clear" variant="raised" style={styles.button} onPress={onClear} />
       </View>

@@ -15,7 +15,7 @@ export interface PlayerRowProps {
 
 export function PlayerRow({ callsign, status, isActive, onPress }: PlayerRowProps): JSX.Element {
   return (
-    <Touchable aria-label={`${callsign}, ${status}`} style={styles.row} onPress={() => onPress()}>
+    <Touchable aria-label={`${callsign}, ${status}`} style={styles.row} onPress={onPress}>
       <View
         style={[styles.dot, { backgroundColor: isActive ? colors.success : colors.inputBorder }]}
       />

@@ -1,8 +1,6 @@
 /** Shares a new marker. The sheet stays open with its input until the server has stored it. */
 
-import { randomUUID } from 'expo-crypto';
-import isMatch from 'lodash/isMatch';
-import { useRef, type JSX } from 'react';
+import type { JSX } from 'react';
 
 import { NewMarkerSheet } from '../../components/sharedMarker';
 import type { Position } from '../../core/geo';
@@ -10,6 +8,7 @@ import type { SharedMarkerFormValues } from '../../core/sharedMarker';
 import { useCommand } from '../../hooks/useCommand';
 import { useOwnPlayer } from '../../hooks/useLiveOperation';
 import { useOwnFix } from '../../hooks/useOwnFix';
+import { useRequestId } from '../../hooks/useRequestId';
 import type { Operation, SharedMarkerCreate } from '../../services/api/schema.generated';
 import { createSharedMarker } from '../../services/api/sharedMarkers';
 import { isJoinedOperation } from '../../state/sessionStore';
@@ -29,7 +28,7 @@ export function NewMarkerSheetWrapper({
   const ownPlayer = useOwnPlayer();
   const ownFix = useOwnFix();
   const addSharedMarker = useSharedMarkerStore((state) => state.addSharedMarker);
-  const lastRequestRef = useRef<SharedMarkerCreate>(null);
+  const { getRequestId } = useRequestId();
   const { send, isPending } = useCommand<SharedMarkerCreate>(
     async (apiClient, request) => {
       const marker = await createSharedMarker(apiClient, operation.id, request);
@@ -40,11 +39,7 @@ export function NewMarkerSheetWrapper({
   );
 
   const handleShare = (values: SharedMarkerFormValues): void => {
-    // Repeating an unchanged request reuses its id, so a lost response creates no duplicate.
-    if (!lastRequestRef.current || !isMatch(lastRequestRef.current, values)) {
-      lastRequestRef.current = { id: randomUUID(), ...position, ...values };
-    }
-    send(lastRequestRef.current);
+    send({ id: getRequestId(values), ...position, ...values });
   };
 
   return (
