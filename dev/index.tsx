@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { registerBackgroundSharing } from '../src/state/backgroundSharing';
 import { browserDevice } from './browser/browserDevice';
+import { installControls } from './browser/installControls';
 import { PreviewPage } from './browser/PreviewPage';
 
 const MAX_PHONE_SHORT_SIDE = 500;
@@ -13,6 +14,7 @@ const MAX_PHONE_SHORT_SIDE = 500;
 const isPhoneSize = Math.min(window.innerWidth, window.innerHeight) <= MAX_PHONE_SHORT_SIDE;
 
 if (isPhoneSize) {
+  installControls();
   registerBackgroundSharing(browserDevice);
   registerRootComponent(() => <App device={browserDevice} />);
 } else {

@@ -1,12 +1,12 @@
 /** `npm run dev`: the real server on the development database, with simulated players. */
 import {
-  buildServerEnvironment,
   createDatabase,
   getDevelopmentDatabaseName,
   hasDatabase,
   migrateDatabase,
 } from './setup/database';
 import { runDevelopment } from './setup/runDevelopment';
+import { buildServerEnvironment } from './setup/serverEnvironment';
 import { settings } from './setup/settings';
 import { DEMO_OPERATION } from './simulator/demoOperation';
 import { runSimulator } from './simulator/runSimulator';

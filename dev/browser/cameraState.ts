@@ -7,13 +7,6 @@ export interface CameraState {
   visibleText: string | null;
 }
 
-declare global {
-  interface Window {
-    /** Installed by the simulated QR scanner. */
-    updateCameraState(changes: Partial<CameraState>): void;
-  }
-}
-
 export function readCameraState(): CameraState {
   return readStoredObject<CameraState>(CAMERA_STORAGE_KEY, {
     access: 'granted',

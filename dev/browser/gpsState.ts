@@ -13,13 +13,6 @@ export interface GpsState {
   screen: 'on' | 'off';
 }
 
-declare global {
-  interface Window {
-    /** Installed by the simulated location service in the window that runs the app. */
-    updateGpsState(changes: Partial<GpsState>): void;
-  }
-}
-
 export const DEFAULT_GPS_STATE: GpsState = {
   lat: 49.6002,
   lng: 14.1987,
@@ -36,4 +29,8 @@ export function readGpsState(): GpsState {
 
 export function writeGpsState(changes: Partial<GpsState>): void {
   updateStoredObject(GPS_STORAGE_KEY, changes);
+  // On a phone, access changes in the system settings, and the app then returns to the foreground.
+  if ('screen' in changes || 'access' in changes) {
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
 }

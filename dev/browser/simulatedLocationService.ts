@@ -5,20 +5,6 @@ import { readGpsState, writeGpsState } from './gpsState';
 const FIX_INTERVAL_MS = 1_000;
 const HEADING_INTERVAL_MS = 250;
 
-// `AppState` is derived from this property in a browser.
-Object.defineProperty(document, 'visibilityState', {
-  get: () => (readGpsState().screen === 'on' ? 'visible' : 'hidden'),
-});
-writeGpsState({ screen: 'on' });
-
-window.updateGpsState = (changes) => {
-  writeGpsState(changes);
-  // On a phone, access changes in the system settings, and the app then returns to the foreground.
-  if ('screen' in changes || 'access' in changes) {
-    document.dispatchEvent(new Event('visibilitychange'));
-  }
-};
-
 export const simulatedLocationService: LocationService = {
   getAccess: async () => readGpsState().access,
 
@@ -29,7 +15,7 @@ export const simulatedLocationService: LocationService = {
     return readGpsState().access;
   },
 
-  openSettings: async () => window.updateGpsState({ access: 'granted' }),
+  openSettings: async () => writeGpsState({ access: 'granted' }),
 
   getCurrentFix: async () => {
     const fix = measureFix();

@@ -5,19 +5,17 @@ import { NOTIFICATIONS_STORAGE_KEY, readStoredObject, updateStoredObject } from 
 type Notifications = DeviceServices['notifications'];
 
 export interface NotificationState {
-  isPermissionGranted: boolean;
   shownNotifications: Parameters<Notifications['showNotification']>[0][];
 }
 
 export function readNotificationState(): NotificationState {
   return readStoredObject<NotificationState>(NOTIFICATIONS_STORAGE_KEY, {
-    isPermissionGranted: true,
     shownNotifications: [],
   });
 }
 
 export const simulatedNotifications: Notifications = {
-  requestPermission: async () => readNotificationState().isPermissionGranted,
+  requestPermission: async () => true,
 
   showNotification: async (notification) => {
     const shownNotifications = [...readNotificationState().shownNotifications, notification];

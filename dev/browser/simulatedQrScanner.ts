@@ -7,8 +7,6 @@ type QrScanner = DeviceServices['qrScanner'];
 
 const FRAME_INTERVAL_MS = 200;
 
-window.updateCameraState = writeCameraState;
-
 /** Draws no picture. Like a real scanner, it reports the visible code on every frame. */
 function SimulatedScannerView({ onScan, onError }: ComponentProps<QrScanner['ScannerView']>): null {
   const handleFrame = useEffectEvent(() => {

@@ -5,3 +5,8 @@ export class SetupError extends Error {
     this.stack = message;
   }
 }
+
+export function reportFailure(error: Error): void {
+  console.error(error.stack);
+  process.exitCode = 1;
+}

@@ -17,17 +17,6 @@ export function getDevelopmentDatabaseName(): string {
   return decodeURIComponent(databaseName);
 }
 
-/** Returns the environment in which the server, or Alembic, uses the given database. */
-export function buildServerEnvironment(databaseName: string): NodeJS.ProcessEnv {
-  return {
-    LOG_LEVEL: 'warning',
-    ...process.env,
-    DATABASE_URL: buildDatabaseUrl(databaseName),
-    SECRET_KEY: settings.secretKey,
-    CORS_ORIGINS: '["*"]',
-  };
-}
-
 export async function hasDatabase(databaseName: string): Promise<boolean> {
   const result = await runQuery('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   return result.rowCount === 1;
@@ -49,11 +38,11 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 export function migrateDatabase(databaseName: string): void {
   runCommand('uv', ['run', 'alembic', 'upgrade', 'head'], {
     cwd: SERVER_DIRECTORY,
-    env: buildServerEnvironment(databaseName),
+    env: { ...process.env, DATABASE_URL: buildDatabaseUrl(databaseName) },
   });
 }
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(settings.databaseUrl);
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -3,6 +3,7 @@ import concurrently, { type ConcurrentlyResult } from 'concurrently';
 
 import { requireFreePort, requireUv, waitForUrl } from './prerequisites';
 import { PROJECT_DIRECTORY, SERVER_DIRECTORY, settings } from './settings';
+import { reportFailure } from './SetupError';
 
 export interface DevelopmentServer {
   /** The program and arguments for `uv run`. */
@@ -19,10 +20,7 @@ const API_URL = `http://127.0.0.1:${settings.apiPort}`;
 const PREVIEW_URL = `http://localhost:${settings.previewPort}`;
 
 export function runDevelopment(server: DevelopmentServer): void {
-  startDevelopment(server).catch((error: Error) => {
-    console.error(error.stack);
-    process.exitCode = 1;
-  });
+  startDevelopment(server).catch(reportFailure);
 }
 
 async function startDevelopment(server: DevelopmentServer): Promise<void> {

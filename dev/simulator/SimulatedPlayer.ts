@@ -5,8 +5,10 @@ import { io, type Socket } from 'socket.io-client';
 
 import type {
   DeviceCredentials,
+  ErrorResponse,
   Operation,
   OperationPage,
+  OperationSnapshot,
   OperationSummary,
   Player,
   PlayerCreate,
@@ -20,12 +22,12 @@ import {
   type UnitPath,
 } from './operationPlan';
 
-const HEARTBEAT_INTERVAL_MS = 5_000;
+const PUBLISH_INTERVAL_MS = 5_000;
 
 export class SimulatedPlayer {
   private socket: Socket | null = null;
   private position: PositionReport | null = null;
-  private heartbeatTimer: NodeJS.Timeout | undefined;
+  private publishTimer: NodeJS.Timeout | undefined;
 
   private constructor(
     readonly callsign: string,
@@ -93,7 +95,7 @@ export class SimulatedPlayer {
 
   /** Stops publishing without leaving, as a closed app does. */
   closeSocket(): void {
-    clearTimeout(this.heartbeatTimer);
+    clearTimeout(this.publishTimer);
     this.socket?.disconnect();
   }
 
@@ -109,19 +111,23 @@ export class SimulatedPlayer {
     return new Promise((resolve, reject) => {
       socket.on('connect_error', reject);
       socket.on('connect', () => {
-        socket.emit('join', { operationId }, () => {
-          this.publishPosition();
-          resolve();
+        socket.emit('join', { operationId }, (response: OperationSnapshot | ErrorResponse) => {
+          if ('code' in response) {
+            reject(new Error(`join of "${this.callsign}" was refused with ${response.code}`));
+          } else {
+            this.publishPosition();
+            resolve();
+          }
         });
       });
     });
   }
 
   private publishPosition(): void {
-    clearTimeout(this.heartbeatTimer);
+    clearTimeout(this.publishTimer);
     if (this.position !== null && this.socket?.connected) {
       this.socket.emit('pos', this.position);
-      this.heartbeatTimer = setTimeout(() => this.publishPosition(), HEARTBEAT_INTERVAL_MS);
+      this.publishTimer = setTimeout(() => this.publishPosition(), PUBLISH_INTERVAL_MS);
     }
   }
 }

@@ -17,26 +17,32 @@ from . import realtime, store
 FIXTURE_DIRECTORY = Path(__file__).parent.parent / "fixtures"
 TRACKS = json.loads((FIXTURE_DIRECTORY / "tracks.json").read_text())
 FIELD_MAP = json.loads((FIXTURE_DIRECTORY / "site.json").read_text())["maps"][0]
+DEMO = json.loads((FIXTURE_DIRECTORY.parent / "simulator/demoOperation.json").read_text())
 
-COLOR_BY_FORCE_NAME = {"BLUE FORCE": "#1D63D8", "RED FORCE": "#CF2E2E"}
 SALT = "0" * 32
 PASSWORD_HASH = "0" * 64
 
 
+def build_unit(unit: dict[str, str]) -> UnitCreate:
+    if "password" in unit:
+        return UnitCreate(name=unit["name"], salt=SALT, password_hash=PASSWORD_HASH)
+    return UnitCreate(name=unit["name"])
+
+
 def add_demo_operation() -> store.StoredOperation:
-    units = [
-        UnitCreate(name="Alpha"),
-        UnitCreate(name="Beta", salt=SALT, password_hash=PASSWORD_HASH),
-    ]
     request = OperationCreate(
         id=uuid4(),
-        name="Pine Ridge",
+        name=DEMO["name"],
         commander_callsign=TRACKS["players"][0]["callsign"],
         salt=SALT,
         password_hash=PASSWORD_HASH,
         forces=[
-            ForceCreate(name=name, color=color, units=units)
-            for name, color in COLOR_BY_FORCE_NAME.items()
+            ForceCreate(
+                name=force["name"],
+                color=force["color"],
+                units=list(map(build_unit, force["units"])),
+            )
+            for force in DEMO["forces"]
         ],
     )
     stored = store.add_operation(uuid4(), request)

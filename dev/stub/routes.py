@@ -17,7 +17,7 @@ from app.schemas.operations import (
     OperationSummary,
 )
 from app.schemas.overlays import Overlay, OverlayImage, OverlayUpdate
-from app.schemas.players import Player, PlayerCreate
+from app.schemas.players import Player, PlayerCreate, PositionReceipt, PositionReport
 from app.schemas.unlocks import UnlockCreate, UnlockList
 
 from . import realtime, store
@@ -73,6 +73,12 @@ async def join_operation(stored: Stored, body: PlayerCreate, uid: Uid) -> Player
     player = stored.add_player(uid, body)
     await realtime.emit_membership_change(stored)
     return player
+
+
+@router.put("/operations/{operation_id}/players/me/position")
+async def report_position(stored: Stored, body: PositionReport, uid: Uid) -> PositionReceipt:
+    await realtime.move_player(stored.operation.id, stored.player_by_uid[uid], body)
+    return PositionReceipt(alerts=[], server_time=datetime.now(UTC))
 
 
 @router.post("/operations/{operation_id}/unlocks")

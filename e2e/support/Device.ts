@@ -33,7 +33,6 @@ export interface LaunchOptions {
   isBackgroundSharingEnabled?: boolean | null;
   gps?: Partial<GpsState>;
   camera?: Partial<CameraState>;
-  canNotify?: boolean;
   /** The deep link that launches the app. */
   initialLink?: string;
   config?: Partial<AppConfig>;
@@ -46,7 +45,6 @@ export async function launchDevice(
     isBackgroundSharingEnabled = false,
     gps = {},
     camera = {},
-    canNotify = true,
     initialLink = '',
     config = {},
   }: LaunchOptions
@@ -65,7 +63,8 @@ export async function launchDevice(
       [CONFIG_STORAGE_KEY]: config,
       [GPS_STORAGE_KEY]: gps,
       [CAMERA_STORAGE_KEY]: camera,
-      [NOTIFICATIONS_STORAGE_KEY]: { isPermissionGranted: canNotify, shownNotifications: [] },
+      [NOTIFICATIONS_STORAGE_KEY]: { shownNotifications: [] },
+      // Format version 1, which every release of the app has to open.
       'squadgrid.settings': {
         version: 1,
         state: { isBackgroundSharingEnabled, isKeepAwakeEnabled: false },

@@ -4,8 +4,9 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import type { QueryResultRow } from 'pg';
 
-import { buildServerEnvironment, runQuery } from '../../dev/setup/database';
+import { runQuery } from '../../dev/setup/database';
 import { waitForUrl } from '../../dev/setup/prerequisites';
+import { buildServerEnvironment } from '../../dev/setup/serverEnvironment';
 import { SERVER_DIRECTORY } from '../../dev/setup/settings';
 
 // The system can hand an ephemeral port to another process before the server has bound it.
@@ -38,6 +39,9 @@ export class TestServer {
       ...buildServerEnvironment(databaseName),
       HOST: '127.0.0.1',
       PORT: String(await getPort({ port: WORKER_PORT })),
+      // Empty values override those in the developer's `.env`.
+      SENTRY_DSN: '',
+      REDIS_URL: '',
       ...serverSettings,
     });
   }
@@ -55,8 +59,9 @@ export class TestServer {
     return this.childProcess.pid!;
   }
 
+  /** Kills the server, so a test that restarts it also proves recovery from a crash. */
   async stopProcess(): Promise<void> {
-    this.childProcess?.kill();
+    this.childProcess?.kill('SIGKILL');
     await this.exitPromise;
   }
 
