@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { normalizeName } from '../core/operation';
+import { getApiError, getErrorMessage } from '../services/api/errors';
 import { listOperations } from '../services/api/operations';
 import type { OperationSummary } from '../services/api/schema.generated';
 import { operationKeys } from '../state/queryKeys';
@@ -22,6 +23,8 @@ export interface OperationList {
   isLoading: boolean;
   /** True from a failed request until the next successful one. */
   isOffline: boolean;
+  /** Set if the server itself refused the failed request. */
+  serverErrorMessage?: string;
   /** True only during `refresh`, not during a background refetch. */
   isRefreshing: boolean;
   isLoadingMore: boolean;
@@ -49,6 +52,7 @@ export function useOperationList(searchText: string): OperationList {
   const pages = query.data?.pages ?? [];
   // A refetch resets `isError` while there is no data, so the timestamps are compared instead.
   const isOffline = query.failureCount > 0 || query.errorUpdatedAt > query.dataUpdatedAt;
+  const error = query.failureReason ?? query.error;
 
   return {
     operations: pages.flatMap((page) => page.items),
@@ -56,6 +60,7 @@ export function useOperationList(searchText: string): OperationList {
     appliedSearch: pages[0]?.search ?? search,
     isLoading: query.isPending && !isOffline,
     isOffline,
+    serverErrorMessage: getApiError(error) ? getErrorMessage(error) : undefined,
     isRefreshing,
     isLoadingMore: query.isFetchingNextPage,
     refresh: () => {

@@ -8,7 +8,7 @@ import { useOperationList } from '../../hooks/useOperationList';
 import { useServerNow } from '../../hooks/useServerNow';
 import { advanceTime } from '../advanceTime';
 import { apiMock, getRequests } from '../apiMock';
-import { buildOperationPage, buildOperationSummary } from '../factories';
+import { buildErrorResponse, buildOperationPage, buildOperationSummary } from '../factories';
 import { setNetworkConnected } from '../platformState';
 import { renderHookWithServices } from '../renderWithServices';
 
@@ -114,6 +114,16 @@ describe('the operation list', () => {
     const { result } = await renderLobby();
 
     expect(result.current).toMatchObject({ isOffline: true, isLoading: false });
+  });
+
+  it('should explain a refusal by the server', async () => {
+    apiMock.onGet('/operations').reply(503, buildErrorResponse('service_unavailable'));
+
+    const { result } = await renderLobby();
+
+    expect(result.current.serverErrorMessage).toBe(
+      'The server is unavailable right now. Try again in a moment.'
+    );
   });
 
   it('should stay online when only NetInfo reports no network', async () => {
