@@ -20,7 +20,7 @@ test('announcement', async ({ openCommanderDevice, simulator }) => {
   await page.getByRole('button', { name: 'Cease fire' }).click();
   await sendButton.click();
   await captureScreen(page, 'announcement/sending');
-  await expect(page.getByText('Not sent.')).toBeVisible();
+  await expect(page.getByText('It may not have been sent.')).toBeVisible();
   await captureScreen(page, 'announcement/send-failed');
 
   await setOffline(false);

@@ -21,7 +21,7 @@ test('Invite, and a link opened during a game', async ({ openCommanderDevice, si
   for (const [link, title, name] of [
     [blueLink, "You're already in", 'invite/link-already-joined'],
     [redLink, 'Join RED FORCE in Pine Ridge?', 'invite/link-leave-first'],
-    [replacedLink, 'This invite was replaced', 'invite/link-replaced'],
+    [replacedLink, "This invite doesn't work", 'invite/link-replaced'],
   ]) {
     await commander.openLink(link);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();

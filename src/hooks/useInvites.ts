@@ -9,13 +9,8 @@ import {
 
 import { listInvites, lookUpInvite, replaceInvite } from '../services/api/invites';
 import type { Invite, InviteDetails } from '../services/api/schema.generated';
-import { operationKeys } from '../state/queryKeys';
+import { inviteKeys, operationKeys } from '../state/queryKeys';
 import { useServices } from '../state/ServicesContext';
-
-const inviteKeys = {
-  list: (operationId: string) => ['invites', 'list', operationId] as const,
-  lookup: (token: string) => ['invites', 'lookup', token] as const,
-};
 
 export function useInvites(operationId: string): UseQueryResult<Invite[]> {
   const { apiClient } = useServices();

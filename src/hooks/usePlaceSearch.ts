@@ -6,6 +6,7 @@ import { useDeferredValue } from 'react';
 import { searchPlaces, type Place } from '../core/gazetteer';
 import { parseCoordinates, type Position } from '../core/geo';
 import { loadGazetteer } from '../services/gazetteer/loadGazetteer';
+import { GAZETTEER_KEY } from '../state/queryKeys';
 
 export type PlaceSearchResult =
   | { kind: 'idle' }
@@ -16,7 +17,7 @@ export type PlaceSearchResult =
 export function usePlaceSearch(text: string): PlaceSearchResult {
   const query = useDeferredValue(text.trim());
   const { data: gazetteer } = useQuery({
-    queryKey: ['gazetteer'],
+    queryKey: GAZETTEER_KEY,
     queryFn: loadGazetteer,
     staleTime: 'static',
     throwOnError: true,

@@ -2,8 +2,9 @@
 
 import type { JSX } from 'react';
 
-import { ActionButton, ScreenLayout, StateMessage } from '../components/common';
+import { ActionButton, LoadErrorLayout, ScreenLayout, StateMessage } from '../components/common';
 import { JoinSkeleton, RefusalMessage } from '../components/join';
+import { describeLeave, type SosStatus } from '../core/leave';
 import type { JoinRefusal } from '../core/operation';
 
 export type InviteStatus =
@@ -16,6 +17,7 @@ export interface AcceptInviteScreenProps {
   status: InviteStatus;
   /** Undefined outside an operation, and until it has loaded. */
   currentOperationName: string | undefined;
+  sosStatus: SosStatus | undefined;
   onRetry: () => void;
   onLeave: () => void;
   onBack: () => void;
@@ -24,6 +26,7 @@ export interface AcceptInviteScreenProps {
 export function AcceptInviteScreen({
   status,
   currentOperationName,
+  sosStatus,
   onRetry,
   onLeave,
   onBack,
@@ -40,18 +43,12 @@ export function AcceptInviteScreen({
       );
     case 'loadFailed':
       return (
-        <ScreenLayout
+        <LoadErrorLayout
           {...headerProps}
-          footer={<ActionButton label="Retry" icon="refresh" onPress={onRetry} />}
-        >
-          <StateMessage
-            isCentered
-            icon="cloud-offline-outline"
-            tone="warning"
-            title="Couldn't check the invite"
-            message={status.message}
-          />
-        </ScreenLayout>
+          errorTitle="Couldn't check the invite"
+          errorMessage={status.message}
+          onRetry={onRetry}
+        />
       );
     case 'refused':
       return (
@@ -86,7 +83,7 @@ export function AcceptInviteScreen({
             isCentered
             icon="swap-horizontal"
             title={`Join ${status.forceName} in ${status.operationName}?`}
-            message={`You first leave ${currentOperationName ?? 'your current operation'}. Your unlocked subgroups and target will be cleared.`}
+            message={`You first leave ${currentOperationName ?? 'your current operation'}. ${describeLeave(sosStatus)}`}
           />
         </ScreenLayout>
       );

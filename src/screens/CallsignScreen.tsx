@@ -2,7 +2,7 @@
 
 import type { JSX } from 'react';
 
-import { HeroLayout } from '../components/brand';
+import { BrandLayout } from '../components/brand';
 import { ActionButton } from '../components/common';
 import { CallsignField } from '../components/profile';
 import { useCallsignForm } from '../hooks/useCallsignForm';
@@ -14,9 +14,9 @@ export interface CallsignScreenProps {
 export function CallsignScreen({ onSave }: CallsignScreenProps): JSX.Element {
   const form = useCallsignForm('', onSave);
   return (
-    <HeroLayout title="Choose your callsign">
+    <BrandLayout title="Choose your callsign">
       <CallsignField form={form} />
       <ActionButton label="Save" onPress={form.submitForm} />
-    </HeroLayout>
+    </BrandLayout>
   );
 }

@@ -3,7 +3,7 @@
 import type { JSX } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { HeroLayout } from '../components/brand';
+import { BrandLayout } from '../components/brand';
 import { AppText, StateMessage } from '../components/common';
 import { colors, radius, spacing } from '../styles';
 
@@ -25,7 +25,7 @@ export function ConfigurationErrorScreen({
 }: ConfigurationErrorScreenProps): JSX.Element {
   const { icon, title, variableName } = CONTENT_BY_SETTING[missingSetting];
   return (
-    <HeroLayout>
+    <BrandLayout>
       <StateMessage
         icon={icon}
         tone="warning"
@@ -38,7 +38,7 @@ export function ConfigurationErrorScreen({
           </AppText>
         </View>
       </StateMessage>
-    </HeroLayout>
+    </BrandLayout>
   );
 }
 

@@ -2,7 +2,7 @@
 
 import type { JSX } from 'react';
 
-import { HeroLayout } from '../components/brand';
+import { BrandLayout } from '../components/brand';
 import { ActionButton, StateMessage } from '../components/common';
 
 export interface CrashScreenProps {
@@ -11,7 +11,7 @@ export interface CrashScreenProps {
 
 export function CrashScreen({ onRestart }: CrashScreenProps): JSX.Element {
   return (
-    <HeroLayout>
+    <BrandLayout>
       <StateMessage
         icon="warning-outline"
         tone="danger"
@@ -20,6 +20,6 @@ export function CrashScreen({ onRestart }: CrashScreenProps): JSX.Element {
       >
         <ActionButton label="Restart" icon="refresh" onPress={onRestart} />
       </StateMessage>
-    </HeroLayout>
+    </BrandLayout>
   );
 }

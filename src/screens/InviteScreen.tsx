@@ -5,9 +5,9 @@ import { useState, type JSX } from 'react';
 import {
   ActionButton,
   ConfirmDialog,
+  LoadErrorLayout,
   Notice,
   ScreenLayout,
-  StateMessage,
 } from '../components/common';
 import { SegmentedTabs } from '../components/form';
 import { InviteCard } from '../components/invite';
@@ -50,18 +50,12 @@ export function InviteScreen({
 
   if (isLoading && loadError !== undefined) {
     return (
-      <ScreenLayout
+      <LoadErrorLayout
         {...headerProps}
-        footer={<ActionButton label="Retry" icon="refresh" onPress={onRetryLoad} />}
-      >
-        <StateMessage
-          isCentered
-          icon="cloud-offline-outline"
-          tone="warning"
-          title="Couldn't load the invites"
-          message={loadError}
-        />
-      </ScreenLayout>
+        errorTitle="Couldn't load the invites"
+        errorMessage={loadError}
+        onRetry={onRetryLoad}
+      />
     );
   }
 

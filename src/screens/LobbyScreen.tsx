@@ -17,6 +17,7 @@ import type { LocationAccess } from '../core/location';
 import type { ExitNotice } from '../state/sessionStore';
 
 export interface LobbyScreenProps extends LobbyHeaderProps, OperationListProps {
+  serverErrorMessage?: string;
   exitNotice: ExitNotice | null;
   locationAccess: LocationAccess | null;
   onDismissExitNotice: () => void;
@@ -29,6 +30,7 @@ export interface LobbyScreenProps extends LobbyHeaderProps, OperationListProps {
 export function LobbyScreen({
   callsign,
   search,
+  serverErrorMessage,
   exitNotice,
   locationAccess,
   onSearchChange,
@@ -52,7 +54,13 @@ export function LobbyScreen({
           onOpenSettings={onOpenSettings}
           onScanInvite={onScanInvite}
         />
-        {isOffline && <OfflineBanner isRetrying={isRefreshing} onRetry={onRefresh} />}
+        {isOffline && (
+          <OfflineBanner
+            serverErrorMessage={serverErrorMessage}
+            isRetrying={isRefreshing}
+            onRetry={onRefresh}
+          />
+        )}
         {exitNotice && <ExitNoticeCard notice={exitNotice} onDismiss={onDismissExitNotice} />}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <OperationList {...listProps} />

@@ -86,7 +86,8 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: 'exit-outline',
         title: 'When you leave',
-        description: 'At once, or when your phone reconnects if you leave with no signal.',
+        description:
+          'At once. If you leave with no signal, the next time Squadgrid is open with signal, or after an hour.',
       },
       {
         icon: 'time-outline',

@@ -3,11 +3,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { ANNOUNCEMENT_LENGTH, announcementSchema } from '../../core/announcement';
-import { spacing } from '../../styles';
-import { ActionButton, BottomSheet } from '../common';
+import { ActionButton, BottomSheet, ButtonRow } from '../common';
 import { FormField } from '../form';
 
 const PRESETS = [
@@ -44,17 +42,16 @@ export function AnnouncementSheet({
       title="Announce to everyone"
       onDismiss={isSending ? undefined : onClose}
     >
-      <View style={styles.buttons}>
+      <ButtonRow>
         {PRESETS.map((preset) => (
           <ActionButton
             key={preset.label}
             {...preset}
             isDisabled={isSending}
-            style={styles.button}
             onPress={() => setValue('message', preset.label, { shouldValidate: true })}
           />
         ))}
-      </View>
+      </ButtonRow>
       <FormField
         control={control}
         name="message"
@@ -66,27 +63,15 @@ export function AnnouncementSheet({
         readOnly={isSending}
         returnKeyType="done"
       />
-      <View style={styles.buttons}>
-        <ActionButton
-          label="Close"
-          variant="secondary"
-          isDisabled={isSending}
-          style={styles.button}
-          onPress={onClose}
-        />
+      <ButtonRow>
+        <ActionButton label="Close" variant="secondary" isDisabled={isSending} onPress={onClose} />
         <ActionButton
           label="Send"
           icon="megaphone-outline"
           isBusy={isSending}
-          style={styles.button}
           onPress={submitForm}
         />
-      </View>
+      </ButtonRow>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-/** The logo with the product name: `inline` for a header, `stacked` with the tagline for a hero. */
+/** The logo with the product name: `inline` for a header, `stacked` with the tagline for a full screen. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,3 +1,3 @@
+export { BrandLayout, type BrandLayoutProps } from './BrandLayout';
 export { BrandMark, type BrandMarkProps } from './BrandMark';
 export { GridBackdrop } from './GridBackdrop';
-export { HeroLayout, type HeroLayoutProps } from './HeroLayout';

@@ -44,7 +44,7 @@ export function ActionButton({
       aria-label={ariaLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: border },

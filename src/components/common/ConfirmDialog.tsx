@@ -1,10 +1,11 @@
 /** Asks before an action; the `danger` tone marks one that cannot be undone. */
 
 import type { JSX } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { colors, radius, spacing } from '../../styles';
+import { colors, radius } from '../../styles';
 import { ActionButton } from './ActionButton';
+import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { ModalLayer } from './ModalLayer';
 import { StateMessage } from './StateMessage';
@@ -36,21 +37,15 @@ export function ConfirmDialog({
     <ModalLayer isVisible={isVisible} justifyContent="center" onDismiss={onCancel}>
       <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
         <StateMessage tone={tone} {...messageProps}>
-          <View style={styles.buttons}>
-            <ActionButton
-              label={cancelLabel}
-              variant="secondary"
-              style={styles.button}
-              onPress={onCancel}
-            />
+          <ButtonRow>
+            <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
             <ActionButton
               label={confirmLabel}
               variant={tone === 'danger' ? 'danger' : 'primary'}
               isBusy={isBusy}
-              style={styles.button}
               onPress={onConfirm}
             />
-          </View>
+          </ButtonRow>
         </StateMessage>
       </ScrollView>
     </ModalLayer>
@@ -66,6 +61,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { padding: 20 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

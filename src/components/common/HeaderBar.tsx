@@ -20,7 +20,7 @@ export function HeaderBar({ title, subtitle, onBack, headerAction }: HeaderBarPr
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
-      <IconButton icon="chevron-back" label="Back" onPress={() => onBack()} />
+      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
           {title}

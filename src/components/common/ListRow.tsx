@@ -42,7 +42,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       {content}
       {!trailing && <Icon name="chevron-forward" size={20} color={colors.textSecondary} />}
     </Touchable>

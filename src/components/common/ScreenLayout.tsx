@@ -10,8 +10,6 @@ import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 
 export interface ScreenLayoutProps extends HeaderBarProps {
   children: ReactNode;
-  /** Pinned below the header. */
-  banner?: ReactNode;
   footer?: ReactNode;
   /** False when `children` is a virtualized list, which scrolls itself. */
   isScrollable?: boolean;
@@ -20,7 +18,6 @@ export interface ScreenLayoutProps extends HeaderBarProps {
 
 export function ScreenLayout({
   children,
-  banner,
   footer,
   isScrollable = true,
   scrollRef,
@@ -32,7 +29,6 @@ export function ScreenLayout({
     // Android is edge-to-edge and does not resize the window, so it needs `padding` as iOS does.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <HeaderBar {...headerProps} />
-      {banner}
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}

@@ -28,7 +28,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   error,
-  isInvalid = error !== undefined,
+  isInvalid = false,
   counter,
   trailing,
   multiline,
@@ -38,6 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): JSX.Element {
   const [isFocused, setIsFocused] = useState(false);
+  const hasErrorBorder = isInvalid || error !== undefined;
   return (
     <View style={styles.field}>
       {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
@@ -46,7 +47,7 @@ export function TextField({
           styles.box,
           !multiline && styles.row,
           isFocused && styles.focused,
-          isInvalid && styles.invalid,
+          hasErrorBorder && styles.invalid,
         ]}
       >
         <TextInput

@@ -1,6 +1,6 @@
 /** Draws toasts of the types `info`, `notice` and `error`; `props.onRetry` adds a Retry button. */
 
-import type { JSX } from 'react';
+import { useEffect, useEffectEvent, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -38,11 +38,20 @@ function renderToast(
   );
 }
 
+/** A notice can be the reason why a sheet closes, so it moves from that sheet's host to the next. */
+function NoticeToast(params: ToastParams): JSX.Element | null {
+  const showOnNextHost = useEffectEvent(() => {
+    const { isVisible, type, text1, visibilityTime } = params;
+    if (isVisible) Toast.show({ type, text1, visibilityTime });
+  });
+  useEffect(() => () => showOnNextHost(), []);
+  return renderToast({ name: 'information-circle', color: colors.textOnDark }, params);
+}
+
 const TOAST_CONFIG = {
   info: (params: ToastParams) =>
     renderToast({ name: 'checkmark-circle', color: colors.successOnDark }, params),
-  notice: (params: ToastParams) =>
-    renderToast({ name: 'information-circle', color: colors.textOnDark }, params),
+  notice: (params: ToastParams) => <NoticeToast {...params} />,
   error: (params: ToastParams) =>
     renderToast({ name: 'alert-circle', color: colors.target }, params),
 };

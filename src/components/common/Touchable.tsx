@@ -11,16 +11,24 @@ import {
 
 import { opacity } from '../../styles';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Called without the press event. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): JSX.Element {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): JSX.Element {
   return (
     <Pressable
       role="button"
       disabled={disabled}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      onPress={() => onPress?.()}
       {...pressableProps}
     />
   );

@@ -12,6 +12,7 @@ export { HeaderBar, type HeaderBarProps } from './HeaderBar';
 export { Icon, type IconProps, type IconName } from './Icon';
 export { IconButton, type IconButtonProps } from './IconButton';
 export { ListRow, type ListRowProps } from './ListRow';
+export { LoadErrorLayout, type LoadErrorLayoutProps } from './LoadErrorLayout';
 export { Notice, type NoticeProps } from './Notice';
 export { PasswordField } from './PasswordField';
 export { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';

@@ -34,7 +34,7 @@ export function LobbyHeader({
         <Touchable
           aria-label={`Settings, callsign ${callsign}`}
           style={styles.settingsButton}
-          onPress={() => onOpenSettings()}
+          onPress={onOpenSettings}
         >
           <AppText
             variant="bodyStrong"
@@ -61,7 +61,7 @@ export function LobbyHeader({
           label="Scan invite code"
           color={colors.textOnDark}
           style={styles.scanButton}
-          onPress={() => onScanInvite()}
+          onPress={onScanInvite}
         />
       </View>
     </View>

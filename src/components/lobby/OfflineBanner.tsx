@@ -1,4 +1,4 @@
-/** A full-width strip that says the server is unreachable and offers Retry. */
+/** A full-width strip that says why the list cannot load and offers Retry. */
 
 import type { JSX } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -7,11 +7,17 @@ import { colors, spacing, touchTarget } from '../../styles';
 import { AppText, Icon, Touchable } from '../common';
 
 export interface OfflineBannerProps {
+  /** Set when the server answered with an error, in which case the phone is not offline. */
+  serverErrorMessage?: string;
   isRetrying: boolean;
   onRetry: () => void;
 }
 
-export function OfflineBanner({ isRetrying, onRetry }: OfflineBannerProps): JSX.Element {
+export function OfflineBanner({
+  serverErrorMessage,
+  isRetrying,
+  onRetry,
+}: OfflineBannerProps): JSX.Element {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" color={colors.warningText} />
@@ -22,14 +28,14 @@ export function OfflineBanner({ isRetrying, onRetry }: OfflineBannerProps): JSX.
         color={colors.warningText}
         style={styles.message}
       >
-        You're offline
+        {serverErrorMessage ?? "You're offline"}
       </AppText>
       <Touchable
         aria-label="Retry"
         aria-busy={isRetrying}
         disabled={isRetrying}
         style={styles.retryButton}
-        onPress={() => onRetry()}
+        onPress={onRetry}
       >
         {isRetrying ? (
           <ActivityIndicator color={colors.warningText} />
@@ -51,7 +57,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     backgroundColor: colors.warningTint,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
   retryButton: {
     minHeight: touchTarget.standard,
     justifyContent: 'center',

@@ -16,7 +16,7 @@ export interface OperationListProps {
   /** The search that produced `operations`; empty when the list is not filtered. */
   appliedSearch: string;
   /** Epoch milliseconds on the server's clock. */
-  serverNow: number;
+  nowMs: number;
   isLoading: boolean;
   isLoadingMore: boolean;
   isRefreshing: boolean;
@@ -30,7 +30,7 @@ export function OperationList({
   operations,
   totalCount,
   appliedSearch,
-  serverNow,
+  nowMs,
   isLoading,
   isLoadingMore,
   isRefreshing,
@@ -48,7 +48,7 @@ export function OperationList({
       renderItem={({ item }) => (
         <OperationRow
           operation={item}
-          serverNow={serverNow}
+          nowMs={nowMs}
           isDisabled={isOffline}
           onSelect={onSelectOperation}
         />

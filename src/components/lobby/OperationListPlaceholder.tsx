@@ -22,7 +22,7 @@ export function OperationListPlaceholder({
         isCentered
         icon="cloud-offline-outline"
         title="Can't load operations"
-        message="Check your signal. The list comes back as soon as you are connected."
+        message="The list comes back as soon as the server answers."
       />
     );
   }

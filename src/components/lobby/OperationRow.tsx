@@ -40,19 +40,19 @@ function Detail({ icon, text }: { icon: IconName; text: string }): JSX.Element {
 export interface OperationRowProps {
   operation: OperationSummary;
   /** Epoch milliseconds on the server's clock. */
-  serverNow: number;
+  nowMs: number;
   isDisabled: boolean;
   onSelect: (operationId: string) => void;
 }
 
 export function OperationRow({
   operation,
-  serverNow,
+  nowMs,
   isDisabled,
   onSelect,
 }: OperationRowProps): JSX.Element {
-  const age = formatAge(operation.createdAt, serverNow);
-  const gameDay = operation.gameDay && formatGameDay(operation.gameDay.date, serverNow);
+  const age = formatAge(operation.createdAt, nowMs);
+  const gameDay = operation.gameDay && formatGameDay(operation.gameDay.date, nowMs);
   return (
     <Touchable
       aria-label={describeOperation(operation, age, gameDay)}

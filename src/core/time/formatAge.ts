@@ -3,11 +3,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 /**
- * Formats how long before `now` the `timestamp` was. Both are ISO 8601 strings or epoch
- * milliseconds on the server's clock. A `timestamp` after `now` reads "just now".
+ * Formats how long before `nowMs` the `timestamp` (ISO 8601 or epoch milliseconds) was, both on
+ * the server's clock. A `timestamp` after `nowMs` reads "just now".
  */
-export function formatAge(timestamp: string | number, now: string | number): string {
-  const ageMinutes = differenceInMinutes(now, timestamp);
+export function formatAge(timestamp: string | number, nowMs: number): string {
+  const ageMinutes = differenceInMinutes(nowMs, timestamp);
   if (ageMinutes < 1) {
     return 'just now';
   }

@@ -6,6 +6,7 @@ import { getJoinRefusal } from '../../core/operation';
 import { useInviteDetails } from '../../hooks/useInvites';
 import { useLeaveOperation } from '../../hooks/useLeaveOperation';
 import { useLiveOperation } from '../../hooks/useLiveOperation';
+import { useOwnSos } from '../../hooks/useOwnSos';
 import { AcceptInviteScreen, type InviteStatus } from '../../screens/AcceptInviteScreen';
 import { getErrorMessage } from '../../services/api/errors';
 import { getErrorRefusal } from '../../services/api/joinRefusal';
@@ -43,6 +44,7 @@ export function AcceptInviteWrapper({
   const { data: details, error, refetch } = useInviteDetails(token);
   const currentOperationId = useSessionStore((state) => state.session?.operationId);
   const currentOperation = useLiveOperation();
+  const { ownSos } = useOwnSos();
   const leaveOperation = useLeaveOperation();
   const setPendingToken = usePendingInviteStore((state) => state.setToken);
 
@@ -69,6 +71,7 @@ export function AcceptInviteWrapper({
     <AcceptInviteScreen
       status={getStatus()}
       currentOperationName={currentOperation?.name}
+      sosStatus={ownSos?.status}
       onRetry={() => void refetch()}
       onLeave={handleLeave}
       onBack={navigation.goBack}

@@ -37,20 +37,20 @@ function OperationInvites({ operation, onBack }: OperationInvitesProps): JSX.Ele
   const invite = invites?.find(({ forceId }) => forceId === force.id);
   const link = invite && buildInviteLink(apiClient.getUri(), invite.token);
 
-  function handleShare(): void {
+  const handleShare = (): void => {
     device
       .shareText(`Join ${force.name} in ${operation.name} on Squadgrid: ${link}`)
       .catch(() => showFailure("Couldn't share the link.", handleShare));
-  }
+  };
 
-  function handleReplace(): void {
+  const handleReplace = (): void => {
     if (!invite) return;
     hideFailure();
     replaceInvite(invite, {
       onSuccess: () => showInfoToast(`${force.name} has a new code`),
       onError: (error) => showFailure(getErrorMessage(error), handleReplace),
     });
-  }
+  };
 
   return (
     <InviteScreen

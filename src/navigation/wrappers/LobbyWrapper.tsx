@@ -14,7 +14,7 @@ import type { RouteProps } from '../types';
 export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
   const [search, setSearch] = useState('');
   const { refresh, loadMore, ...listState } = useOperationList(search);
-  const serverNow = useServerNow();
+  const nowMs = useServerNow();
   const location = useLocationAccess();
   const callsign = useProfileStore((profile) => profile.callsign ?? '');
   const exitNotice = useSessionStore((state) => state.exitNotice);
@@ -26,7 +26,7 @@ export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
       {...listState}
       callsign={callsign}
       search={search}
-      serverNow={serverNow}
+      nowMs={nowMs}
       exitNotice={exitNotice}
       locationAccess={location.access}
       onSearchChange={setSearch}

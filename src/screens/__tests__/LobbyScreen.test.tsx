@@ -12,7 +12,7 @@ function renderScreen(overrides: Partial<LobbyScreenProps> = {}) {
     appliedSearch: '',
     operations: [buildOperationSummary()],
     totalCount: 1,
-    serverNow: Date.parse(SERVER_TIME),
+    nowMs: Date.parse(SERVER_TIME),
     isLoading: false,
     isLoadingMore: false,
     isRefreshing: false,

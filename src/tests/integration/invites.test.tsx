@@ -8,6 +8,7 @@ import { RootNavigator } from '../../navigation/RootNavigator';
 import { useProfileStore } from '../../state/profileStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
+import { useSosOutboxStore } from '../../state/sosOutboxStore';
 import { advanceTime } from '../advanceTime';
 import { apiMock, getRequests } from '../apiMock';
 import { buildErrorResponse, buildOperation, buildOperationPage } from '../factories';
@@ -99,7 +100,7 @@ describe('an invite link', () => {
   });
 
   it.each([
-    [403, 'invalid_invite', 'This invite was replaced'],
+    [403, 'invalid_invite', "This invite doesn't work"],
     [409, 'operation_ended', 'Operation ended'],
   ])('should explain the refusal %d %s', async (status, code, expectedTitle) => {
     apiMock.onPost('/invites/lookup').reply(status, buildErrorResponse(code));
@@ -139,6 +140,14 @@ describe('an invite link during a game', () => {
     await pressButton('Stay');
 
     expect(useSessionStore.getState().session.operationId).toBe('operation-2');
+  });
+
+  it('should warn that leaving cancels an unsent SOS', async () => {
+    useSosOutboxStore.setState({ unsentSos: { id: 'alert-1', operationId: 'operation-2' } });
+
+    launchWithInvite();
+
+    expect(await screen.findByText(/Leaving cancels it/)).toBeOnTheScreen();
   });
 
   it('should open Join after the player agrees to leave', async () => {

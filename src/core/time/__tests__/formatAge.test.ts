@@ -1,6 +1,6 @@
 import { formatAge } from '../formatAge';
 
-const NOW = '2026-05-16T12:00:00Z';
+const NOW_MS = Date.parse('2026-05-16T12:00:00Z');
 
 describe('formatAge', () => {
   it.each([
@@ -13,14 +13,14 @@ describe('formatAge', () => {
     ['2026-05-15T12:00:00Z', '1 d ago'],
     ['2026-03-17T12:00:00Z', '60 d ago'],
   ])('should format %s as "%s"', (timestamp, expectedAge) => {
-    expect(formatAge(timestamp, NOW)).toBe(expectedAge);
+    expect(formatAge(timestamp, NOW_MS)).toBe(expectedAge);
   });
 
   it('should never format a negative age', () => {
-    expect(formatAge('2026-05-16T14:00:00Z', NOW)).toBe('just now');
+    expect(formatAge('2026-05-16T14:00:00Z', NOW_MS)).toBe('just now');
   });
 
   it('should accept epoch milliseconds', () => {
-    expect(formatAge('2026-05-16T11:18:00Z', Date.parse(NOW))).toBe('42 min ago');
+    expect(formatAge(NOW_MS - 42 * 60_000, NOW_MS)).toBe('42 min ago');
   });
 });

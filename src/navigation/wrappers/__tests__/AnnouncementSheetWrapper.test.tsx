@@ -82,7 +82,7 @@ describe('AnnouncementSheetWrapper', () => {
 
     await sendMessage('Lunch at 13:00');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/^Not sent/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^It may not have been sent/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Lunch at 13:00');
   });
 
@@ -94,6 +94,28 @@ describe('AnnouncementSheetWrapper', () => {
     await screen.findByRole('alert');
     const [firstId, ...retryIds] = getSentAlerts().map(({ id }) => id);
     expect(retryIds).toEqual([firstId, firstId]);
+  });
+
+  it('should reuse the id when Send is pressed again after a lost response', async () => {
+    apiMock.onPost(ALERTS_URL).timeout();
+    await sendMessage('Cease fire');
+    await screen.findByRole('alert');
+
+    await pressButton('Send');
+
+    await waitFor(() => expect(getSentAlerts()).toHaveLength(6));
+    expect(new Set(getSentAlerts().map(({ id }) => id)).size).toBe(1);
+  });
+
+  it('should use a new id for a second announcement with the same text', async () => {
+    await sendMessage('Cease fire');
+    await waitForSheetToClose();
+    await pressButton('Announce');
+
+    await sendMessage('Cease fire');
+
+    await waitForSheetToClose();
+    expect(new Set(getSentAlerts().map(({ id }) => id)).size).toBe(2);
   });
 
   it('should not close while the request is pending', async () => {

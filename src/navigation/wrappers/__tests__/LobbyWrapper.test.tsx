@@ -4,7 +4,11 @@ import { RefreshControl } from 'react-native';
 
 import { useSessionStore } from '../../../state/sessionStore';
 import { apiMock } from '../../../tests/apiMock';
-import { buildOperationPage, buildOperationSummary } from '../../../tests/factories';
+import {
+  buildErrorResponse,
+  buildOperationPage,
+  buildOperationSummary,
+} from '../../../tests/factories';
 import { createFakeDevice, createFakeLocationService } from '../../../tests/fakeDevice';
 import { renderWithServices } from '../../../tests/renderWithServices';
 import { LobbyWrapper } from '../LobbyWrapper';
@@ -94,6 +98,14 @@ describe('LobbyWrapper', () => {
 
     expect(await screen.findByText('Pine Ridge')).toBeOnTheScreen();
     expect(screen.queryByText("You're offline")).toBeNull();
+  });
+
+  it('should explain a rate limit instead of reporting the phone as offline', async () => {
+    apiMock.onGet('/operations').reply(429, buildErrorResponse('rate_limited'));
+
+    renderLobby();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Too many/);
   });
 
   it('should request location permission when it is undetermined', async () => {

@@ -12,24 +12,24 @@ import { GridBackdrop } from './GridBackdrop';
 
 const MIN_HEIGHT_BY_LAYOUT = { inline: 48, stacked: 250 };
 
-export interface HeroLayoutProps {
+export interface BrandLayoutProps {
   title?: string;
   children: ReactNode;
 }
 
-export function HeroLayout({ title, children }: HeroLayoutProps): JSX.Element {
+export function BrandLayout({ title, children }: BrandLayoutProps): JSX.Element {
   const insets = useSafeAreaInsets();
-  const [heroHeight, setHeroHeight] = useState(MIN_HEIGHT_BY_LAYOUT.stacked);
-  const layout = heroHeight >= MIN_HEIGHT_BY_LAYOUT.stacked ? 'stacked' : 'inline';
+  const [brandHeight, setBrandHeight] = useState(MIN_HEIGHT_BY_LAYOUT.stacked);
+  const layout = brandHeight >= MIN_HEIGHT_BY_LAYOUT.stacked ? 'stacked' : 'inline';
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
       <GridBackdrop />
       <View
-        style={styles.hero}
-        onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
+        style={styles.brandArea}
+        onLayout={(event) => setBrandHeight(event.nativeEvent.layout.height)}
       >
-        {heroHeight >= MIN_HEIGHT_BY_LAYOUT.inline && <BrandMark layout={layout} />}
+        {brandHeight >= MIN_HEIGHT_BY_LAYOUT.inline && <BrandMark layout={layout} />}
       </View>
       <SheetPanel title={title}>{children}</SheetPanel>
     </KeyboardAvoidingView>
@@ -38,5 +38,5 @@ export function HeroLayout({ title, children }: HeroLayoutProps): JSX.Element {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
-  hero: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  brandArea: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -1,0 +1,1 @@
+export { describeLeave, type SosStatus } from './describeLeave';
