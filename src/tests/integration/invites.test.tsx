@@ -143,7 +143,9 @@ describe('an invite link during a game', () => {
   });
 
   it('should warn that leaving cancels an unsent SOS', async () => {
-    useSosOutboxStore.setState({ unsentSos: { id: 'alert-1', operationId: 'operation-2' } });
+    useSosOutboxStore.setState({
+      unsentSos: { alertId: 'alert-1', operationId: 'operation-2', fix: null },
+    });
 
     launchWithInvite();
 
