@@ -7,7 +7,6 @@ import { useEffect, useState, type JSX, type PropsWithChildren } from 'react';
 import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastHost } from './src/components/common';
 import { useLiveSync } from './src/hooks/sync/useLiveSync';
 import { useIncomingInvites } from './src/hooks/useIncomingInvites';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -40,7 +39,6 @@ export function App({ device }: AppProps): JSX.Element | null {
           <MisconfiguredApp missingSetting={apiUrl === null ? 'apiUrl' : 'mapsKey'} />
         )}
       </CrashBoundary>
-      <ToastHost />
     </SafeAreaProvider>
   );
 }

@@ -4,7 +4,9 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP', 'POP_TO_TOP'];
+import { showNoticeToast } from '../services/toasts';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Props for `DiscardDialog`. */
 export interface DiscardGuard {
@@ -13,7 +15,7 @@ export interface DiscardGuard {
   onCancel: () => void;
 }
 
-/** Intercepts only back actions: after a save, leave the screen with `reset` or `popTo`. */
+/** After a save, leave the screen with `reset` or `popTo`. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
@@ -22,6 +24,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     if (BACK_ACTION_TYPES.includes(action.type)) {
       Keyboard.dismiss();
       setPendingAction(action);
+    } else if (action.type === 'POP_TO_TOP') {
+      // An SOS asks for the map, perhaps from a closing modal, over which iOS presents no dialog.
+      showNoticeToast('Save or discard your changes to see the map');
     } else {
       navigation.dispatch(action);
     }

@@ -16,6 +16,8 @@ export interface JoinVariables {
   password?: string;
   /** Replaces `password` for the units of one force. */
   inviteToken?: string;
+  /** An aborted join starts no session, so no position is published. */
+  signal?: AbortSignal;
 }
 
 export function useJoinOperation(): UseMutationResult<Player, Error, JoinVariables> {
@@ -25,18 +27,14 @@ export function useJoinOperation(): UseMutationResult<Player, Error, JoinVariabl
   const startSession = useSessionStore((state) => state.startSession);
 
   return useMutation({
-    mutationFn: async ({ operation, unitId, password, inviteToken }) => {
+    mutationFn: async ({ operation, unitId, password, inviteToken, signal }) => {
       if (callsign === null) {
         throw new Error('callsign must be set before joining an operation');
       }
       const passwordHash =
         password === undefined ? undefined : await hashPassword(operation.salt, password);
-      return joinOperation(apiClient, operation.id, {
-        unitId,
-        callsign,
-        passwordHash,
-        inviteToken,
-      });
+      const player = { unitId, callsign, passwordHash, inviteToken };
+      return joinOperation(apiClient, operation.id, player, signal);
     },
     onSuccess: (player, { operation }) => {
       setLastOperationId(operation.id);

@@ -47,7 +47,7 @@ export function useOverlayUpload(
     },
   });
 
-  function uploadFile(file: LocalFile): void {
+  const uploadFile = (file: LocalFile): void => {
     hideFailure();
     uploading.mutate(
       { file, signal: createSignal() },
@@ -61,15 +61,15 @@ export function useOverlayUpload(
           ),
       }
     );
-  }
+  };
 
-  function chooseImage(): void {
+  const chooseImage = (): void => {
     hideFailure();
     picking.mutate(undefined, {
       onSuccess: (file) => file && uploadFile(file),
       onError: () => showFailure("That image can't be read. Choose a JPEG or PNG.", chooseImage),
     });
-  }
+  };
 
   function cancelUpload(): void {
     // Resetting first detaches the callbacks, so the abort shows no toast.

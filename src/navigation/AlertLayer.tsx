@@ -3,14 +3,14 @@
  * `children`, so each screen makes room for it as it does for the status bar.
  */
 
-import { useState, type JSX, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type JSX, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertBar, AnnouncementBanner, OwnSosBanner, SosClearedBanner } from '../components/alerts';
-import { AlertBarContext } from '../components/common';
+import { AlertBarContext, AlertBarOutlet, ToastHost } from '../components/common';
 import type { Position } from '../core/geo';
-import { useAccordion } from '../hooks/useAccordion';
+import { useExpandedAlert } from '../hooks/useExpandedAlert';
 import { useAnnouncements, useSosAlerts } from '../hooks/useAlerts';
 import { useOwnSos } from '../hooks/useOwnSos';
 import { useServerNow } from '../hooks/useServerNow';
@@ -35,27 +35,37 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
   const [barHeight, setBarHeight] = useState(insets.top);
 
   const ownSosKey = ownSos?.status === 'received' ? ownSos.alert.id : 'unsent';
-  const { expandedKey, toggleItem } = useAccordion([
+  const { expandedKey, toggleAlert } = useExpandedAlert([
     ...(ownSos ? [ownSosKey] : []),
     ...sosAlerts.map(({ id }) => id),
   ]);
   const hasAlerts =
     ownSos !== null || isSosCleared || sosAlerts.length > 0 || announcements.length > 0;
+  const isBarVisible = operationId !== undefined && hasAlerts;
+
+  const spokenText = [
+    ...sosAlerts.map((alert) => `SOS from ${alert.senderCallsign}`),
+    ...announcements.map(({ message }) => message),
+  ].join('. ');
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (spokenText !== '') AccessibilityInfo.announceForAccessibility(spokenText);
+  }, [spokenText]);
 
   function handleSetTarget(alertId: string, position: Position): void {
     setTarget(position);
-    toggleItem(alertId);
+    toggleAlert(alertId);
     onShowMap();
   }
 
-  const bar =
-    operationId !== undefined && hasAlerts ? (
+  const renderBar = (closeModal?: () => void): ReactNode =>
+    isBarVisible && (
       <AlertBar insets={insets} onHeightChange={setBarHeight}>
         {ownSos && (
           <OwnSosBanner
             ownSos={ownSos}
             isCollapsed={ownSosKey !== expandedKey}
-            onToggle={() => toggleItem(ownSosKey)}
+            onToggle={() => toggleAlert(ownSosKey)}
             onCancelSos={cancelSos}
           />
         )}
@@ -67,8 +77,11 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
             alert={alert}
             nowMs={nowMs}
             isCollapsed={alert.id !== expandedKey}
-            onToggle={() => toggleItem(alert.id)}
-            onSetTarget={(position) => handleSetTarget(alert.id, position)}
+            onToggle={() => toggleAlert(alert.id)}
+            onSetTarget={(position) => {
+              closeModal?.();
+              handleSetTarget(alert.id, position);
+            }}
           />
         ))}
         {announcements.map((announcement) => (
@@ -80,16 +93,17 @@ export function AlertLayer({ onShowMap, children }: AlertLayerProps): JSX.Elemen
           />
         ))}
       </AlertBar>
-    ) : null;
+    );
 
   return (
     <View style={styles.layer}>
-      <AlertBarContext value={bar}>
-        <SafeAreaInsetsContext value={bar ? { ...insets, top: barHeight } : insets}>
+      <AlertBarContext value={isBarVisible ? renderBar : null}>
+        <SafeAreaInsetsContext value={isBarVisible ? { ...insets, top: barHeight } : insets}>
           {children}
+          <AlertBarOutlet />
+          <ToastHost />
         </SafeAreaInsetsContext>
       </AlertBarContext>
-      {bar}
     </View>
   );
 }

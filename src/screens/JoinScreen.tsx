@@ -2,7 +2,7 @@
 
 import type { JSX } from 'react';
 
-import { ActionButton, ScreenLayout, StateMessage } from '../components/common';
+import { ActionButton, LoadErrorLayout, ScreenLayout } from '../components/common';
 import { JoinForm, JoinSkeleton, RefusalMessage, type JoinFormProps } from '../components/join';
 import type { JoinRefusal } from '../core/operation';
 import type { Operation } from '../services/api/schema.generated';
@@ -41,19 +41,13 @@ export function JoinScreen({
   }
   if (loadError !== undefined) {
     return (
-      <ScreenLayout
+      <LoadErrorLayout
         title={FALLBACK_TITLE}
-        footer={<ActionButton label="Retry" icon="refresh" onPress={onRetryLoad} />}
+        errorTitle="Couldn't load the operation"
+        errorMessage={loadError}
+        onRetry={onRetryLoad}
         onBack={onBack}
-      >
-        <StateMessage
-          icon="cloud-offline-outline"
-          tone="warning"
-          title="Couldn't load the operation"
-          message={loadError}
-          isCentered
-        />
-      </ScreenLayout>
+      />
     );
   }
   return (

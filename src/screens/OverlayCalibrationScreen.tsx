@@ -11,7 +11,7 @@ import {
   NoImagePanel,
   SettingsPanel,
   UploadPanel,
-  useViewfinderInsets,
+  useCrosshairAreaInsets,
   ZoomableImage,
   type CalibrationCamera,
   type ZoomableImageHandle,
@@ -62,7 +62,7 @@ export function OverlayCalibrationScreen({
   onBack,
 }: OverlayCalibrationScreenProps): JSX.Element {
   const imageRef = useRef<ZoomableImageHandle>(null);
-  const insets = useViewfinderInsets();
+  const insets = useCrosshairAreaInsets();
   const { overlay, stagedImageUri } = draft;
   const imageUri = stagedImageUri ?? savedImage.uri;
   const isMarkingImage = match !== null && isPixelExpected(match);

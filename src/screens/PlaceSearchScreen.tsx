@@ -88,7 +88,7 @@ export function PlaceSearchScreen({
           <PlaceSearchResults {...resultsProps} />
         </ScrollView>
       </KeyboardAvoidingView>
-      <AlertBarOutlet />
+      <AlertBarOutlet onCloseModal={onClose} />
     </Modal>
   );
 }

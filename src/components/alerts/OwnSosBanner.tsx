@@ -5,8 +5,11 @@ import { useState, type JSX } from 'react';
 import { formatAcknowledgements } from '../../core/alerts';
 import type { OwnSos } from '../../hooks/useOwnSos';
 import { colors } from '../../styles';
+import { ButtonRow } from '../common';
 import { AlertBanner, type AlertBannerProps, type CollapseProps } from './AlertBanner';
-import { BannerButton, BannerButtonRow, BannerConfirmation, BannerText } from './BannerParts';
+import { BannerButton } from './BannerButton';
+import { BannerConfirmation } from './BannerConfirmation';
+import { BannerText } from './BannerText';
 
 export interface OwnSosBannerProps extends CollapseProps {
   ownSos: OwnSos;
@@ -84,9 +87,9 @@ export function OwnSosBanner({
             It reaches only phones that are connected or sharing, and does not call emergency
             services.
           </BannerText>
-          <BannerButtonRow>
+          <ButtonRow>
             <BannerButton label="Cancel SOS" onPress={() => setIsConfirming(true)} />
-          </BannerButtonRow>
+          </ButtonRow>
         </>
       )}
     </AlertBanner>

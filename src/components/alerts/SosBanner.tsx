@@ -7,9 +7,11 @@ import { formatMgrs, formatRelativePosition, type Position } from '../../core/ge
 import type { Command } from '../../hooks/useCommand';
 import type { Alert } from '../../services/api/schema.generated';
 import { colors } from '../../styles';
-import { AppText } from '../common';
+import { AppText, ButtonRow } from '../common';
 import { AlertBanner, type CollapseProps } from './AlertBanner';
-import { BannerButton, BannerButtonRow, BannerConfirmation, BannerText } from './BannerParts';
+import { BannerButton } from './BannerButton';
+import { BannerConfirmation } from './BannerConfirmation';
+import { BannerText } from './BannerText';
 
 export interface SosBannerProps extends CollapseProps {
   alert: Alert;
@@ -68,7 +70,7 @@ export function SosBanner({
       ) : (
         <>
           <BannerText>{details.filter(Boolean).join(' · ')}</BannerText>
-          <BannerButtonRow>
+          <ButtonRow>
             {position && (
               <BannerButton label="Set as target" onPress={() => onSetTarget(position)} />
             )}
@@ -87,7 +89,7 @@ export function SosBanner({
                 onPress={() => setIsConfirming(true)}
               />
             )}
-          </BannerButtonRow>
+          </ButtonRow>
         </>
       )}
     </AlertBanner>

@@ -16,7 +16,7 @@ import { IconButton } from '../common';
 import { BitmapMarker, FieldOverlay, OwnMarker, SatelliteMap } from '../map';
 import { LandmarkPin, PIN_SIZE } from './LandmarkPin';
 import type { CalibrationCamera } from './useCalibrationCamera';
-import { useViewfinderInsets, Viewfinder } from './Viewfinder';
+import { useCrosshairAreaInsets, CrosshairArea } from './CrosshairArea';
 import { ZoomButtons } from './ZoomButtons';
 
 export interface CalibrationMapProps {
@@ -37,7 +37,7 @@ export function CalibrationMap({
 }: CalibrationMapProps): JSX.Element {
   const { bindings, frameOverlay, moveCamera, readCamera } = camera;
   const { mapRef, onVisibleHeightChange, ...mapCallbacks } = bindings;
-  const padding = useViewfinderInsets();
+  const padding = useCrosshairAreaInsets();
 
   function handlePress(position: Position): void {
     Keyboard.dismiss();
@@ -72,7 +72,9 @@ export function CalibrationMap({
           </BitmapMarker>
         ))}
       </SatelliteMap>
-      <Viewfinder onLayout={({ nativeEvent }) => onVisibleHeightChange(nativeEvent.layout.height)}>
+      <CrosshairArea
+        onLayout={({ nativeEvent }) => onVisibleHeightChange(nativeEvent.layout.height)}
+      >
         {match && (
           <ZoomButtons
             onZoom={(levelCount) =>
@@ -88,7 +90,7 @@ export function CalibrationMap({
             onPress={() => frameOverlay(overlay)}
           />
         )}
-      </Viewfinder>
+      </CrosshairArea>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isPixelExpected, type FitError, type LandmarkMatch } from '../../core/overlay';
-import { colors, spacing } from '../../styles';
-import { ActionButton, AppText, FieldError, SectionLabel } from '../common';
+import { colors } from '../../styles';
+import { ActionButton, AppText, ButtonRow, FieldError, SectionLabel } from '../common';
 import { ControlPanel } from './ControlPanel';
 
 const INSTRUCTIONS = [
@@ -34,14 +34,14 @@ export function MatchPanel({ match, onConfirmPoint, onCancel }: MatchPanelProps)
   return (
     <ControlPanel
       buttons={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
           <ActionButton
             label={`Mark point ${landmarkNumber}`}
-            style={styles.confirm}
+
             onPress={onConfirmPoint}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <View>
@@ -66,8 +66,6 @@ export function MatchPanel({ match, onConfirmPoint, onCancel }: MatchPanelProps)
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  confirm: { flex: 1 },
   // Two lines, so that the crosshair does not move between steps.
   message: { minHeight: 36 },
 });

@@ -12,7 +12,7 @@ import {
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { OverlayDraft, OverlaySettings } from '../../hooks/useOverlayDraft';
 import { opacity, spacing } from '../../styles';
-import { ActionButton } from '../common';
+import { ActionButton, ButtonRow } from '../common';
 import { SegmentedTabs } from '../form';
 import { ControlPanel } from './ControlPanel';
 import { OpacityRow } from './OpacityRow';
@@ -79,7 +79,7 @@ export function SettingsPanel({
   return (
     <ControlPanel
       buttons={
-        <View style={styles.row}>
+        <ButtonRow>
           {onRemove && (
             <ActionButton
               label="Remove"
@@ -88,8 +88,8 @@ export function SettingsPanel({
               onPress={onRemove}
             />
           )}
-          <ActionButton label="Save" isBusy={isBusy} style={styles.button} onPress={handleSave} />
-        </View>
+          <ActionButton label="Save" isBusy={isBusy} onPress={handleSave} />
+        </ButtonRow>
       }
     >
       <View style={[styles.controls, isBusy && styles.disabled]}>
@@ -105,7 +105,7 @@ export function SettingsPanel({
             onNudge={(stepCount) => draft.nudgeField(field, stepCount)}
           />
         ))}
-        <View style={styles.row}>
+        <ButtonRow>
           <ActionButton
             label="Center on map"
             icon={isNarrow ? undefined : 'locate-outline'}
@@ -121,7 +121,7 @@ export function SettingsPanel({
             style={styles.button}
             onPress={() => onStartMatch?.()}
           />
-        </View>
+        </ButtonRow>
         <OpacityRow opacity={overlay.opacity} onChange={draft.setOpacity} />
       </View>
     </ControlPanel>
@@ -131,6 +131,5 @@ export function SettingsPanel({
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, marginBottom: -spacing.sm },
   disabled: { opacity: opacity.disabled, pointerEvents: 'none' },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { paddingHorizontal: spacing.sm },
 });

@@ -10,7 +10,7 @@ import { Animated, Image, StyleSheet, View, type LayoutRectangle } from 'react-n
 import type { ImageSize, Pixel } from '../../core/overlay';
 import { colors } from '../../styles';
 import { LandmarkPin, PIN_SIZE } from './LandmarkPin';
-import { useViewfinderInsets, Viewfinder } from './Viewfinder';
+import { useCrosshairAreaInsets, CrosshairArea } from './CrosshairArea';
 import { ZoomButtons } from './ZoomButtons';
 
 /** Relative to the scale at which the whole image fits. */
@@ -38,7 +38,7 @@ export function ZoomableImage({
   const transformRef = useRef<ZoomableViewEvent>(null);
   const [zoomValue] = useState(() => new Animated.Value(1));
   const [viewport, setViewport] = useState<LayoutRectangle | null>(null);
-  const insets = useViewfinderInsets();
+  const insets = useCrosshairAreaInsets();
   const minZoom = viewport ? Math.min(viewport.width / width, viewport.height / height) : 1;
   const maxZoom = minZoom * MAX_MAGNIFICATION;
 
@@ -108,9 +108,9 @@ export function ZoomableImage({
           </ReactNativeZoomableView>
         )}
       </View>
-      <Viewfinder>
+      <CrosshairArea>
         <ZoomButtons onZoom={handleZoom} />
-      </Viewfinder>
+      </CrosshairArea>
     </View>
   );
 }

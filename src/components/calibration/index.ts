@@ -6,5 +6,5 @@ export { NoImagePanel, type NoImagePanelProps } from './NoImagePanel';
 export { SettingsPanel, type SettingsPanelProps } from './SettingsPanel';
 export { UploadPanel, type UploadPanelProps } from './UploadPanel';
 export { useCalibrationCamera, type CalibrationCamera } from './useCalibrationCamera';
-export { useViewfinderInsets } from './Viewfinder';
+export { useCrosshairAreaInsets } from './CrosshairArea';
 export { ZoomableImage, type ZoomableImageHandle, type ZoomableImageProps } from './ZoomableImage';

@@ -11,8 +11,6 @@ import {
 import type { MapViewHandle } from '../../services/device/types';
 import { convertToLatLng, convertToPosition, FIELD_ZOOM } from '../map';
 
-/** Lets the center be read right after a move. A duration of 0 would mean the default of 500 ms. */
-const INSTANT_MOVE = { duration: 1 };
 const FRAME_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
 /** Android throws if the padding leaves no area to fit into, as under a keyboard. */
 const MIN_FRAME_HEIGHT = 64;
@@ -31,6 +29,7 @@ export interface CalibrationCamera {
   /** Where the camera last stopped. */
   idleCenter: Position | null;
   frameOverlay: (geometry: OverlayGeometry) => void;
+  /** Not animated, so that the center can be read right afterwards. */
   moveCamera: (center: Position, zoom?: number) => void;
   /** Does not call `onRead` if the map is unmounted before it answers. */
   readCamera: (onRead: (center: Position, zoom: number) => void) => void;
@@ -48,7 +47,7 @@ export function useCalibrationCamera(
   useEffect(() => {
     if (!isReady || !subject || visibleHeight < MIN_FRAME_HEIGHT) return;
     if ('lat' in subject) {
-      mapRef.current?.animateCamera({ center: convertToLatLng(subject) }, INSTANT_MOVE);
+      mapRef.current?.setCamera({ center: convertToLatLng(subject) });
     } else if (isOverlayWithinMap(subject)) {
       const corners = calculateOverlayCorners(subject).map(convertToLatLng);
       mapRef.current?.fitToCoordinates(corners, { edgePadding: FRAME_PADDING, animated: false });
@@ -71,12 +70,13 @@ export function useCalibrationCamera(
       onVisibleHeightChange: setVisibleHeight,
     },
     idleCenter,
+    // The copy makes the effect run again for a geometry that it has framed before.
     frameOverlay: (geometry) => setSubject({ ...geometry }),
     moveCamera: (center, zoom) => {
       setSubject(null);
       // Android reads `zoom` if the key exists.
       const camera = { center: convertToLatLng(center), ...(zoom !== undefined && { zoom }) };
-      mapRef.current?.animateCamera(camera, INSTANT_MOVE);
+      mapRef.current?.setCamera(camera);
     },
     readCamera,
   };

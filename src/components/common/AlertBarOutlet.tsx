@@ -2,9 +2,15 @@
 
 import { createContext, useContext, type ReactNode } from 'react';
 
-/** The bar, or null while there is no alert. */
-export const AlertBarContext = createContext<ReactNode>(null);
+/** Renders the bar. It is null while there is no alert. */
+export const AlertBarContext = createContext<((closeModal?: () => void) => ReactNode) | null>(null);
 
-export function AlertBarOutlet(): ReactNode {
-  return useContext(AlertBarContext);
+export interface AlertBarOutletProps {
+  /** Called when an alert's action needs the map that the modal covers. */
+  onCloseModal?: () => void;
+}
+
+export function AlertBarOutlet({ onCloseModal }: AlertBarOutletProps): ReactNode {
+  const renderAlertBar = useContext(AlertBarContext);
+  return renderAlertBar?.(onCloseModal);
 }

@@ -8,15 +8,22 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 export interface BottomSheetProps extends SheetPanelProps {
   isVisible: boolean;
   onDismiss?: () => void;
+  onShow?: () => void;
 }
 
 export function BottomSheet({
   isVisible,
   onDismiss,
+  onShow,
   ...panelProps
 }: BottomSheetProps): JSX.Element {
   return (
-    <ModalLayer isVisible={isVisible} justifyContent="flex-end" onDismiss={onDismiss}>
+    <ModalLayer
+      isVisible={isVisible}
+      justifyContent="flex-end"
+      onDismiss={onDismiss}
+      onShow={onShow}
+    >
       <SheetPanel {...panelProps} />
     </ModalLayer>
   );

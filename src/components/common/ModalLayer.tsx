@@ -13,6 +13,8 @@ export interface ModalLayerProps {
   justifyContent: 'center' | 'flex-end';
   /** Called on Android Back and on a tap outside `children`. */
   onDismiss?: () => void;
+  /** Focus an input here: Android opens no keyboard for `autoFocus` in a window not yet shown. */
+  onShow?: () => void;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function ModalLayer({
   isVisible,
   justifyContent,
   onDismiss,
+  onShow,
   children,
 }: ModalLayerProps): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -31,6 +34,7 @@ export function ModalLayer({
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onShow={() => onShow?.()}
       onRequestClose={() => onDismiss?.()}
     >
       <KeyboardAvoidingView
@@ -48,7 +52,7 @@ export function ModalLayer({
         {children}
       </KeyboardAvoidingView>
       {/* A native modal covers the root's alert bar and toast host. */}
-      <AlertBarOutlet />
+      <AlertBarOutlet onCloseModal={onDismiss} />
       {isVisible && <ToastHost />}
     </Modal>
   );

@@ -26,8 +26,9 @@ const CONTENT_BY_REFUSAL: Record<JoinRefusal, StateMessageProps> = {
   inviteReplaced: {
     icon: 'qr-code-outline',
     tone: 'warning',
-    title: 'This invite was replaced',
-    message: 'Ask the commander for the new code, or join from the lobby with the password.',
+    title: "This invite doesn't work",
+    message:
+      'It was replaced, or is for another Squadgrid server. Ask the commander for the current code.',
   },
 };
 

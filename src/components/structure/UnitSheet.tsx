@@ -46,13 +46,18 @@ export function UnitSheet({
   }
 
   return (
-    <FormSheet title="Edit unit" onSubmit={submitForm} onCancel={onCancel}>
+    <FormSheet
+      title="Edit unit"
+      onSubmit={submitForm}
+      onCancel={onCancel}
+      onShow={() => setFocus(focusedField)}
+    >
       <FormField
         control={control}
         name="name"
         label="Unit name"
         counterLimit={UNIT_NAME_LENGTH.max}
-        autoFocus={focusedField === 'name'}
+
         autoCapitalize="words"
         autoCorrect={false}
         selectTextOnFocus
@@ -66,7 +71,7 @@ export function UnitSheet({
         hint={unit.savedSalt ? undefined : PASSWORD_HINT}
         placeholder={savedSalt ? 'Unchanged' : 'Optional'}
         isPassword
-        autoFocus={focusedField === 'password'}
+
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -1,11 +1,11 @@
 /** Sets the target from a typed MGRS reference. While it stays mounted, closing it keeps the text. */
 
-import { useState, type JSX } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useRef, useState, type JSX } from 'react';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { parseGridReference, type Position } from '../../core/geo';
-import { fonts, spacing } from '../../styles';
-import { ActionButton, BottomSheet, TextField } from '../common';
+import { fonts } from '../../styles';
+import { ActionButton, BottomSheet, ButtonRow, TextField } from '../common';
 import { GridTargetPreview } from './GridTargetPreview';
 
 export interface GridReferenceSheetProps {
@@ -21,6 +21,7 @@ export function GridReferenceSheet({
   onSubmit,
   onClose,
 }: GridReferenceSheetProps): JSX.Element {
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   // Every reference is incomplete while it is typed, so an error waits for Set target.
   const [isErrorShown, setIsErrorShown] = useState(false);
@@ -41,8 +42,14 @@ export function GridReferenceSheet({
   }
 
   return (
-    <BottomSheet isVisible={isVisible} title="Target by grid reference" onDismiss={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title="Target by grid reference"
+      onDismiss={onClose}
+      onShow={() => inputRef.current?.focus()}
+    >
       <TextField
+        ref={inputRef}
         label="MGRS reference"
         isLabelHidden
         placeholder="e.g. 421 944"
@@ -53,7 +60,7 @@ export function GridReferenceSheet({
         }
         error={isErrorShown ? error : undefined}
         value={text}
-        autoFocus
+
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -66,16 +73,14 @@ export function GridReferenceSheet({
         onSubmitEditing={handleSubmit}
       />
       {target && <GridTargetPreview target={target} ownPosition={ownPosition} />}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <ActionButton label="Cancel" variant="secondary" onPress={onClose} />
-        <ActionButton label="Set target" style={styles.submit} onPress={handleSubmit} />
-      </View>
+        <ActionButton label="Set target" onPress={handleSubmit} />
+      </ButtonRow>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   input: { fontFamily: fonts.mono, fontSize: 20 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  submit: { flex: 1 },
 });

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-import { createNameSchema } from '../operation/fieldSchemas';
+import { createNameSchema } from '../operation';
 
 export const ANNOUNCEMENT_LENGTH = { min: 1, max: 140 };
 

@@ -55,6 +55,11 @@ function parseAngle(text: string): Angle | null {
   };
 }
 
+/** Parses one angle, such as "49,6°" or "49°36'N". */
+export function parseSingleAngle(text: string): Angle | null {
+  return parseAngle(normalizeText(text));
+}
+
 /** Latitude comes first, unless hemisphere letters say otherwise. */
 export function parseDegrees(text: string): Position | null {
   const normalizedText = normalizeText(text);

@@ -1,5 +1,6 @@
 export { convertToDegrees, convertToRadians, normalizeDegrees, normalizeLongitude } from './angles';
 export { calculateBearingDegrees, formatBearing, formatCompassPoint } from './bearing';
+export { parseSingleAngle } from './degrees';
 export { calculateDistanceMeters, formatDistance } from './distance';
 export { parseGridReference, type GridTarget } from './gridReference';
 export { formatMgrs } from './mgrs';

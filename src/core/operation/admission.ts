@@ -31,6 +31,6 @@ export function getJoinRefusal(
   if (status === 'ended') return 'ended';
   if (isRemoved) return 'removed';
   if (invitedForceId && !forces.some(({ id }) => id === invitedForceId)) return 'inviteReplaced';
-  const isReturning = ownForceId !== null && ownForceId === (invitedForceId ?? ownForceId);
+  const isReturning = invitedForceId ? invitedForceId === ownForceId : ownForceId !== null;
   return isLockApplied(operation) && !isReturning ? 'forcesLocked' : null;
 }

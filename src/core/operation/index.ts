@@ -1,5 +1,5 @@
 export { getJoinRefusal, getRequiredForceId, type JoinRefusal } from './admission';
-export { callsignSchema, passwordSchema } from './fieldSchemas';
+export { callsignSchema, createNameSchema, passwordSchema } from './fieldSchemas';
 export { FORCE_COLORS, type ForceColor } from './forceColors';
 export {
   createForceSchema,

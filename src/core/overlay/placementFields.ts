@@ -13,7 +13,7 @@ import {
   type OverlayGeometry,
   type OverlayPlacement,
 } from './geometry';
-import { parseDegrees, parseMeters } from './numberParsing';
+import { parseAxisDegrees, parseMeters } from './numberParsing';
 
 export type PlacementField = keyof OverlayPlacement;
 export type PlacementTexts = Record<PlacementField, string>;
@@ -29,13 +29,13 @@ function createNumberSchema(
 
 const SCHEMA_BY_FIELD = {
   centerLat: createNumberSchema(
-    (text) => parseDegrees(text, { N: 1, S: -1 }),
+    (text) => parseAxisDegrees(text, 'lat'),
     -MAX_MAP_LATITUDE,
     MAX_MAP_LATITUDE,
     'Enter a latitude from -85 to 85.'
   ),
   centerLng: createNumberSchema(
-    (text) => parseDegrees(text, { E: 1, W: -1 }),
+    (text) => parseAxisDegrees(text, 'lng'),
     -180,
     180,
     'Enter a longitude from -180 to 180.'
@@ -47,7 +47,7 @@ const SCHEMA_BY_FIELD = {
     'Enter a width from 10 to 20,000 m.'
   ),
   rotationDeg: createNumberSchema(
-    (text) => parseDegrees(text),
+    (text) => parseAxisDegrees(text),
     -360,
     360,
     'Enter an angle from -360 to 360.'

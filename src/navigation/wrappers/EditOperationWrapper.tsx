@@ -70,7 +70,7 @@ function LoadedEditor({
     navigation.popTo('OperationInfo');
   }
 
-  function saveEdits(draftForces: StructureDraft): void {
+  const saveEdits = (draftForces: StructureDraft): void => {
     void handleSubmit((details) => {
       // The draft keeps the generated ids, so that another attempt creates no duplicates.
       const completeForces = completeStructure(draftForces, randomUUID);
@@ -83,7 +83,7 @@ function LoadedEditor({
         }
       );
     })();
-  }
+  };
 
   return (
     <>

@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 
 import type { JoinFormValues } from '../../components/join';
 import { getJoinRefusal } from '../../core/operation';
+import { useAbortController } from '../../hooks/useAbortController';
 import { useJoinOperation } from '../../hooks/useJoinOperation';
 import { useOperation } from '../../hooks/useOperation';
 import { usePasswordRejection } from '../../hooks/usePasswordRejection';
@@ -20,14 +21,15 @@ export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Elem
   const { mutate: joinOperation, error: joinError, isPending, isSuccess } = useJoinOperation();
   const { passwordError, lockoutSeconds, recordRejection, clearRejection } = usePasswordRejection();
   const { showFailure, hideFailure } = useRetryToast();
+  const { createSignal } = useAbortController();
   const expectedRefusal = operation ? getJoinRefusal(operation, invite?.forceId) : null;
 
-  function handleJoin(values: JoinFormValues): void {
+  const handleJoin = (values: JoinFormValues): void => {
     if (!operation) return;
     hideFailure();
     clearRejection();
     joinOperation(
-      { operation, inviteToken: invite?.token, ...values },
+      { operation, inviteToken: invite?.token, signal: createSignal(), ...values },
       {
         onSuccess: playSuccessHaptic,
         onError: (error) => {
@@ -41,7 +43,7 @@ export function JoinWrapper({ navigation, route }: RouteProps<'Join'>): JSX.Elem
         },
       }
     );
-  }
+  };
 
   return (
     <JoinScreen

@@ -48,7 +48,8 @@ function LoadedCalibration({
   );
   const { mutate: publishOverlay, isPending } = usePublishOverlay(operation.id);
   const { createSignal } = useAbortController();
-  const { showFailure, hideFailure } = useRetryToast(draft.isDirty && draft.overlay);
+  // An edit withdraws Retry. A snapshot, which only replaces the saved overlay, does not.
+  const { showFailure, hideFailure } = useRetryToast(draft.isDirty ? draft.overlay : null);
   const discardGuard = useDiscardGuard(draft.isDirty || upload.progress !== null);
   const [match, setMatch] = useState<LandmarkMatch | null>(null);
   const [isSearching, setIsSearching] = useState(false);
@@ -63,7 +64,7 @@ function LoadedCalibration({
   }
   useHardwareBack(handleBack);
 
-  function handlePublish(overlay: OverlayUpdate | null): void {
+  const handlePublish = (overlay: OverlayUpdate | null): void => {
     hideFailure();
     setIsConfirmingRemoval(false);
     publishOverlay(
@@ -83,7 +84,7 @@ function LoadedCalibration({
           ),
       }
     );
-  }
+  };
 
   function handleSelectPlace(position: Position, zoom: number): void {
     setIsSearching(false);

@@ -29,13 +29,13 @@ export function StructureEditorWrapper({ navigation }: RouteProps<'StructureEdit
     });
   }
 
-  function handleSave(): void {
+  const handleSave = (): void => {
     hideFailure();
     createOperation(undefined, {
       onSuccess: handleCreated,
       onError: (error) => showFailure(getErrorMessage(error), handleSave),
     });
-  }
+  };
 
   return (
     <StructureEditorScreen

@@ -46,9 +46,12 @@ export async function createOperation(
 export async function joinOperation(
   apiClient: AxiosInstance,
   operationId: string,
-  player: PlayerCreate
+  player: PlayerCreate,
+  signal?: AbortSignal
 ): Promise<Player> {
-  const { data } = await apiClient.post<Player>(`/operations/${operationId}/players`, player);
+  const { data } = await apiClient.post<Player>(`/operations/${operationId}/players`, player, {
+    signal,
+  });
   return data;
 }
 

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useAlertStore } from '../../state/alertStore';
@@ -59,6 +59,25 @@ describe("another player's SOS", () => {
     expect(within(openModal).getByText('SOS from Juno')).toBeOnTheScreen();
   });
 
+  it('should close the modal that covers the map on Set as target', async () => {
+    await renderOperation();
+    await pressButton('Enter grid reference');
+    receiveAlert();
+    const openModal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+
+    fireEvent.press(within(openModal).getByRole('button', { name: 'Set as target' }));
+
+    expect(screen.queryByLabelText('MGRS reference')).not.toBeOnTheScreen();
+  });
+
+  it('should be announced to a screen reader', async () => {
+    await renderOperation();
+
+    receiveAlert(buildAlert({ senderCallsign: 'Sable' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('SOS from Sable');
+  });
+
   it('should set the target and return to the Field Map', async () => {
     await renderOperation({ routeNames: ['Settings', 'Privacy'] });
     receiveAlert(buildAlert({ lat: 49.601 }));
@@ -69,14 +88,15 @@ describe("another player's SOS", () => {
     expect(screen.getByTestId('target-card')).toBeOnTheScreen();
   });
 
-  it('should ask before Set as target discards an edited form', async () => {
+  it('should keep an edited form open on Set as target', async () => {
     await renderOperation({ routeNames: ['Settings', 'EditCallsign'] });
     await fillField('Callsign', 'Viper-2');
     receiveAlert();
 
     await pressButton('Set as target');
 
-    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Callsign')).toHaveDisplayValue('Viper-2');
+    expect(screen.getByText(/Save or discard your changes/)).toBeOnTheScreen();
   });
 
   it('should offer no target while the sender has no position', async () => {

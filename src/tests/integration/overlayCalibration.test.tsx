@@ -185,7 +185,7 @@ describe('matching two points', () => {
   it('should zoom the map with a button', async () => {
     await pressButton('Zoom in');
 
-    expect(mapHandle.animateCamera.mock.lastCall[0]).toEqual({
+    expect(mapHandle.setCamera.mock.lastCall[0]).toEqual({
       center: { latitude: 50, longitude: 15 },
       zoom: 17,
     });

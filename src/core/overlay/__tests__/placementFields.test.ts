@@ -3,14 +3,14 @@ import { calculateNudgedValue, formatPlacement, parsePlacementField } from '../p
 const PLACEMENT = { centerLat: 60, centerLng: 10, widthMeters: 500, rotationDeg: 0 };
 
 describe('parsePlacementField', () => {
-  it.each(['49.6', '49,6', ' 49.6 ', '49.6°', '+49.6', '49.6° N', 'n49.6', '４９．６'])(
+  it.each(['49.6', '49,6', ' 49.6 ', '49.6°', '+49.6', '49.6° N', 'n49.6', "49°36'N", '４９．６'])(
     'should parse the latitude %j as 49.6',
     (text) => {
       expect(parsePlacementField('centerLat', text)).toEqual({ value: 49.6 });
     }
   );
 
-  it.each(['', '-', '91', '49.6 E', '-49.6 S', '49.6, 14.2', '1e1', '49°36'])(
+  it.each(['', '-', '91', '49.6 E', '-49.6 S', '49.6, 14.2', '1e1'])(
     'should reject the latitude %j',
     (text) => {
       expect(parsePlacementField('centerLat', text)).toEqual({

@@ -15,7 +15,7 @@ const PLAYERS_URL = '/operations/operation-1/players';
 const PINE_HASH = 'd57471b367a0da3d8a299b137bb1eace4469923ad3d01981e62fc1d7d544625f';
 
 function renderJoin(params = {}) {
-  renderWithServices(
+  return renderWithServices(
     <JoinWrapper
       navigation={{ goBack: jest.fn() }}
       route={{ params: { operationId: 'operation-1', ...params } }}
@@ -134,6 +134,20 @@ describe('JoinWrapper submitting', () => {
     expect(await waitForJoinBody()).toMatchObject({ passwordHash: PINE_HASH });
   });
 
+  it('should start no session if the screen closes before the answer', async () => {
+    let sendResponse;
+    apiMock.onPost(PLAYERS_URL).reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    const { services } = renderJoin();
+    await submitPassword('pine');
+    await waitFor(() => expect(sendResponse).toBeDefined());
+
+    screen.rerender(<></>);
+    sendResponse([200, buildPlayer()]);
+    await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
+
+    expect(useSessionStore.getState().session).toBeNull();
+  });
+
   it('should offer the Lobby if the operation ended while the form was open', async () => {
     apiMock.onPost(PLAYERS_URL).reply(409, buildErrorResponse('operation_ended'));
     renderJoin();
@@ -219,7 +233,7 @@ describe('JoinWrapper with an invite', () => {
 
     await pressButton('Join');
 
-    expect(await screen.findByText('This invite was replaced')).toBeOnTheScreen();
+    expect(await screen.findByText("This invite doesn't work")).toBeOnTheScreen();
   });
 });
 

@@ -11,22 +11,22 @@ import { colors, radius, spacing, touchTarget } from '../../styles';
 /** Four ticks around a center dot. */
 const CROSSHAIR_PATH = 'M24 3v14M24 31v14M3 24h14M31 24h14M24 24h0.01';
 
-export interface ViewfinderProps {
+export interface CrosshairAreaProps {
   /** Buttons, shown at the bottom right. */
   children?: ReactNode;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** Returns the edges under the top bar and under the panel's rounded corners. */
-export function useViewfinderInsets(): EdgePadding {
+export function useCrosshairAreaInsets(): EdgePadding {
   const { top } = useSafeAreaInsets();
   return { top: top + spacing.sm + touchTarget.map, right: 0, bottom: radius.sheet, left: 0 };
 }
 
-export function Viewfinder({ children, onLayout }: ViewfinderProps): JSX.Element {
-  const insets = useViewfinderInsets();
+export function CrosshairArea({ children, onLayout }: CrosshairAreaProps): JSX.Element {
+  const insets = useCrosshairAreaInsets();
   return (
-    <View style={[styles.viewfinder, insets]} onLayout={onLayout}>
+    <View style={[styles.area, insets]} onLayout={onLayout}>
       <View testID="crosshair" style={styles.crosshair}>
         <Svg width={48} height={48}>
           <Path d={CROSSHAIR_PATH} stroke={colors.navy} strokeWidth={5} strokeLinecap="round" />
@@ -44,7 +44,7 @@ export function Viewfinder({ children, onLayout }: ViewfinderProps): JSX.Element
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
+  area: {
     pointerEvents: 'box-none',
     position: 'absolute',
     alignItems: 'center',

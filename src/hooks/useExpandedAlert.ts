@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-export interface Accordion {
+export interface ExpandedAlert {
   expandedKey: string | null;
-  toggleItem: (key: string) => void;
+  toggleAlert: (key: string) => void;
 }
 
-/** Expands at most one item: the first of `keys` that appeared after the user's last toggle. */
-export function useAccordion(keys: readonly string[]): Accordion {
+/** Expands at most one alert: the first of `keys` that appeared after the user's last toggle. */
+export function useExpandedAlert(keys: readonly string[]): ExpandedAlert {
   const [lastToggle, setLastToggle] = useState<{
     keys: readonly string[];
     expandedKey: string | null;
@@ -18,6 +18,6 @@ export function useAccordion(keys: readonly string[]): Accordion {
 
   return {
     expandedKey,
-    toggleItem: (key) => setLastToggle({ keys, expandedKey: key === expandedKey ? null : key }),
+    toggleAlert: (key) => setLastToggle({ keys, expandedKey: key === expandedKey ? null : key }),
   };
 }
