@@ -14,6 +14,7 @@ from redis.asyncio.client import PubSub
 from socketio import AsyncRedisManager
 
 from app.errors import ServiceError
+from app.realtime.broadcast import BroadcastManager
 from app.redis_options import build_redis_options
 
 logger = logging.getLogger(__name__)
@@ -36,7 +37,7 @@ class _SyncRequest(BaseModel):
     scope: SyncScope
 
 
-class ClusterManager(AsyncRedisManager):
+class ClusterManager(AsyncRedisManager, BroadcastManager):
     """Carries emits between instances, and asks the others to read rooms from the database again.
 
     The base class resubscribes silently and up to a minute after an outage, so `_listen`, the

@@ -12,14 +12,13 @@ from app.context import AppContext
 from app.errors import ServiceError, describe_validation_errors
 from app.realtime.connections import Connection
 from app.realtime.hub import RealtimeHub
-from app.realtime.position_buffer import apply_position
+from app.realtime.snapshot_loader import SnapshotLoader
 from app.schemas.base import Schema
 from app.schemas.errors import ErrorCode
-from app.schemas.events import JoinRequest, LeaveAcknowledgement, LeaveRequest, OperationSnapshot
+from app.schemas.events import JoinRequest, LeaveAcknowledgement, LeaveRequest
 from app.schemas.players import PositionReport
-from app.services.access import Membership, explain_missing_membership
+from app.services.access import explain_missing_membership
 from app.services.players import leave_operation
-from app.services.snapshots import load_snapshot
 from app.services.tokens import verify_token
 
 PayloadT = TypeVar("PayloadT", bound=Schema)
@@ -33,6 +32,7 @@ class EventHandlers(AsyncNamespace):
         super().__init__()
         self._context = context
         self._hub = hub
+        self._snapshots = SnapshotLoader(context, hub.positions)
 
     async def trigger_event(self, event: object, *arguments: Any) -> Any:
         sid = arguments[0]
@@ -83,27 +83,26 @@ class EventHandlers(AsyncNamespace):
 
     async def _acknowledge(
         self,
-        handler: Callable[[Connection, PayloadT], Awaitable[Schema]],
+        handler: Callable[[Connection, PayloadT], Awaitable[dict[str, Any]]],
         payload_class: type[PayloadT],
         sid: str,
         arguments: tuple[object, ...],
     ) -> dict[str, Any]:
-        """Run `handler` on the validated payload, and serialize its result or its refusal."""
+        """Run `handler` on the validated payload, and return its result or its refusal."""
         try:
             payload = _parse_payload(payload_class, arguments)
-            response = await handler(self._hub.connections.get(sid), payload)
+            return await handler(self._hub.connections.get(sid), payload)
         except ServiceError as error:
-            response = error.response
-        return response.model_dump(mode="json")
+            return error.response.model_dump(mode="json")
 
-    async def _join(self, connection: Connection, request: JoinRequest) -> OperationSnapshot:
+    async def _join(self, connection: Connection, request: JoinRequest) -> dict[str, Any]:
         connection.requested_operation_id = request.operation_id
         connection.is_joining = True
         try:
             # Rooms come first, so that every change is in the snapshot or in a later event.
             await self._hub.connections.sync_rooms([connection])
             while membership := connection.membership:
-                snapshot = await self._build_snapshot(membership)
+                snapshot = await self._snapshots.load(membership)
                 if connection.membership == membership:  # It can change during the queries.
                     return snapshot
         finally:
@@ -111,24 +110,11 @@ class EventHandlers(AsyncNamespace):
         async with self._context.open_session() as session:
             raise await explain_missing_membership(session, request.operation_id, connection.uid)
 
-    async def _leave(self, connection: Connection, request: LeaveRequest) -> LeaveAcknowledgement:
+    async def _leave(self, connection: Connection, request: LeaveRequest) -> dict[str, Any]:
         async with self._context.open_session() as session:
             changes = await leave_operation(session, connection.uid, request.operation_id)
         await self._hub.publish_membership_changes(connection.uid, changes)
-        return LeaveAcknowledgement(operation_id=request.operation_id)
-
-    async def _build_snapshot(self, membership: Membership) -> OperationSnapshot:
-        # The buffer is read first: a position saved during the queries would be in neither.
-        positions_by_player_number = {
-            position.sender.player_number: position
-            for position in self._hub.positions.list_unsaved()
-            if position.sender.operation_id == membership.operation_id
-        }
-        async with self._context.open_session() as session:
-            snapshot = await load_snapshot(self._context, session, membership)
-        for player in snapshot.players:
-            apply_position(player, positions_by_player_number.get(player.player_number))
-        return snapshot
+        return LeaveAcknowledgement(operation_id=request.operation_id).model_dump(mode="json")
 
 
 def _parse_payload(payload_class: type[PayloadT], arguments: tuple[object, ...]) -> PayloadT:

@@ -7,6 +7,7 @@ from socketio import AsyncServer
 
 from app.context import AppContext
 from app.models import PlayerRecord
+from app.realtime.broadcast import BroadcastManager, JsonPacket
 from app.realtime.cluster import ClusterManager, SyncScope
 from app.realtime.connections import ConnectionRegistry
 from app.realtime.operation_feed import OperationFeed
@@ -24,7 +25,8 @@ class RealtimeHub:
         redis_url = context.settings.redis_url
         self.cluster = ClusterManager(str(redis_url), self._sync_local_rooms) if redis_url else None
         self.server = AsyncServer(
-            client_manager=self.cluster,
+            client_manager=self.cluster or BroadcastManager(),
+            serializer=JsonPacket,
             async_mode="asgi",
             transports=["websocket"],
             async_handlers=False,  # The events of one socket are handled in order.

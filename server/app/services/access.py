@@ -4,7 +4,8 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, inspect
+from sqlalchemy.orm import Bundle
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,6 +24,9 @@ from app.schemas.players import PlayerState
 
 IS_MEMBER = col(PlayerRecord.state) != PlayerState.LEFT
 IS_ACTIVE_OPERATION = col(OperationRecord.status) == OperationStatus.ACTIVE
+
+# Read-only rows with the attributes of PlayerRecord. They load several times faster than records.
+PLAYER_COLUMNS: Bundle[PlayerRecord] = Bundle("player", *inspect(PlayerRecord).columns)
 
 # A player sees the own force, and a marshal sees every force.
 _VISIBLE_FORCE_IDS = (
@@ -44,8 +48,8 @@ _UNLOCKED_UNIT_IDS = (
 
 # Built once, because it runs for every position that arrives over HTTP.
 _MEMBERSHIP_QUERY = (
-    select(PlayerRecord, _VISIBLE_FORCE_IDS, _UNLOCKED_UNIT_IDS)
-    .join(OperationRecord)
+    select(PLAYER_COLUMNS, OperationRecord.commander_uid, _VISIBLE_FORCE_IDS, _UNLOCKED_UNIT_IDS)
+    .join_from(PlayerRecord, OperationRecord)
     .where(
         PlayerRecord.uid == any_(bindparam("uids", type_=ARRAY(Uuid))),
         IS_MEMBER,
@@ -71,6 +75,7 @@ class Membership:
     player_id: int
     player_number: int
     assignment: Assignment
+    is_commander: bool
     is_marshal: bool
     visible_force_ids: frozenset[UUID]
     unlocked_unit_ids: frozenset[UUID]
@@ -129,11 +134,12 @@ async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dic
             player_id=player.id,
             player_number=player.player_number,
             assignment=Assignment(player.force_id, player.unit_id),
+            is_commander=player.uid == commander_uid,
             is_marshal=player.is_marshal,
             visible_force_ids=frozenset(visible_force_ids),
             unlocked_unit_ids=frozenset(unlocked_unit_ids or ()),
         )
-        for player, visible_force_ids, unlocked_unit_ids in rows
+        for player, commander_uid, visible_force_ids, unlocked_unit_ids in rows
     }
 
 

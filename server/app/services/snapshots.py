@@ -1,5 +1,7 @@
 """The stored state of an operation, as one member may see it."""
 
+from uuid import UUID
+
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -7,11 +9,23 @@ from app.context import AppContext
 from app.models import PlayerRecord
 from app.schemas.events import OperationSnapshot
 from app.schemas.players import Player
-from app.services.access import Membership, build_visibility_filter
+from app.services.access import PLAYER_COLUMNS, Membership, build_visibility_filter
 from app.services.alerts import load_open_alerts
 from app.services.operations import describe_operation
 from app.services.roster import list_marshals
 from app.services.shared_markers import list_shared_markers
+
+SnapshotKey = tuple[UUID, bool, frozenset[UUID], frozenset[UUID]]
+
+
+def get_snapshot_key(membership: Membership) -> SnapshotKey:
+    """Members with equal keys get snapshots that differ only in `own_player_number`."""
+    return (
+        membership.assignment.force_id,
+        membership.is_commander,
+        membership.visible_force_ids,
+        membership.unlocked_unit_ids,
+    )
 
 
 async def load_snapshot(
@@ -19,7 +33,7 @@ async def load_snapshot(
 ) -> OperationSnapshot:
     operation = await describe_operation(session, membership.uid, membership.operation_id)
     players = await session.exec(
-        select(PlayerRecord)
+        select(PLAYER_COLUMNS)
         .where(build_visibility_filter(membership))
         .order_by(col(PlayerRecord.player_number))
     )
