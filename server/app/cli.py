@@ -1,6 +1,5 @@
 """The `squadgrid-server` command."""
 
-import gc
 import logging
 import sys
 from contextlib import suppress
@@ -12,10 +11,11 @@ from starlette.types import ASGIApp
 from app.config import Settings
 from app.error_reporting import start_error_reporting
 from app.main import create_app
+from app.memory_tuning import tune_memory_management
 
-# Each batch allocates several objects per socket, so the default of 700 collects constantly.
-_GC_ALLOCATION_THRESHOLD = 50_000
 _SHUTDOWN_TIMEOUT_SECONDS = 5
+# The default of 5 s would close a background phone's connection just as it sends its next position.
+_KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
 def build_server_config(app: ASGIApp, settings: Settings) -> uvicorn.Config:
@@ -28,6 +28,8 @@ def build_server_config(app: ASGIApp, settings: Settings) -> uvicorn.Config:
         ws="websockets-sansio",
         ws_max_size=settings.max_socket_message_bytes,
         ws_per_message_deflate=False,  # It would compress each batch again for every recipient.
+        ws_ping_interval=None,  # Engine.IO has its own heartbeat.
+        timeout_keep_alive=_KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=_SHUTDOWN_TIMEOUT_SECONDS,
     )
 
@@ -53,7 +55,6 @@ def main() -> None:
     if settings.sentry_dsn:
         start_error_reporting(settings.sentry_dsn)
     config = build_server_config(create_app(settings), settings)
-    gc.freeze()
-    gc.set_threshold(_GC_ALLOCATION_THRESHOLD)
+    tune_memory_management()
     with suppress(KeyboardInterrupt):  # uvicorn raises it again after a clean shutdown.
         uvicorn.Server(config).run()

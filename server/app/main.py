@@ -15,11 +15,12 @@ from app.config import Settings
 from app.context import AppContext
 from app.realtime.handlers import EventHandlers
 from app.realtime.hub import RealtimeHub
+from app.realtime.position_interceptor import PositionInterceptor
 from app.tasks.presence import save_buffered_positions
 from app.tasks.scheduler import list_tasks, run_logging_failure, run_tasks
 
 
-def create_app(settings: Settings, clock: Clock = get_system_time) -> ASGIApp:
+def create_app(settings: Settings, clock: Clock = get_system_time) -> PositionInterceptor:
     context = AppContext(settings, clock)
     hub = RealtimeHub(context)
     hub.server.register_namespace(EventHandlers(context, hub))
@@ -44,4 +45,4 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> ASGIApp:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
-    return ASGIApp(hub.server, api)
+    return PositionInterceptor(ASGIApp(hub.server, api))

@@ -3,7 +3,7 @@
 from typing import Any
 
 import engineio.packet
-import orjson
+from pydantic_core import to_json
 from socketio import AsyncManager
 from socketio.packet import EVENT, Packet
 
@@ -13,15 +13,14 @@ class _JsonCodec:
 
     @staticmethod
     def dumps(value: object, **_options: object) -> str:
-        return orjson.dumps(value).decode()
+        return to_json(value).decode()
 
 
 class JsonPacket(Packet):
-    """Encodes with orjson, and does not search each payload for binary values."""
+    """Uses Pydantic's JSON encoder, and does not search each payload for binary values."""
 
     json: Any = _JsonCodec
     uses_binary_events = False
-    allow_binary_packets = False
 
 
 class BroadcastManager(AsyncManager):

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
+from functools import partial
 from typing import Any, TypeVar
 
 from pydantic import ValidationError
@@ -12,6 +13,7 @@ from app.context import AppContext
 from app.errors import ServiceError, describe_validation_errors
 from app.realtime.connections import Connection
 from app.realtime.hub import RealtimeHub
+from app.realtime.position_interceptor import set_position_handler
 from app.realtime.snapshot_loader import SnapshotLoader
 from app.schemas.base import Schema
 from app.schemas.errors import ErrorCode
@@ -36,19 +38,16 @@ class EventHandlers(AsyncNamespace):
 
     async def trigger_event(self, event: object, *arguments: Any) -> Any:
         sid = arguments[0]
-        is_client_message = self._hub.server.manager.is_connected(sid, "/")
-        if is_client_message:
-            flood_detector = self._hub.connections.get(sid).flood_detector
-            if flood_detector.record_message(self._context.get_time().timestamp()):
-                await self._close_transport(sid)
-                return None
-            # python-socketio would pass a message named "connect" or "disconnect" to the lifecycle
-            # handlers, which would take the socket out of the registry and leave it in its rooms.
-            if event not in _CLIENT_EVENTS:
-                return None
+        # python-socketio would pass a message named "connect" or "disconnect" to the lifecycle
+        # handlers, which would take the socket out of the registry and leave it in its rooms.
+        is_client_message = self._is_connected(sid)
+        if is_client_message and (
+            await self._close_if_flooding(sid) or event not in _CLIENT_EVENTS
+        ):
+            return None
         return await super().trigger_event(str(event), *arguments)
 
-    async def on_connect(self, sid: str, _environ: object, auth: object = None) -> None:
+    async def on_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             uid = verify_token(self._context.settings, token)
@@ -56,6 +55,7 @@ class EventHandlers(AsyncNamespace):
             response = error.response.model_dump(mode="json")
             raise exceptions.ConnectionRefusedError(response["code"], response) from error
         await self._hub.connections.add(sid, uid)
+        set_position_handler(environ, partial(self._handle_intercepted_position, sid))
 
     def on_disconnect(self, sid: str, _reason: str) -> None:
         self._hub.connections.remove(sid)
@@ -74,12 +74,24 @@ class EventHandlers(AsyncNamespace):
     async def on_leave(self, sid: str, *arguments: object) -> dict[str, Any]:
         return await self._acknowledge(self._leave, LeaveRequest, sid, arguments)
 
-    async def _close_transport(self, sid: str) -> None:
+    async def _handle_intercepted_position(self, sid: str, *arguments: object) -> None:
+        if self._is_connected(sid) and not await self._close_if_flooding(sid):
+            self.on_pos(sid, *arguments)
+
+    def _is_connected(self, sid: str) -> bool:
+        return self._hub.server.manager.is_connected(sid, "/")
+
+    async def _close_if_flooding(self, sid: str) -> bool:
+        """Count a message from `sid`, and return whether the socket was closed for it."""
+        flood_detector = self._hub.connections.get(sid).flood_detector
+        if not flood_detector.record_message(self._context.get_time().timestamp()):
+            return False
         # A Socket.IO disconnect alone would leave the WebSocket open to further messages.
         server = self._hub.server
         if engine_sid := server.manager.eio_sid_from_sid(sid, "/"):
             with suppress(TimeoutError):
                 await asyncio.wait_for(server.eio.disconnect(engine_sid), _CLOSE_TIMEOUT_SECONDS)
+        return True
 
     async def _acknowledge(
         self,

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, DateTime, Double, Integer, Uuid, literal
+from sqlalchemy import ARRAY, BigInteger, DateTime, Double, Integer, Uuid, bindparam
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,6 +21,49 @@ UNIT_ACTIVE_COUNT = (
     select(func.count())
     .where(PlayerRecord.unit_id == UnitRecord.id, IS_ACTIVE_PLAYER)
     .scalar_subquery()
+)
+
+# The statements of save_positions are built once, because it runs every second.
+_PLAYER_IDS = bindparam("player_ids", type_=ARRAY(BigInteger))
+_RECEIVED = (
+    func.unnest(
+        _PLAYER_IDS,
+        bindparam("force_ids", type_=ARRAY(Uuid)),
+        bindparam("lats", type_=ARRAY(Double)),
+        bindparam("lngs", type_=ARRAY(Double)),
+        bindparam("accuracies", type_=ARRAY(Integer)),
+        bindparam("receive_times", type_=ARRAY(DateTime(timezone=True))),
+    )
+    .table_valued("player_id", "force_id", "lat", "lng", "accuracy_m", "received_at")
+    .render_derived()
+    .columns
+)
+_POSITION_UPDATE = (
+    update(PlayerRecord)
+    .where(
+        col(PlayerRecord.id) == _RECEIVED.player_id,
+        col(PlayerRecord.force_id) == _RECEIVED.force_id,
+        col(PlayerRecord.last_seen) <= _RECEIVED.received_at,
+        IS_MEMBER,
+    )
+    .values(
+        lat=_RECEIVED.lat,
+        lng=_RECEIVED.lng,
+        accuracy_m=_RECEIVED.accuracy_m,
+        last_seen=_RECEIVED.received_at,
+    )
+    .execution_options(synchronize_session=False)
+)
+_REACTIVATION_UPDATE = (
+    update(PlayerRecord)
+    .where(
+        col(PlayerRecord.id) == func.any(_PLAYER_IDS),
+        col(PlayerRecord.state) == PlayerState.STALE,
+        col(PlayerRecord.last_seen) >= bindparam("cutoff"),
+    )
+    .values(state=PlayerState.ACTIVE)
+    .returning(PlayerRecord)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -42,47 +85,21 @@ async def save_positions(
     context: AppContext, session: AsyncSession, positions: Sequence[ReceivedPosition]
 ) -> Sequence[PlayerRecord]:
     """Store `positions` in one UPDATE, and return the stale players that became active."""
-    player_ids = literal([position.sender.player_id for position in positions], ARRAY(BigInteger))
-    received = (
-        func.unnest(
-            player_ids,
-            literal([position.sender.assignment.force_id for position in positions], ARRAY(Uuid)),
-            literal([position.lat for position in positions], ARRAY(Double)),
-            literal([position.lng for position in positions], ARRAY(Double)),
-            literal([position.accuracy_m for position in positions], ARRAY(Integer)),
-            literal(
-                [position.received_at for position in positions], ARRAY(DateTime(timezone=True))
-            ),
-        )
-        .table_valued("player_id", "force_id", "lat", "lng", "accuracy_m", "received_at")
-        .render_derived()
-        .columns
-    )
+    player_ids = [position.sender.player_id for position in positions]
     await session.exec(
-        update(PlayerRecord)
-        .where(
-            col(PlayerRecord.id) == received.player_id,
-            col(PlayerRecord.force_id) == received.force_id,
-            col(PlayerRecord.last_seen) <= received.received_at,
-            IS_MEMBER,
-        )
-        .values(
-            lat=received.lat,
-            lng=received.lng,
-            accuracy_m=received.accuracy_m,
-            last_seen=received.received_at,
-        )
-        .execution_options(synchronize_session=False)
+        _POSITION_UPDATE,
+        params={
+            "player_ids": player_ids,
+            "force_ids": [position.sender.assignment.force_id for position in positions],
+            "lats": [position.lat for position in positions],
+            "lngs": [position.lng for position in positions],
+            "accuracies": [position.accuracy_m for position in positions],
+            "receive_times": [position.received_at for position in positions],
+        },
     )
     result = await session.exec(
-        update(PlayerRecord)
-        .where(
-            col(PlayerRecord.id) == func.any(player_ids),
-            col(PlayerRecord.state) == PlayerState.STALE,
-            col(PlayerRecord.last_seen) >= get_presence_cutoff(context),
-        )
-        .values(state=PlayerState.ACTIVE)
-        .returning(PlayerRecord)
+        _REACTIVATION_UPDATE,
+        params={"player_ids": player_ids, "cutoff": get_presence_cutoff(context)},
     )
     reactivated_players = result.scalars().all()
     await session.commit()

@@ -51,7 +51,7 @@ class InProcessServer:
     def __init__(self, settings, exit_stack):
         self.clock = FakeClock()
         self.app = create_app(settings, self.clock)
-        self.api = self.app.other_asgi_app
+        self.api = self.app.app.other_asgi_app
         self.context = self.api.state.context
         self.hub = self.api.state.hub
         self._exit_stack = exit_stack
