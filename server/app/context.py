@@ -26,6 +26,7 @@ class AppContext:
         self.settings = settings
         self.get_time = clock
         self.engine = create_engine(settings)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.rate_limits = RateLimits(settings)
         self.image_storage = ImageStorage(settings.upload_directory)
         self.image_workers = CapacityLimiter(_MAX_CONCURRENT_IMAGE_DECODES)
@@ -35,10 +36,11 @@ class AppContext:
         return self.get_time() - timedelta(seconds=age_seconds)
 
     @asynccontextmanager
-    async def open_session(self) -> AsyncIterator[AsyncSession]:
+    async def open_session(self, *, has_transaction: bool = True) -> AsyncIterator[AsyncSession]:
         """Yield a session in which a database outage raises `service_unavailable`."""
+        engine = self.engine if has_transaction else self._autocommit_engine
         try:
-            async with AsyncSession(self.engine, expire_on_commit=False) as session:
+            async with AsyncSession(engine, expire_on_commit=False) as session:
                 yield session
         except Exception as error:
             if not is_database_outage(error):

@@ -13,12 +13,11 @@ from app.models import OperationRecord
 from app.realtime.hub import RealtimeHub
 from app.services.access import (
     Member,
-    Membership,
     require_active_operation,
     require_commander,
     require_member,
-    require_membership,
 )
+from app.services.alerts import MemberAlerts, load_member_alerts
 from app.services.devices import Device
 from app.services.tokens import verify_token
 
@@ -76,13 +75,13 @@ async def authorize_member(
     return await require_member(session, operation, device.uid)
 
 
-async def load_membership(
-    device: CurrentDevice, operation_id: OperationId, session: Session
-) -> Membership:
-    return await require_membership(session, operation_id, device.uid)
+async def get_member_alerts(
+    device: CurrentDevice, operation_id: OperationId, context: Context
+) -> MemberAlerts:
+    return await load_member_alerts(context, operation_id, device.uid)
 
 
-CurrentMembership = Annotated[Membership, Depends(load_membership)]
+CurrentMemberAlerts = Annotated[MemberAlerts, Depends(get_member_alerts)]
 
 # These two lock the operation, so a route's write cannot race with its end.
 CommandedOperation = Annotated[OperationRecord, Depends(authorize_commander)]

@@ -27,6 +27,7 @@ STATUS_BY_CODE = {
     ErrorCode.PLAYER_NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.ALERT_NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.IMAGE_NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.UNKNOWN_ROUTE: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
     ErrorCode.OPERATION_ENDED: HTTPStatus.CONFLICT,
     ErrorCode.OPERATION_FULL: HTTPStatus.CONFLICT,
@@ -49,7 +50,7 @@ STATUS_BY_CODE = {
 
 # The framework's other errors concern a body that it cannot parse.
 _CODE_BY_FRAMEWORK_STATUS: dict[int, ErrorCode] = {
-    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.NOT_FOUND: ErrorCode.UNKNOWN_ROUTE,
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
 }

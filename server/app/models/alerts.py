@@ -19,6 +19,8 @@ class AlertRecord(ExpiringRecord, table=True):
     lat: float | None = Field(default=None, repr=False)
     lng: float | None = Field(default=None, repr=False)
     position_received_at: datetime | None = None
+    # Set if the position was reported after the SOS. A more accurate one then replaces it.
+    later_fix_accuracy_m: int | None = None
     acknowledged_player_numbers: list[int] = Field(
         default_factory=list, sa_column=Column(ARRAY(Integer), nullable=False)
     )

@@ -4,7 +4,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Column, ColumnElement, Enum, MetaData
+from sqlalchemy import BindParameter, Column, ColumnElement, Enum, MetaData
 from sqlmodel import Field, SQLModel, col, or_
 
 
@@ -32,7 +32,7 @@ class ExpiringRecord(Record):
     expires_at: datetime | None = None
 
     @classmethod
-    def match_unexpired(cls, now: datetime) -> ColumnElement[bool]:
+    def match_unexpired(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
         return or_(col(cls.expires_at).is_(None), col(cls.expires_at) > now)
 
     def is_expired(self, now: datetime) -> bool:

@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     PLAYER_NOT_FOUND = auto()
     ALERT_NOT_FOUND = auto()
     IMAGE_NOT_FOUND = auto()
+    UNKNOWN_ROUTE = auto()
     METHOD_NOT_ALLOWED = auto()
     OPERATION_ENDED = auto()
     OPERATION_FULL = auto()

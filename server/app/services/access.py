@@ -2,12 +2,15 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from itertools import starmap
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, inspect
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, inspect, literal
 from sqlalchemy.orm import Bundle
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from app.errors import ServiceError
 from app.models import (
@@ -44,17 +47,6 @@ _UNLOCKED_UNIT_IDS = (
     .join(UnitRecord)
     .where(UnlockRecord.player_id == PlayerRecord.id, UnitRecord.force_id != PlayerRecord.force_id)
     .scalar_subquery()
-)
-
-# Built once, because it runs for every position that arrives over HTTP.
-_MEMBERSHIP_QUERY = (
-    select(PLAYER_COLUMNS, OperationRecord.commander_uid, _VISIBLE_FORCE_IDS, _UNLOCKED_UNIT_IDS)
-    .join_from(PlayerRecord, OperationRecord)
-    .where(
-        PlayerRecord.uid == any_(bindparam("uids", type_=ARRAY(Uuid))),
-        IS_MEMBER,
-        IS_ACTIVE_OPERATION,
-    )
 )
 
 
@@ -124,23 +116,42 @@ def build_visibility_filter(membership: Membership) -> ColumnElement[bool]:
     )
 
 
+def select_memberships(*extra_columns: Any) -> Select[*tuple[Any, ...]]:
+    """Return a query whose rows hold the arguments of build_membership, then `extra_columns`."""
+    columns = (
+        PLAYER_COLUMNS,
+        OperationRecord.commander_uid,
+        _VISIBLE_FORCE_IDS,
+        _UNLOCKED_UNIT_IDS,
+    )
+    query: Select[*tuple[Any, ...]] = select(*columns, *extra_columns)
+    return query.join_from(PlayerRecord, OperationRecord).where(IS_MEMBER, IS_ACTIVE_OPERATION)
+
+
 async def load_memberships(session: AsyncSession, uids: Collection[UUID]) -> dict[UUID, Membership]:
     """Return the membership of each of `uids` that has one, in a single query."""
-    rows = await session.exec(_MEMBERSHIP_QUERY, params={"uids": list(uids)})
-    return {
-        player.uid: Membership(
-            uid=player.uid,
-            operation_id=player.operation_id,
-            player_id=player.id,
-            player_number=player.player_number,
-            assignment=Assignment(player.force_id, player.unit_id),
-            is_commander=player.uid == commander_uid,
-            is_marshal=player.is_marshal,
-            visible_force_ids=frozenset(visible_force_ids),
-            unlocked_unit_ids=frozenset(unlocked_unit_ids or ()),
-        )
-        for player, commander_uid, visible_force_ids, unlocked_unit_ids in rows
-    }
+    uid_array = literal(list(uids), ARRAY(Uuid))
+    rows = await session.exec(select_memberships().where(PlayerRecord.uid == any_(uid_array)))
+    return {membership.uid: membership for membership in starmap(build_membership, rows)}
+
+
+def build_membership(
+    player: PlayerRecord,
+    commander_uid: UUID,
+    visible_force_ids: Collection[UUID],
+    unlocked_unit_ids: Collection[UUID] | None,
+) -> Membership:
+    return Membership(
+        uid=player.uid,
+        operation_id=player.operation_id,
+        player_id=player.id,
+        player_number=player.player_number,
+        assignment=Assignment(player.force_id, player.unit_id),
+        is_commander=player.uid == commander_uid,
+        is_marshal=player.is_marshal,
+        visible_force_ids=frozenset(visible_force_ids),
+        unlocked_unit_ids=frozenset(unlocked_unit_ids or ()),
+    )
 
 
 async def require_operation(
@@ -190,14 +201,6 @@ async def require_member(session: AsyncSession, operation: OperationRecord, uid:
     if player is None:
         raise await explain_missing_membership(session, operation.id, uid)
     return Member(operation, player)
-
-
-async def require_membership(session: AsyncSession, operation_id: UUID, uid: UUID) -> Membership:
-    """Return the membership of `uid` in `operation_id`, without locking anything."""
-    membership = (await load_memberships(session, [uid])).get(uid)
-    if membership is None or membership.operation_id != operation_id:
-        raise await explain_missing_membership(session, operation_id, uid)
-    return membership
 
 
 async def is_removed(session: AsyncSession, operation_id: UUID, uid: UUID) -> bool:

@@ -1,10 +1,12 @@
 """SOS calls and announcements. Writers hold the operation lock."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, or_, select, update
+from sqlalchemy import bindparam
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
@@ -15,17 +17,42 @@ from app.schemas.errors import ErrorCode
 from app.schemas.players import Player
 from app.services.access import (
     Member,
+    Membership,
+    build_membership,
     explain_missing_membership,
     find_player,
     is_member,
     require_commander_or_marshal,
+    select_memberships,
 )
+from app.services.alert_positions import set_initial_position
 
 # Both keep the list small: every response to a background position carries it.
 _MAX_OPEN_ANNOUNCEMENTS = 3
 _MAX_ACKNOWLEDGED_CALLSIGNS = 5
 
-_MAX_POSITION_AGE_SECONDS = 7 * 24 * 3600
+# A row holds the device's membership and one open alert, or None.
+_MEMBER_ALERT_QUERY = (
+    select_memberships(AlertRecord)
+    .outerjoin(
+        AlertRecord,
+        and_(
+            AlertRecord.operation_id == PlayerRecord.operation_id,
+            AlertRecord.match_unexpired(bindparam("now")),
+        ),
+    )
+    .where(
+        col(PlayerRecord.operation_id) == bindparam("operation_id"),
+        col(PlayerRecord.uid) == bindparam("uid"),
+    )
+    .order_by(col(AlertRecord.created_at))
+)
+
+
+@dataclass(frozen=True)
+class MemberAlerts:
+    membership: Membership
+    open_alerts: OpenAlerts
 
 
 async def load_open_alerts(
@@ -34,6 +61,21 @@ async def load_open_alerts(
     now = context.get_time()
     records = await _list_open_records(session, operation_id, now)
     return OpenAlerts(alerts=list(map(Alert.from_record, records)), server_time=now)
+
+
+async def load_member_alerts(context: AppContext, operation_id: UUID, uid: UUID) -> MemberAlerts:
+    """Return the membership of `uid` with the open alerts, or raise if it is not a member.
+
+    It runs for every position that arrives over HTTP, hence one statement and no transaction.
+    """
+    now = context.get_time()
+    parameters = {"operation_id": operation_id, "uid": uid, "now": now}
+    async with context.open_session(has_transaction=False) as session:
+        rows = (await session.exec(_MEMBER_ALERT_QUERY, params=parameters)).all()
+        if not rows:
+            raise await explain_missing_membership(session, operation_id, uid)
+    alerts = [Alert.from_record(record) for *_, record in rows if record]
+    return MemberAlerts(build_membership(*rows[0][:-1]), OpenAlerts(alerts=alerts, server_time=now))
 
 
 async def create_alert(
@@ -57,7 +99,7 @@ async def create_alert(
     now = context.get_time()
     alert = _build_record(request.id, request.kind, sender.player, now)
     alert.message = request.message or None
-    _set_position(alert, request, last_known)
+    set_initial_position(alert, request, last_known)
     if request.kind is AlertKind.ANNOUNCEMENT:
         alert.expires_at = now + timedelta(seconds=context.settings.announcement_lifetime_seconds)
 
@@ -108,33 +150,6 @@ async def clear_alert(
     await session.commit()
 
 
-async def update_sos_positions(session: AsyncSession) -> Collection[UUID]:
-    """Give each open SOS that lacked a current position the first one reported since.
-
-    Returns the ids of the affected operations.
-    """
-    received_at = col(AlertRecord.position_received_at)
-    result = await session.exec(
-        update(AlertRecord)
-        .where(
-            col(AlertRecord.kind) == AlertKind.SOS,
-            col(AlertRecord.expires_at).is_(None),
-            or_(received_at.is_(None), received_at < col(AlertRecord.created_at)),
-            col(PlayerRecord.operation_id) == AlertRecord.operation_id,
-            col(PlayerRecord.player_number) == AlertRecord.sender_player_number,
-            col(PlayerRecord.last_seen) >= AlertRecord.created_at,
-            col(PlayerRecord.lat).is_not(None),
-        )
-        .values(
-            lat=PlayerRecord.lat, lng=PlayerRecord.lng, position_received_at=PlayerRecord.last_seen
-        )
-        .returning(col(AlertRecord.operation_id))
-    )
-    operation_ids = set(result.scalars())
-    await session.commit()
-    return operation_ids
-
-
 async def _list_open_records(
     session: AsyncSession, operation_id: UUID, now: datetime
 ) -> Sequence[AlertRecord]:
@@ -165,20 +180,6 @@ def _build_record(
         sender_callsign=sender.display_callsign,
         created_at=now,
     )
-
-
-def _set_position(alert: AlertRecord, request: AlertCreate, last_known: Player) -> None:
-    """Use the position in `request` or, for an SOS, the last known one if that is newer."""
-    if request.lat is not None:
-        # Clamped, not validated: a wrong phone clock must not make the server refuse an SOS.
-        age_seconds = min(max(request.position_age_seconds or 0, 0), _MAX_POSITION_AGE_SECONDS)
-        alert.lat, alert.lng = request.lat, request.lng
-        alert.position_received_at = alert.created_at - timedelta(seconds=age_seconds)
-    if alert.kind is not AlertKind.SOS or last_known.lat is None:
-        return
-    if alert.position_received_at is None or alert.position_received_at < last_known.last_seen:
-        alert.lat, alert.lng = last_known.lat, last_known.lng
-        alert.position_received_at = last_known.last_seen
 
 
 def _mark_cleared(alert: AlertRecord, now: datetime) -> None:

@@ -13,10 +13,17 @@ from app.services.access import IS_ACTIVE_OPERATION, is_commander
 from app.services.game_days import get_game_day
 from app.services.presence import IS_ACTIVE_PLAYER
 
+# Letters that Unicode does not decompose, and the apostrophe that phone keyboards type.
+_ASCII_EQUIVALENTS = str.maketrans(
+    {"æ": "ae", "đ": "d", "ł": "l", "ø": "o", "œ": "oe", "\u0131": "i", "\u2019": "'"}
+)
+
 
 def build_search_key(*texts: str) -> str:
     """Return `texts` without case and accents, joined by a character that no search contains."""
-    decomposed = unicodedata.normalize("NFKD", "\n".join(texts)).casefold()
+    decomposed = (
+        unicodedata.normalize("NFKD", "\n".join(texts)).casefold().translate(_ASCII_EQUIVALENTS)
+    )
     return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 

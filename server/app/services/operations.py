@@ -10,7 +10,7 @@ from app.context import AppContext
 from app.errors import ServiceError
 from app.models import OperationRecord, OverlayImageRecord, PlayerRecord
 from app.schemas.errors import ErrorCode
-from app.schemas.operations import Operation, OperationCreate, OperationUpdate
+from app.schemas.operations import Operation, OperationCreate, OperationStatus, OperationUpdate
 from app.services.access import (
     IS_ACTIVE_OPERATION,
     find_player,
@@ -36,13 +36,14 @@ async def create_operation(
     """Store the operation. A retry changes nothing.
 
     A known id with a new salt is a draft that was edited after a lost response. It replaces the
-    stored operation for as long as nobody has joined.
+    stored operation until that is joined, edited or ended.
     """
     await lock_device(session, device.uid)
     if stored := await session.get(OperationRecord, request.id, with_for_update=True):
         if not is_commander(stored, device.uid):
             raise _build_id_conflict(request.id)
-        if stored.salt == request.salt or await _has_players(session, request.id):
+        is_edited_draft = stored.salt != request.salt and stored.status is OperationStatus.ACTIVE
+        if not is_edited_draft or stored.edited_at or await _has_players(session, request.id):
             return
         await delete_images(context, session, col(OverlayImageRecord.operation_id) == stored.id)
         await session.delete(stored)

@@ -140,11 +140,13 @@ def _rejoin_player(
     if player.state is PlayerState.LEFT or player.callsign != callsign:
         player.callsign = callsign
         player.display_callsign = choose_display_callsign(callsign, used_callsigns)
+    # With a new last_seen, an old position would appear current.
     if player.state is PlayerState.STALE:
-        _erase_position(player)  # With a new last_seen, the old position would appear current.
+        _erase_position(player)
     assign_unit(player, unit)
     player.state = PlayerState.ACTIVE
-    player.last_seen = now
+    if player.lat is None:
+        player.last_seen = now
 
 
 async def _leave_matching_operation(

@@ -14,6 +14,7 @@ from app.models import (
     PlayerRecord,
     RemovalRecord,
     SharedMarkerRecord,
+    UnitRecord,
 )
 from app.schemas.players import PlayerState
 from app.services.overlay_images import delete_images
@@ -56,8 +57,23 @@ async def delete_expired_records(context: AppContext, session: AsyncSession) -> 
     The operation itself stays, so that a phone that was offline still learns that it ended.
     """
     cutoff = context.get_cutoff(context.settings.ended_operation_retention_seconds)
-    expired_ids = select(OperationRecord.id).where(col(OperationRecord.ended_at) <= cutoff)
+    is_expired = col(OperationRecord.ended_at) <= cutoff
+    expired_ids = select(OperationRecord.id).where(is_expired)
     for table in _OPERATION_CONTENT_TABLES:
         await session.exec(delete(table).where(col(table.operation_id).in_(expired_ids)))
+    await session.exec(
+        update(OperationRecord)
+        .where(is_expired, col(OperationRecord.password_digest) != "")
+        .values(password_digest="")
+    )
+    await session.exec(
+        update(UnitRecord)
+        .where(
+            col(UnitRecord.operation_id).in_(expired_ids),
+            col(UnitRecord.password_digest).is_not(None),
+        )
+        .values(password_digest=None)
+    )
+    await session.commit()  # A file that cannot be deleted must not roll back the rest.
     await delete_images(context, session, col(OverlayImageRecord.operation_id).in_(expired_ids))
     await session.commit()

@@ -1,9 +1,11 @@
 """Signed device tokens. HTTP and Socket.IO share this verifier."""
 
 import time
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from app.config import Settings
 from app.errors import ServiceError
@@ -15,7 +17,7 @@ _ALGORITHM = "HS256"
 def issue_token(settings: Settings, uid: UUID) -> str:
     # PyJWT verifies `exp` against the system clock, so the injected clock does not apply.
     claims = {"sub": str(uid), "exp": int(time.time() + settings.token_lifetime_seconds)}
-    return jwt.encode(claims, _load_key(settings), _ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), _ALGORITHM)
 
 
 def verify_token(settings: Settings, token: object) -> UUID:
@@ -25,7 +27,7 @@ def verify_token(settings: Settings, token: object) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            _load_key(settings),
+            _load_key(settings.secret_key),
             algorithms=[_ALGORITHM],
             options={"require": ["sub", "exp"]},
         )
@@ -34,5 +36,6 @@ def verify_token(settings: Settings, token: object) -> UUID:
         raise ServiceError(ErrorCode.INVALID_TOKEN, "token is invalid or expired") from error
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), _ALGORITHM)
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), _ALGORITHM)

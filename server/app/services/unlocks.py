@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.context import AppContext
 from app.models import UnlockRecord
 from app.schemas.unlocks import UnlockCreate, UnlockList
-from app.services.access import Member, is_commander, require_membership
+from app.services.access import Member, is_commander, load_memberships
 from app.services.devices import Device
 from app.services.passwords import verify_password
 from app.services.structure import require_unit
@@ -35,6 +35,6 @@ async def unlock_unit(
             .values(player_id=member.player.id, unit_id=unit.id)
             .on_conflict_do_nothing()
         )
-    membership = await require_membership(session, member.operation.id, device.uid)
+    membership = (await load_memberships(session, [device.uid]))[device.uid]
     await session.commit()
     return UnlockList(unlocked_unit_ids=sorted(membership.unlocked_unit_ids))

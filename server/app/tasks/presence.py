@@ -2,7 +2,7 @@
 
 from app.context import AppContext
 from app.realtime.hub import RealtimeHub
-from app.services.alerts import update_sos_positions
+from app.services.alert_positions import update_sos_positions
 from app.services.presence import mark_stale_players, save_positions
 
 

@@ -21,6 +21,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Float(), nullable=True),
         sa.Column("lng", sa.Float(), nullable=True),
         sa.Column("position_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("later_fix_accuracy_m", sa.Integer(), nullable=True),
         sa.Column("acknowledged_player_numbers", sa.ARRAY(sa.Integer()), nullable=False),
         sa.Column("acknowledged_callsigns", sa.ARRAY(sa.String()), nullable=False),
         sa.ForeignKeyConstraint(

@@ -96,6 +96,16 @@ async def test_edited_draft_does_not_replace_operation_with_players(game):
     assert get_body(response)["salt"] == SALT
 
 
+async def test_edited_draft_does_not_revive_ended_operation(game):
+    await game.end()
+
+    response = await game.commander.create_operation(
+        id=game.id, **build_credentials("edited", NEW_SALT)
+    )
+
+    assert get_body(response)["status"] == "ended"
+
+
 async def test_id_of_another_commander_is_refused(game, device):
     assert get_error(await device.create_operation(id=game.id)) == (409, "id_conflict")
 

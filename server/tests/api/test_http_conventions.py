@@ -37,7 +37,7 @@ def test_every_error_code_has_http_status():
 
 
 async def test_unknown_path_returns_error_body(device):
-    assert get_error(await device.http.get("/unknown")) == (404, "not_found")
+    assert get_error(await device.http.get("/unknown")) == (404, "unknown_route")
 
 
 async def test_unsupported_method_returns_error_body(device):

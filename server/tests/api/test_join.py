@@ -96,3 +96,14 @@ async def test_member_changes_unit_in_full_operation(game):
     player = await game.add_player("BLUE/Alpha")
 
     assert (await game.join(player, "BLUE/Beta")).status_code == 200
+
+
+async def test_repeated_join_keeps_time_of_stored_position(server, game):
+    player = await game.add_player()
+    await game.put_position(player)
+    await server.save_positions()
+    server.clock.advance(seconds=50)
+
+    response = await game.join(player)
+
+    assert get_body(response)["lastSeen"] == "2030-06-01T10:00:00Z"

@@ -71,6 +71,7 @@ async def test_new_operation_does_not_shift_next_page(device):
     [
         (" pine  RIDGE ", ["Pine Ridge"]),
         ("zubr", ["Żubr Hunt"]),
+        ("lodz's", ["Łódź’s Last"]),
         ("БУРЯ", ["Буря"]),
         ("%", ["100% Milsim"]),
         ("_", []),
@@ -79,7 +80,7 @@ async def test_new_operation_does_not_shift_next_page(device):
     ],
 )
 async def test_search_matches_text_ignoring_case_and_accents(device, search, expected_names):
-    await create_operations(device, "Pine Ridge", "Żubr Hunt", "Буря", "100% Milsim")
+    await create_operations(device, "Pine Ridge", "Żubr Hunt", "Буря", "100% Milsim", "Łódź’s Last")
 
     assert get_names(await device.list_operations(search=search)) == expected_names
 

@@ -132,17 +132,17 @@ class TestPosition:
     async def test_is_null_without_any_fix(self, game):
         assert get_body(await game.send_alert(await game.add_player()))["lat"] is None
 
-    async def test_is_set_once_by_first_fix_after_sos(self, server, game):
+    async def test_is_most_accurate_fix_after_sos_without_one(self, server, game):
         player, red = await game.connect_players("BLUE/Alpha", "RED/Alpha")
         await game.send_alert(player)
         await server.discard_events()
 
-        for lat in (1, 2):
+        for lat, accuracy_m in [(1, 800), (2, 5), (3, 5), (4, 30)]:
             server.clock.advance(seconds=5)
-            await player.socket.send_position(lat, 0)
+            await player.socket.send_position(lat, 0, accuracy_m)
             await server.check_presence()
 
-        assert [event["alerts"][0]["lat"] for event in red.socket.get_payloads("alerts")] == [1]
+        assert [event["alerts"][0]["lat"] for event in red.socket.get_payloads("alerts")] == [1, 2]
 
 
 class TestRetry:

@@ -58,6 +58,28 @@ async def test_contents_are_deleted_24_hours_after_end(server, game):
     assert server.count_image_files() == 0
 
 
+async def test_password_digests_are_erased_24_hours_after_end(server, game):
+    await game.end()
+
+    await server.run_cleanup_after(hours=24)
+
+    assert await server.run_sql("SELECT password_digest FROM operations") == [("",)]
+    assert await server.run_sql("SELECT DISTINCT password_digest FROM units") == [(None,)]
+
+
+async def test_undeletable_image_does_not_keep_other_contents(server, game, tmp_path):
+    await fill_operation(game)
+    await game.end()
+    [image_path] = tmp_path.iterdir()
+    image_path.unlink()
+    image_path.mkdir()
+
+    with pytest.raises(OSError, match=image_path.name):
+        await server.run_cleanup_after(hours=24)
+
+    assert await list_tables_with_rows(server) == ["overlays", "overlay_images"]
+
+
 async def test_deletion_spares_other_operations(server, game):
     await game.end()
     server.clock.advance(hours=23)

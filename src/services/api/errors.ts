@@ -47,6 +47,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   alert_not_found: 'That alert no longer exists.',
   marker_limit_reached: 'Your force has too many markers. Delete one first.',
   id_conflict: UNEXPECTED_ERROR_MESSAGE,
+  unknown_route: "This server doesn't support that.",
   method_not_allowed: UNEXPECTED_ERROR_MESSAGE,
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   payload_too_large: "That's too large to send.",

@@ -8,7 +8,7 @@ from app.api.dependencies import (
     Context,
     CurrentDevice,
     CurrentMember,
-    CurrentMembership,
+    CurrentMemberAlerts,
     Hub,
     OperationId,
     Session,
@@ -23,11 +23,9 @@ AlertId = Annotated[UUID, Path(alias="alertId")]
 
 
 @router.get("")
-async def list_alerts(
-    membership: CurrentMembership, context: Context, session: Session
-) -> OpenAlerts:
+async def list_alerts(member: CurrentMemberAlerts) -> OpenAlerts:
     """List the open alerts, for a phone in the background that has no position to send."""
-    return await alerts.load_open_alerts(context, session, membership.operation_id)
+    return member.open_alerts
 
 
 @router.post("")

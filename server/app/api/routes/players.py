@@ -4,14 +4,13 @@ from app.api.dependencies import (
     Context,
     CurrentDevice,
     CurrentMember,
-    CurrentMembership,
+    CurrentMemberAlerts,
     Hub,
     OperationId,
     Session,
 )
 from app.schemas.players import HitStatus, Player, PlayerCreate, PositionReceipt, PositionReport
 from app.services import players
-from app.services.alerts import load_open_alerts
 
 router = APIRouter(prefix="/operations/{id}/players", tags=["players"])
 
@@ -33,17 +32,11 @@ async def join_operation(
 
 @router.put("/me/position")
 async def report_position(
-    membership: CurrentMembership,
-    body: PositionReport,
-    context: Context,
-    session: Session,
-    hub: Hub,
+    member: CurrentMemberAlerts, body: PositionReport, hub: Hub
 ) -> PositionReceipt:
     """Publish a position like `pos`, for a phone that shares in the background without a socket."""
-    hub.player_feed.queue_position(membership, body)
-    return PositionReceipt.from_record(
-        await load_open_alerts(context, session, membership.operation_id)
-    )
+    hub.player_feed.queue_position(member.membership, body)
+    return PositionReceipt.from_record(member.open_alerts)
 
 
 @router.put("/me/hit-status")
