@@ -1,13 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../../dev/setup/settings';
+import { MAX_FONT_SCALE } from '../../src/styles/theme';
+import { listAccessibilityViolations } from './accessibility';
 
 export interface PhoneScreen {
   width: number;
   height: number;
   /** The safe-area insets of the status bar and the home indicator. */
   insets: { top: number; bottom: number; left?: number; right?: number };
+  hasLargeText?: boolean;
 }
 
 export const SMALL_PHONE: PhoneScreen = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
@@ -17,22 +20,59 @@ export const STANDARD_PHONE: PhoneScreen = {
   insets: { top: 47, bottom: 34 },
 };
 
-/** Writes `screenshots/<name>-<width>x<height>.png` for each screen, and stays at the last size. */
+export const LARGE_TEXT_PHONE: PhoneScreen = { ...STANDARD_PHONE, hasLargeText: true };
+
+/**
+ * Writes `screenshots/<name>-<width>x<height>.png` for each screen, then stays at the last one and
+ * audits its accessibility.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
-  phoneScreens = [SMALL_PHONE, STANDARD_PHONE]
+  phoneScreens = [SMALL_PHONE, LARGE_TEXT_PHONE, STANDARD_PHONE]
 ): Promise<void> {
-  const devToolsSession = await page.context().newCDPSession(page);
-  for (const { width, height, insets } of phoneScreens) {
-    await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-    await waitForLayout(page);
+  for (const screen of phoneScreens) {
+    await emulatePhoneScreen(page, screen);
+    const suffix = `${screen.width}x${screen.height}${screen.hasLargeText ? '-large-text' : ''}`;
     await page.screenshot({
-      path: path.join(PROJECT_DIRECTORY, `screenshots/${name}-${width}x${height}.png`),
+      path: path.join(PROJECT_DIRECTORY, `screenshots/${name}-${suffix}.png`),
       animations: 'disabled',
     });
   }
+  expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+}
+
+export async function emulatePhoneScreen(
+  page: Page,
+  { width, height, insets, hasLargeText }: PhoneScreen
+): Promise<void> {
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await waitForLayout(page);
+  await setFontScale(page, hasLargeText ? MAX_FONT_SCALE : 1);
+  await waitForLayout(page);
+}
+
+/** Scales the text on screen as the system setting does. Map labels keep their size, as on a phone. */
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => {
+    const id = 'font-scale';
+    for (const animation of document.getAnimations()) {
+      if (animation.id === id) animation.cancel();
+    }
+    if (scale === 1) return;
+    // Children first, so that nested text does not inherit a size that is already scaled.
+    for (const element of [...document.querySelectorAll('[dir], input, select')].reverse()) {
+      if (element.closest('.leaflet-container')) continue;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const scaled = {
+        fontSize: `calc(${fontSize} * ${scale})`,
+        lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
+      };
+      element.animate(scaled, { id, fill: 'forwards' });
+    }
+  }, fontScale);
 }
 
 /** The app learns of new insets from the end of a CSS transition, and lays out in later frames. */

@@ -1,2 +1,2 @@
-export { colors, opacity, radius, shadows, spacing, touchTarget } from './theme';
-export { fontAssets, fonts, MAX_FONT_SCALE, textStyles, type TextVariant } from './typography';
+export { colors, MAX_FONT_SCALE, opacity, radius, shadows, spacing, touchTarget } from './theme';
+export { fontAssets, fonts, textStyles, type TextVariant } from './typography';

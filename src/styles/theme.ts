@@ -57,3 +57,6 @@ export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(13, 33, 55, 0.12)' },
   floating: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)' },
 } as const;
+
+/** The largest factor by which the system's text size setting enlarges text. */
+export const MAX_FONT_SCALE = 1.5;

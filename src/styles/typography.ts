@@ -26,9 +26,6 @@ export const fonts = {
   mono: 'JetBrainsMono_700Bold',
 } as const;
 
-/** The largest factor by which the system's text size setting enlarges text. */
-export const MAX_FONT_SCALE = 1.5;
-
 export const textStyles = {
   display: { fontFamily: fonts.condensed, fontSize: 38, lineHeight: 46 },
   title: { fontFamily: fonts.condensed, fontSize: 26, lineHeight: 32 },
