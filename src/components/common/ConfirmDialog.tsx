@@ -2,6 +2,7 @@
 
 import type { JSX } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius } from '../../styles';
 import { ActionButton } from './ActionButton';
@@ -33,9 +34,14 @@ export function ConfirmDialog({
   onCancel,
   ...messageProps
 }: ConfirmDialogProps): JSX.Element {
+  const insets = useSafeAreaInsets();
   return (
     <ModalLayer isVisible={isVisible} justifyContent="center" onDismiss={onCancel}>
-      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        style={[styles.dialog, { marginBottom: insets.bottom }]}
+        contentContainerStyle={styles.content}
+      >
         <StateMessage tone={tone} {...messageProps}>
           <ButtonRow>
             <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} />
@@ -56,7 +62,7 @@ const styles = StyleSheet.create({
   dialog: {
     flexGrow: 0,
     width: '88%',
-    maxWidth: 400,
+    maxWidth: 440,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

@@ -3,6 +3,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors, fonts, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,16 +13,11 @@ export interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): JSX.Element {
+  useScreenReaderMessage(message);
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" size={18} color={colors.danger} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        color={colors.danger}
-        style={styles.message}
-      >
+      <AppText role="alert" variant="caption" color={colors.danger} style={styles.message}>
         {message}
       </AppText>
     </View>

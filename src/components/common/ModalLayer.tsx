@@ -11,7 +11,7 @@ import { ToastHost } from './ToastHost';
 export interface ModalLayerProps {
   isVisible: boolean;
   justifyContent: 'center' | 'flex-end';
-  /** Called on Android Back and on a tap outside `children`. */
+  /** Called on Android Back, VoiceOver's escape gesture and a tap outside `children`. */
   onDismiss?: () => void;
   /** Focus an input here: Android opens no keyboard for `autoFocus` in a window not yet shown. */
   onShow?: () => void;
@@ -39,7 +39,16 @@ export function ModalLayer({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { justifyContent, paddingTop: insets.top }]}
+        style={[
+          styles.scrim,
+          {
+            justifyContent,
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+        onAccessibilityEscape={() => onDismiss?.()}
       >
         {onDismiss && (
           <Pressable

@@ -27,7 +27,12 @@ export function ScreenLayout({
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
   return (
     // Android is edge-to-edge and does not resize the window, so it needs `padding` as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover the footer's padding for the home indicator.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       <HeaderBar {...headerProps} />
       {isScrollable ? (
         <ScrollView

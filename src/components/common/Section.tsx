@@ -14,7 +14,7 @@ export interface SectionProps {
 export function Section({ label, children }: SectionProps): JSX.Element {
   return (
     <View style={styles.section}>
-      <SectionLabel>{label}</SectionLabel>
+      <SectionLabel role="heading">{label}</SectionLabel>
       {children}
     </View>
   );

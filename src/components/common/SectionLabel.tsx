@@ -1,18 +1,12 @@
 /** The uppercase label above a field or a group of cards. */
 
-import type { JSX, ReactNode } from 'react';
+import type { JSX } from 'react';
 
 import { colors } from '../../styles';
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 
-export interface SectionLabelProps {
-  children: ReactNode;
-}
+export type SectionLabelProps = Pick<AppTextProps, 'role' | 'children'>;
 
-export function SectionLabel({ children }: SectionLabelProps): JSX.Element {
-  return (
-    <AppText variant="label" color={colors.textSecondary}>
-      {children}
-    </AppText>
-  );
+export function SectionLabel(props: SectionLabelProps): JSX.Element {
+  return <AppText variant="label" color={colors.textSecondary} {...props} />;
 }

@@ -1,44 +1,55 @@
 /** A white panel at the bottom edge that scrolls when its content does not fit. */
 
 import type { JSX, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
+import { FooterBar } from './FooterBar';
 
 export interface SheetPanelProps {
   title?: string;
   children: ReactNode;
+  /** Buttons that stay in view while `children` scrolls. */
+  footer?: ReactNode;
 }
 
-export function SheetPanel({ title, children }: SheetPanelProps): JSX.Element {
+export function SheetPanel({ title, children, footer }: SheetPanelProps): JSX.Element {
   const insets = useSafeAreaInsets();
+  const paddingTop = useIsShortScreen() ? spacing.lg : spacing.xl;
+  const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
   return (
-    <ScrollView
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.sheet}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-    >
-      {title !== undefined && (
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-      )}
-      {children}
-    </ScrollView>
+    <View style={styles.sheet}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
+      >
+        {title !== undefined && (
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        )}
+        {children}
+      </ScrollView>
+      {footer ? <FooterBar>{footer}</FooterBar> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: 600,
+    overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

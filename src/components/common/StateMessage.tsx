@@ -3,6 +3,7 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,11 +29,14 @@ export function StateMessage({
   children,
 }: StateMessageProps): JSX.Element {
   const { fill, text } = COLORS_BY_TONE[tone];
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.container, isCentered && styles.centered]}>
-      <View style={[styles.circle, { backgroundColor: fill }]}>
-        <Icon name={icon} size={34} color={text} />
-      </View>
+      {!isShortScreen && (
+        <View style={[styles.circle, { backgroundColor: fill }]}>
+          <Icon name={icon} size={34} color={text} />
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center" style={styles.text}>
         {title}
       </AppText>

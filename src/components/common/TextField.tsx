@@ -54,6 +54,8 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textPlaceholder}
+          // In landscape, Android would otherwise replace the screen with its own editor.
+          disableFullscreenUI
           multiline={multiline}
           style={[styles.input, multiline ? styles.multilineInput : styles.singleLineInput, style]}
           onFocus={(event) => {

@@ -5,17 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Icon, type IconProps } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 type ToastParams = ToastConfigParams<{ onRetry?: () => void }>;
 
-function renderToast(
-  icon: IconProps,
-  { text1, isVisible, hide, props }: ToastParams
-): JSX.Element | null {
+interface ToastCardProps extends ToastParams {
+  icon: IconName;
+  iconColor: string;
+}
+
+function ToastCard({
+  icon,
+  iconColor,
+  text1,
+  isVisible,
+  hide,
+  props,
+}: ToastCardProps): JSX.Element | null {
+  useScreenReaderMessage(isVisible ? text1 : undefined);
   if (!isVisible) return null;
   const handleRetry = (): void => {
     hide();
@@ -23,14 +34,8 @@ function renderToast(
   };
   return (
     <View style={styles.toast}>
-      <Icon {...icon} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="bodyStrong"
-        color={colors.textOnDark}
-        style={styles.message}
-      >
+      <Icon name={icon} color={iconColor} />
+      <AppText role="alert" variant="bodyStrong" color={colors.textOnDark} style={styles.message}>
         {text1}
       </AppText>
       {props.onRetry && <ActionButton label="Retry" variant="raised" onPress={handleRetry} />}
@@ -45,15 +50,17 @@ function NoticeToast(params: ToastParams): JSX.Element | null {
     if (isVisible) Toast.show({ type, text1, visibilityTime });
   });
   useEffect(() => () => showOnNextHost(), []);
-  return renderToast({ name: 'information-circle', color: colors.textOnDark }, params);
+  return <ToastCard icon="information-circle" iconColor={colors.textOnDark} {...params} />;
 }
 
 const TOAST_CONFIG = {
-  info: (params: ToastParams) =>
-    renderToast({ name: 'checkmark-circle', color: colors.successOnDark }, params),
+  info: (params: ToastParams) => (
+    <ToastCard icon="checkmark-circle" iconColor={colors.successOnDark} {...params} />
+  ),
   notice: (params: ToastParams) => <NoticeToast {...params} />,
-  error: (params: ToastParams) =>
-    renderToast({ name: 'alert-circle', color: colors.target }, params),
+  error: (params: ToastParams) => (
+    <ToastCard icon="alert-circle" iconColor={colors.target} {...params} />
+  ),
 };
 
 export function ToastHost(): JSX.Element {

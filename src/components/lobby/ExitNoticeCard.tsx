@@ -3,6 +3,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import type { ExitNotice } from '../../state/sessionStore';
 import { colors, radius, spacing } from '../../styles';
 import { AppText, Icon, IconButton, type IconName } from '../common';
@@ -43,10 +44,11 @@ export interface ExitNoticeCardProps {
 
 export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.Element {
   const { icon, title, message } = describeExit(notice);
+  useScreenReaderMessage(title);
   return (
     <View style={styles.card}>
       <Icon name={icon} size={24} color={colors.target} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
+      <View accessible role="alert" style={styles.texts}>
         <AppText variant="cardTitle" color={colors.textOnDark}>
           {title}
         </AppText>
@@ -63,7 +65,7 @@ export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.
         icon="close"
         label="Dismiss notice"
         color={colors.textOnDark}
-        onPress={() => onDismiss()}
+        onPress={onDismiss}
       />
     </View>
   );

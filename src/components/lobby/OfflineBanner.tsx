@@ -3,6 +3,7 @@
 import type { JSX } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors, spacing, touchTarget } from '../../styles';
 import { AppText, Icon, Touchable } from '../common';
 
@@ -18,17 +19,13 @@ export function OfflineBanner({
   isRetrying,
   onRetry,
 }: OfflineBannerProps): JSX.Element {
+  const message = serverErrorMessage ?? "You're offline";
+  useScreenReaderMessage(message);
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" color={colors.warningText} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="bodyStrong"
-        color={colors.warningText}
-        style={styles.message}
-      >
-        {serverErrorMessage ?? "You're offline"}
+      <AppText role="alert" variant="bodyStrong" color={colors.warningText} style={styles.message}>
+        {message}
       </AppText>
       <Touchable
         aria-label="Retry"

@@ -62,9 +62,14 @@ export function LocationAccessSheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      // `View` does not translate `aria-modal` to this prop.
+      accessibilityViewIsModal
       aria-label={explanation.title}
-      style={[StyleSheet.absoluteFill, styles.scrim, { paddingTop: insets.top }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.scrim,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <SheetPanel>
         <StateMessage {...explanation}>
