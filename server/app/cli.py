@@ -28,7 +28,6 @@ def build_server_config(app: ASGIApp, settings: Settings) -> uvicorn.Config:
         ws="websockets-sansio",
         ws_max_size=settings.max_socket_message_bytes,
         ws_per_message_deflate=False,  # It would compress each batch again for every recipient.
-        ws_ping_interval=None,  # Engine.IO has its own heartbeat.
         timeout_keep_alive=_KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=_SHUTDOWN_TIMEOUT_SECONDS,
     )

@@ -46,7 +46,7 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn | None = None
     sentry_dsn: str | None = None
 
-    batch_interval_seconds: PositiveFloat = 0.5
+    batch_interval_seconds: PositiveFloat = 0.65
     position_save_interval_seconds: PositiveFloat = 1
     presence_check_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 60

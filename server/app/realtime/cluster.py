@@ -69,12 +69,12 @@ class ClusterManager(AsyncRedisManager, BroadcastManager):
     async def request_sync(self, scope: SyncScope) -> None:
         """If this request is lost, each instance's next presence check has the same effect."""
         request = _SyncRequest(sender_host_id=self.host_id, scope=scope)
-        await self._send(_SYNC_CHANNEL, request.model_dump_json())
+        await self._send_message(_SYNC_CHANNEL, request.model_dump_json())
 
     async def _publish(self, data: Any) -> None:
-        await self._send(_EVENT_CHANNEL, json.dumps(data))
+        await self._send_message(_EVENT_CHANNEL, json.dumps(data))
 
-    async def _send(self, channel: str, message: str) -> None:
+    async def _send_message(self, channel: str, message: str) -> None:
         # During an outage, a timeout for each emit would delay this instance's own sockets.
         if self._is_available:
             try:

@@ -69,10 +69,12 @@ class EventHandlers(AsyncNamespace):
                 self._hub.player_feed.queue_position(membership, report)
 
     async def on_join(self, sid: str, *arguments: object) -> dict[str, Any]:
-        return await self._acknowledge(self._join, JoinRequest, sid, arguments)
+        return await self._build_acknowledgement(self._join_operation, JoinRequest, sid, arguments)
 
     async def on_leave(self, sid: str, *arguments: object) -> dict[str, Any]:
-        return await self._acknowledge(self._leave, LeaveRequest, sid, arguments)
+        return await self._build_acknowledgement(
+            self._leave_operation, LeaveRequest, sid, arguments
+        )
 
     async def _handle_intercepted_position(self, sid: str, *arguments: object) -> None:
         if self._is_connected(sid) and not await self._close_if_flooding(sid):
@@ -93,7 +95,7 @@ class EventHandlers(AsyncNamespace):
                 await asyncio.wait_for(server.eio.disconnect(engine_sid), _CLOSE_TIMEOUT_SECONDS)
         return True
 
-    async def _acknowledge(
+    async def _build_acknowledgement(
         self,
         handler: Callable[[Connection, PayloadT], Awaitable[dict[str, Any]]],
         payload_class: type[PayloadT],
@@ -107,14 +109,14 @@ class EventHandlers(AsyncNamespace):
         except ServiceError as error:
             return error.response.model_dump(mode="json")
 
-    async def _join(self, connection: Connection, request: JoinRequest) -> dict[str, Any]:
+    async def _join_operation(self, connection: Connection, request: JoinRequest) -> dict[str, Any]:
         connection.requested_operation_id = request.operation_id
         connection.is_joining = True
         try:
             # Rooms come first, so that every change is in the snapshot or in a later event.
             await self._hub.connections.sync_rooms([connection])
             while membership := connection.membership:
-                snapshot = await self._snapshots.load(membership)
+                snapshot = await self._snapshots.load_snapshot(membership)
                 if connection.membership == membership:  # It can change during the queries.
                     return snapshot
         finally:
@@ -122,7 +124,9 @@ class EventHandlers(AsyncNamespace):
         async with self._context.open_session() as session:
             raise await explain_missing_membership(session, request.operation_id, connection.uid)
 
-    async def _leave(self, connection: Connection, request: LeaveRequest) -> dict[str, Any]:
+    async def _leave_operation(
+        self, connection: Connection, request: LeaveRequest
+    ) -> dict[str, Any]:
         async with self._context.open_session() as session:
             changes = await leave_operation(session, connection.uid, request.operation_id)
         await self._hub.publish_membership_changes(connection.uid, changes)

@@ -60,13 +60,13 @@ class PlayerFeed:
 
         # Removals go first, so that a socket in both rooms of a moved player keeps that player.
         for room, player_numbers in removals_by_room.items():
-            await self._emit(room, [], [], sorted(player_numbers))
+            await self._emit_batch(room, [], [], sorted(player_numbers))
         for room in rows_by_room.keys() | updates_by_room.keys():
             rows, players = rows_by_room[room], list(updates_by_room[room].values())
             if rows or players:
-                await self._emit(room, rows, players, [])
+                await self._emit_batch(room, rows, players, [])
 
-    async def _emit(
+    async def _emit_batch(
         self, room: str, rows: list[PositionRow], players: list[Player], removed_numbers: list[int]
     ) -> None:
         event = PlayersEvent(

@@ -18,7 +18,7 @@ class SnapshotLoader:
         self._load_lock = asyncio.Lock()
         self._waiting_loads: dict[SnapshotKey, asyncio.Task[dict[str, Any]]] = {}
 
-    async def load(self, membership: Membership) -> dict[str, Any]:
+    async def load_snapshot(self, membership: Membership) -> dict[str, Any]:
         """Return a serialized snapshot whose queries started after this call."""
         key = get_snapshot_key(membership)
         if key not in self._waiting_loads:

@@ -93,20 +93,31 @@ async def update_operation(
 
 async def describe_operation(session: AsyncSession, uid: UUID, operation_id: UUID) -> Operation:
     """Return the operation as the device `uid` may see it."""
-    operation = await require_operation(session, operation_id)
-    forces = await load_structure(session, operation_id)
-    active_count = sum(unit.active_count for force in forces for unit in force.units)
+    record = await require_operation(session, operation_id)
     player = await find_player(session, operation_id, uid)
-    is_overlay_visible = may_see_overlay(operation, uid, player)
+    operation = await describe_public_fields(session, uid, record)
+    if may_see_overlay(record, uid, player):
+        operation.overlay = await load_overlay(session, operation_id)
+    operation.own_force_id = player.force_id if player else None
+    operation.is_removed = not is_member(player) and await is_removed(session, operation_id, uid)
+    return operation
+
+
+async def describe_public_fields(
+    session: AsyncSession, uid: UUID, operation: OperationRecord
+) -> Operation:
+    """Return the operation without anything that depends on the membership of `uid`."""
+    forces = await load_structure(session, operation.id)
+    active_count = sum(unit.active_count for force in forces for unit in force.units)
     return Operation(
         **dict(summarize_operation(operation, uid, active_count)),
         status=operation.status,
         salt=operation.salt,
         forces=forces,
-        overlay=await load_overlay(session, operation_id) if is_overlay_visible else None,
+        overlay=None,
         are_forces_locked=operation.are_forces_locked,
-        own_force_id=player.force_id if player else None,
-        is_removed=not is_member(player) and await is_removed(session, operation_id, uid),
+        own_force_id=None,
+        is_removed=False,
     )
 
 

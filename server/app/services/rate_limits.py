@@ -23,13 +23,13 @@ class RateLimit:
 
     async def require_capacity(self, *keys: str) -> None:
         """Raise `rate_limited` if the limit for `keys` is exhausted, without counting an event."""
-        await self._enforce(FixedWindowRateLimiter.test, keys)
+        await self._enforce_limit(FixedWindowRateLimiter.test, keys)
 
     async def consume(self, *keys: str) -> None:
         """Count one event for `keys`, and raise `rate_limited` if it exceeds the limit."""
-        await self._enforce(FixedWindowRateLimiter.hit, keys)
+        await self._enforce_limit(FixedWindowRateLimiter.hit, keys)
 
-    async def _enforce(
+    async def _enforce_limit(
         self, is_allowed: Callable[..., Awaitable[bool]], keys: tuple[str, ...]
     ) -> None:
         """Apply `is_allowed` to the first limiter whose storage is available."""

@@ -9,9 +9,15 @@ from app.context import AppContext
 from app.models import PlayerRecord
 from app.schemas.events import OperationSnapshot
 from app.schemas.players import Player
-from app.services.access import PLAYER_COLUMNS, Membership, build_visibility_filter
+from app.services.access import (
+    PLAYER_COLUMNS,
+    Membership,
+    build_visibility_filter,
+    require_operation,
+)
 from app.services.alerts import load_open_alerts
-from app.services.operations import describe_operation
+from app.services.operations import describe_public_fields
+from app.services.overlays import load_overlay
 from app.services.roster import list_marshals
 from app.services.shared_markers import list_shared_markers
 
@@ -31,7 +37,11 @@ def get_snapshot_key(membership: Membership) -> SnapshotKey:
 async def load_snapshot(
     context: AppContext, session: AsyncSession, membership: Membership
 ) -> OperationSnapshot:
-    operation = await describe_operation(session, membership.uid, membership.operation_id)
+    """The member's own record is not read: it may have changed, and others share the result."""
+    record = await require_operation(session, membership.operation_id)
+    operation = await describe_public_fields(session, membership.uid, record)
+    operation.overlay = await load_overlay(session, membership.operation_id)
+    operation.own_force_id = membership.assignment.force_id
     players = await session.exec(
         select(PLAYER_COLUMNS)
         .where(build_visibility_filter(membership))

@@ -17,11 +17,11 @@ async def sender(game):
     return player
 
 
-async def acknowledge(game, player):
+async def acknowledge_sos(game, player):
     return await player.http.post(f"{game.path}/alerts/{SOS_ID}/acknowledgements")
 
 
-async def clear(game, player):
+async def clear_sos(game, player):
     return await player.http.delete(f"{game.path}/alerts/{SOS_ID}")
 
 
@@ -155,7 +155,7 @@ class TestRetry:
         assert await game.read_alert_values(player, "id") == [SOS_ID]
 
     async def test_does_not_reopen_cleared_sos(self, game, sender):
-        await clear(game, sender)
+        await clear_sos(game, sender)
 
         get_body(await game.send_alert(sender, id=SOS_ID))
 
@@ -163,7 +163,7 @@ class TestRetry:
 
     async def test_does_not_open_sos_whose_cancellation_arrived_first(self, game):
         player = await game.add_player()
-        await clear(game, player)
+        await clear_sos(game, player)
 
         get_body(await game.send_alert(player, id=SOS_ID))
 
@@ -174,26 +174,26 @@ class TestAcknowledgement:
     async def test_sender_learns_once_who_acknowledged(self, server, game, sender):
         medic = await game.add_player("RED/Alpha", "Medic")
 
-        await acknowledge(game, medic)
-        await acknowledge(game, medic)
+        await acknowledge_sos(game, medic)
+        await acknowledge_sos(game, medic)
         await server.flush_events()
 
         [event] = sender.socket.get_payloads("alerts")
         assert event["alerts"][0]["acknowledgedCallsigns"] == ["Medic"]
 
     async def test_by_sender_does_not_count(self, game, sender):
-        assert get_body(await acknowledge(game, sender))["acknowledgedPlayerNumbers"] == []
+        assert get_body(await acknowledge_sos(game, sender))["acknowledgedPlayerNumbers"] == []
 
     async def test_concurrent_players_are_all_counted(self, game, sender):
         players = [await game.add_player() for _ in range(6)]
 
-        await asyncio.gather(*(acknowledge(game, player) for player in players))
+        await asyncio.gather(*(acknowledge_sos(game, player) for player in players))
 
         [player_numbers] = await game.read_alert_values(sender, "acknowledgedPlayerNumbers")
         assert sorted(player_numbers) == [2, 3, 4, 5, 6, 7]
 
     async def test_of_unknown_alert_is_refused(self, game):
-        assert get_error(await acknowledge(game, await game.add_player())) == (
+        assert get_error(await acknowledge_sos(game, await game.add_player())) == (
             404,
             "alert_not_found",
         )
@@ -201,7 +201,7 @@ class TestAcknowledgement:
 
 class TestClearing:
     async def test_by_commander_reaches_sender(self, server, game, sender):
-        await clear(game, await game.add_player("RED/Alpha", device=game.commander))
+        await clear_sos(game, await game.add_player("RED/Alpha", device=game.commander))
         await server.flush_events()
 
         assert [event["alerts"] for event in sender.socket.get_payloads("alerts")] == [[]]
@@ -210,16 +210,16 @@ class TestClearing:
         marshal = await game.add_player("RED/Alpha")
         await game.update_player(marshal, isMarshal=True)
 
-        await clear(game, marshal)
+        await clear_sos(game, marshal)
 
         assert await game.read_alert_values(sender, "id") == []
 
     async def test_by_sender_who_left_erases_position(self, server, game, sender):
         await sender.socket.leave(game.id)
 
-        await clear(game, sender)
+        await clear_sos(game, sender)
 
         assert await server.run_sql("SELECT lat, lng FROM alerts") == [(None, None)]
 
     async def test_by_teammate_is_refused(self, game, sender):
-        assert get_error(await clear(game, await game.add_player())) == (403, "not_commander")
+        assert get_error(await clear_sos(game, await game.add_player())) == (403, "not_commander")

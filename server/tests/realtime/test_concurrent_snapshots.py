@@ -11,7 +11,9 @@ async def load_snapshots_concurrently(server):
     """Return the snapshot of each joined socket, in the order of connection."""
     loader = SnapshotLoader(server.context, server.hub.positions)
     connections = server.hub.connections.list_joined()
-    return await asyncio.gather(*(loader.load(connection.membership) for connection in connections))
+    return await asyncio.gather(
+        *(loader.load_snapshot(connection.membership) for connection in connections)
+    )
 
 
 async def test_teammates_share_one_load(server, game):
@@ -58,3 +60,13 @@ async def test_teammate_of_commander_is_not_commander(server, game):
     snapshots = await load_snapshots_concurrently(server)
 
     assert [snapshot["operation"]["isCommander"] for snapshot in snapshots] == [True, False]
+
+
+async def test_overlay_stays_in_snapshot_when_first_waiting_member_leaves(server, game):
+    overlay = await game.publish_overlay()
+    await game.connect_players("BLUE/Alpha", "BLUE/Alpha")
+    await server.run_sql("UPDATE players SET state = 'left' WHERE player_number = 1")
+
+    _, snapshot = await load_snapshots_concurrently(server)
+
+    assert snapshot["operation"]["overlay"] == overlay
