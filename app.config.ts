@@ -20,7 +20,8 @@ const config: ExpoConfig = {
   scheme: 'squadgrid',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
+  // iOS rotates only to orientations declared here. RootNavigator restricts them for each screen.
+  orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   backgroundColor: BRAND_NAVY,
@@ -62,6 +63,12 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    // Android draws only an icon's alpha channel, so the default launcher icon would be a blank tile.
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: BRAND_NAVY } } } },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
