@@ -35,7 +35,24 @@ body [dir] {
   unicode-range: U+0370-052F;
 }
 
-/* react-native-web ignores thumbColor on a checked Switch. */
+/* A Switch is a track, a thumb and an input. react-native-web styles them inline, hence !important. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
 div:has(+ input[role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
   background-color: #fff !important;
+}
+
+div:has(+ input[role='switch']:checked) {
+  margin-left: -29px !important;
 }

@@ -54,7 +54,7 @@ export async function emulatePhoneScreen(
   await waitForLayout(page);
 }
 
-/** Scales the text on screen as the system setting does. Map labels keep their size, as on a phone. */
+/** Scales text as the system setting does. Icons and map labels keep their size, as on a phone. */
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
     const id = 'font-scale';
@@ -64,8 +64,8 @@ async function setFontScale(page: Page, fontScale: number): Promise<void> {
     if (scale === 1) return;
     // Children first, so that nested text does not inherit a size that is already scaled.
     for (const element of [...document.querySelectorAll('[dir], input, select')].reverse()) {
-      if (element.closest('.leaflet-container')) continue;
-      const { fontSize, lineHeight } = getComputedStyle(element);
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (fontFamily === 'ionicons' || element.closest('.leaflet-container')) continue;
       const scaled = {
         fontSize: `calc(${fontSize} * ${scale})`,
         lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
