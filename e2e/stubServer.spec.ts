@@ -1,5 +1,14 @@
 /** Keeps the stub of `npm run dev:stub` compatible with the app. No other test uses it. */
-import { expect, getOverlay, getPlayerMarkers, joinOperation, readOverlay, test } from './support';
+import {
+  expect,
+  getOverlay,
+  getPlayerMarkers,
+  joinOperation,
+  readOverlay,
+  restartWithInvalidToken,
+  test,
+  waitForLivePosition,
+} from './support';
 
 test.use({ serverCommand: ['python', '-m', 'stub'], serverSettings: { PYTHONPATH: '../dev' } });
 
@@ -8,7 +17,7 @@ test('should show the players and the overlay that the stub replays', async ({ o
 
   await joinOperation(page, { password: 'any password' });
 
-  await expect(page.getByTestId('position-bar')).toContainText(/live/i);
+  await waitForLivePosition(page);
   await expect(getPlayerMarkers(page).and(page.getByLabel('Ghost'))).toBeVisible();
   expect(await readOverlay(page)).toMatchObject({ opacity: 0.6 });
 });
@@ -37,4 +46,23 @@ test('should return to the Lobby when an operation on the stub ends', async ({
   await simulator.endOperation(operation);
 
   await expect(page.getByText('Operation ended')).toBeVisible();
+});
+
+test('should replace a token that the stub did not issue', async ({ openDevice }) => {
+  const { page } = await openDevice({ callsign: 'Juno' });
+  await joinOperation(page);
+
+  await restartWithInvalidToken(page);
+
+  await waitForLivePosition(page);
+});
+
+test('should answer not_found for an operation that the stub does not hold', async ({
+  simulator,
+}) => {
+  const player = await simulator.registerPlayer('Juno');
+
+  await expect(player.getOperation(crypto.randomUUID())).rejects.toMatchObject({
+    response: { status: 404, data: { code: 'not_found' } },
+  });
 });

@@ -1,14 +1,11 @@
-import type { Page } from '@playwright/test';
-
-import { expect, getOperationRow, getPlayerMarkers, joinOperation, test } from './support';
-
-async function restartWithInvalidToken(page: Page): Promise<void> {
-  await page.evaluate((storageKey) => {
-    const storedToken = JSON.parse(localStorage[storageKey]);
-    localStorage[storageKey] = JSON.stringify({ ...storedToken, token: 'invalid' });
-  }, 'secure.squadgrid.token');
-  await page.reload();
-}
+import {
+  expect,
+  getOperationRow,
+  getPlayerMarkers,
+  joinOperation,
+  restartWithInvalidToken,
+  test,
+} from './support';
 
 test('should list operations after the server refuses the stored token', async ({
   openDevice,

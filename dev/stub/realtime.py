@@ -4,8 +4,9 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from socketio import AsyncServer
+from socketio import AsyncServer, exceptions
 
+from app.errors import ServiceError
 from app.schemas.base import Schema
 from app.schemas.errors import ErrorCode, ErrorResponse
 from app.schemas.events import (
@@ -19,6 +20,7 @@ from app.schemas.events import (
 from app.schemas.players import Player, PositionReport
 
 from . import store
+from .tokens import parse_token
 
 server = AsyncServer(async_mode="asgi", cors_allowed_origins="*", async_handlers=False)
 
@@ -57,7 +59,12 @@ async def move_player(operation_id: UUID, player: Player, position: PositionRepo
 
 
 async def handle_connect(sid: str, _environ: object, auth: dict[str, str]) -> None:
-    await server.save_session(sid, {"uid": UUID(auth["token"])})
+    try:
+        uid = parse_token(auth["token"])
+    except ServiceError as error:
+        response = error.response.model_dump(mode="json")
+        raise exceptions.ConnectionRefusedError(response["code"], response) from error
+    await server.save_session(sid, {"uid": uid})
 
 
 async def handle_join(sid: str, payload: object) -> dict[str, Any]:

@@ -1,4 +1,4 @@
-"""The stub's data. A device's identifier serves as its uid and as its token."""
+"""Operations, players, unlocks and images, held in memory."""
 
 from collections import defaultdict
 from dataclasses import dataclass, field

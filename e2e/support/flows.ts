@@ -41,6 +41,15 @@ export async function waitForFieldMap(page: Page): Promise<void> {
   await expect(page.getByTestId('position-bar')).toBeVisible();
 }
 
+/** Waits until the server has confirmed a position of this device. */
+export async function waitForLivePosition(page: Page): Promise<void> {
+  await expect(page.getByTestId('position-bar')).toContainText(/live/i);
+}
+
+export function getReconnectingBanner(page: Page): Locator {
+  return page.getByText('Position not sent – reconnecting');
+}
+
 export async function joinOperation(page: Page, options?: JoinOptions): Promise<void> {
   await submitJoinForm(page, options);
   await waitForFieldMap(page);
@@ -60,4 +69,12 @@ export async function leaveOperation(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Leave' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
   await expect(page.getByRole('button', { name: 'Create Operation' })).toBeVisible();
+}
+
+export async function restartWithInvalidToken(page: Page): Promise<void> {
+  await page.evaluate((storageKey) => {
+    const storedToken = JSON.parse(localStorage[storageKey]);
+    localStorage[storageKey] = JSON.stringify({ ...storedToken, token: 'invalid' });
+  }, 'secure.squadgrid.token');
+  await page.reload();
 }

@@ -6,12 +6,15 @@ export type { Device } from './Device';
 export { test } from './fixtures';
 export {
   getOperationRow,
+  getReconnectingBanner,
   joinOperation,
   leaveOperation,
+  restartWithInvalidToken,
   saveCallsign,
   selectUnit,
   submitJoinForm,
   waitForFieldMap,
+  waitForLivePosition,
 } from './flows';
 export {
   expectMarkerAt,
