@@ -1,4 +1,4 @@
-import type { Page, WebSocket } from '@playwright/test';
+import type { Page, Response, WebSocket } from '@playwright/test';
 
 import {
   expect,
@@ -11,11 +11,7 @@ import {
 
 const SELECT_PLAYER_STATE = 'SELECT state FROM players';
 
-test.use({
-  serverSettings: { PRESENCE_TIMEOUT_SECONDS: '9', PRESENCE_CHECK_INTERVAL_SECONDS: '0.5' },
-});
-
-function waitForBackgroundUpdate(page: Page) {
+function waitForBackgroundUpdate(page: Page): Promise<Response> {
   return page.waitForResponse(
     (response) => response.request().method() === 'PUT' && response.url().endsWith('/position')
   );
@@ -41,45 +37,51 @@ test('should move the marker of a player who agreed to share with the screen off
   await expectMarkerAt(viper.page, 'Ghost', offsetPosition(70, 30));
 });
 
-test('should keep a still player active beyond the presence timeout while sharing', async ({
-  openDevice,
-  simulator,
-  server,
-}) => {
-  await simulator.createOperation();
-  const { page, setGps } = await openDevice({
-    callsign: 'Ghost',
-    isBackgroundSharingEnabled: true,
+test.describe('with a presence timeout of 9 s', () => {
+  test.use({
+    serverSettings: { PRESENCE_TIMEOUT_SECONDS: '9', PRESENCE_CHECK_INTERVAL_SECONDS: '0.5' },
   });
-  await joinOperation(page);
 
-  await setGps({ screen: 'off' });
-  // Updates are 5 s apart, so three of them span the 9 s timeout.
-  await waitForBackgroundUpdate(page);
-  await waitForBackgroundUpdate(page);
-  await waitForBackgroundUpdate(page);
+  test('should keep a still player active beyond the presence timeout while sharing', async ({
+    openDevice,
+    simulator,
+    server,
+  }) => {
+    await simulator.createOperation();
+    const { page, setGps } = await openDevice({
+      callsign: 'Ghost',
+      isBackgroundSharingEnabled: true,
+    });
+    await joinOperation(page);
 
-  expect(await server.queryRows(SELECT_PLAYER_STATE)).toEqual([{ state: 'active' }]);
-});
+    await setGps({ screen: 'off' });
+    // Updates are 5 s apart, so three of them span the 9 s timeout.
+    await waitForBackgroundUpdate(page);
+    await waitForBackgroundUpdate(page);
+    await waitForBackgroundUpdate(page);
 
-test('should let a player who declined go stale with the screen off', async ({
-  openDevice,
-  simulator,
-  server,
-}) => {
-  await simulator.createOperation();
-  const { page, setGps } = await openDevice({
-    callsign: 'Ghost',
-    isBackgroundSharingEnabled: null,
+    expect(await server.queryRows(SELECT_PLAYER_STATE)).toEqual([{ state: 'active' }]);
   });
-  await joinOperation(page);
-  await page.getByRole('button', { name: 'Not now' }).click();
 
-  await setGps({ screen: 'off' });
+  test('should let a player who declined go stale with the screen off', async ({
+    openDevice,
+    simulator,
+    server,
+  }) => {
+    await simulator.createOperation();
+    const { page, setGps } = await openDevice({
+      callsign: 'Ghost',
+      isBackgroundSharingEnabled: null,
+    });
+    await joinOperation(page);
+    await page.getByRole('button', { name: 'Not now' }).click();
 
-  await expect
-    .poll(() => server.queryRows(SELECT_PLAYER_STATE), { timeout: 20_000 })
-    .toEqual([{ state: 'stale' }]);
+    await setGps({ screen: 'off' });
+
+    await expect
+      .poll(() => server.queryRows(SELECT_PLAYER_STATE), { timeout: 20_000 })
+      .toEqual([{ state: 'stale' }]);
+  });
 });
 
 test('should close the socket while sharing with the screen off', async ({

@@ -6,6 +6,7 @@ import {
   BLUE_BETA,
   expect,
   getPlayerMarkers,
+  getReconnectingBanner,
   joinOperation,
   offsetPosition,
   RED_ALPHA,
@@ -23,7 +24,7 @@ let playerUrl: string;
 
 async function runWhileOffline(sendRequest: () => Promise<unknown>): Promise<void> {
   await device.setOffline(true);
-  await expect(device.page.getByText('Position not sent – reconnecting')).toBeVisible();
+  await expect(getReconnectingBanner(device.page)).toBeVisible();
   await sendRequest();
   await device.setOffline(false);
 }

@@ -1,19 +1,26 @@
+import type { Page } from '@playwright/test';
+
 import {
   expect,
   expectMarkerAt,
   getOverlay,
+  getReconnectingBanner,
   joinOperation,
   leaveOperation,
   offsetPosition,
   readOverlay,
   tapMap,
   test,
-  type Device,
 } from './support';
 
-const BANNER_TEXT = 'Position not sent – reconnecting';
+let page: Page;
 
-let page: Device['page'];
+function countCachedImages(): Promise<number> {
+  return page.evaluate(async () => {
+    const openCaches = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    return (await Promise.all(openCaches.map((cache) => cache.keys()))).flat().length;
+  });
+}
 
 test.beforeEach(async ({ openDevice, server, simulator }) => {
   const operation = await simulator.createOperation();
@@ -25,10 +32,10 @@ test.beforeEach(async ({ openDevice, server, simulator }) => {
 
   await server.stopProcess();
   await page.reload();
-  await expect(page.getByText(BANNER_TEXT)).toBeVisible();
+  await expect(getReconnectingBanner(page)).toBeVisible();
 });
 
-test('should start with the unit, the overlay and a working target while the server is unreachable', async () => {
+test('should start with a working Field Map while the server is unreachable', async () => {
   await expect(page.getByTestId('position-bar')).toContainText(/BLUE FORCE \/ Alpha.*33U VQ/);
   expect(await readOverlay(page)).toMatchObject({ opacity: 0.6, bearing: 32 });
 
@@ -37,10 +44,10 @@ test('should start with the unit, the overlay and a working target while the ser
   await expect(page.getByText(/^(99|100|101) m$/)).toBeVisible();
 });
 
-test('should reconnect unaided after an offline start', async ({ server }) => {
+test('should reconnect automatically after an offline start', async ({ server }) => {
   await server.startProcess();
 
-  await expect(page.getByText(BANNER_TEXT)).toBeHidden({ timeout: 20_000 });
+  await expect(getReconnectingBanner(page)).toBeHidden({ timeout: 20_000 });
   await expectMarkerAt(page, 'Ghost', offsetPosition(-60, 40));
 });
 
@@ -50,14 +57,5 @@ test('should keep nothing of the operation on the device after Leave', async () 
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain('Pine Ridge');
-  await expect
-    .poll(() =>
-      page.evaluate(async () => {
-        const openCaches = await Promise.all(
-          (await caches.keys()).map((name) => caches.open(name))
-        );
-        return (await Promise.all(openCaches.map((cache) => cache.keys()))).flat().length;
-      })
-    )
-    .toBe(0);
+  await expect.poll(countCachedImages).toBe(0);
 });

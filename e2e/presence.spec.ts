@@ -3,14 +3,13 @@ import {
   expectMarkerAt,
   getOperationRow,
   getPlayerMarkers,
+  getReconnectingBanner,
   joinOperation,
   leaveOperation,
   offsetPosition,
   test,
   type Device,
 } from './support';
-
-const BANNER_TEXT = 'Position not sent – reconnecting';
 
 let viper: Device;
 let ghost: Device;
@@ -44,12 +43,12 @@ test.describe('with a presence timeout of 10 s', () => {
 
 test('check 11: should show the banner in airplane mode and publish again afterwards', async () => {
   await ghost.setOffline(true);
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeVisible();
+  await expect(getReconnectingBanner(ghost.page)).toBeVisible();
   await ghost.setGps(offsetPosition(70, 30));
 
   await ghost.setOffline(false);
 
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeHidden();
+  await expect(getReconnectingBanner(ghost.page)).toBeHidden();
   await expectMarkerAt(viper.page, 'Ghost', offsetPosition(70, 30));
 });
 
@@ -58,28 +57,28 @@ test('should keep the markers of teammates while offline', async () => {
 
   await ghost.setOffline(true);
 
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeVisible();
+  await expect(getReconnectingBanner(ghost.page)).toBeVisible();
   await expect(getPlayerMarkers(ghost.page)).toHaveText(['Viper-1']);
 });
 
 test('should show the banner while the GPS fails and publish again afterwards', async () => {
   await ghost.setGps({ signal: 'failed' });
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeVisible();
+  await expect(getReconnectingBanner(ghost.page)).toBeVisible();
 
   await ghost.setGps({ signal: 'available', ...offsetPosition(70, 30) });
 
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeHidden();
+  await expect(getReconnectingBanner(ghost.page)).toBeHidden();
   await expectMarkerAt(viper.page, 'Ghost', offsetPosition(70, 30));
 });
 
 test('should publish again after the server restarts', async ({ server }) => {
   await server.stopProcess();
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeVisible();
+  await expect(getReconnectingBanner(ghost.page)).toBeVisible();
   await ghost.setGps(offsetPosition(70, 30));
 
   await server.startProcess();
 
-  await expect(ghost.page.getByText(BANNER_TEXT)).toBeHidden({ timeout: 20_000 });
+  await expect(getReconnectingBanner(ghost.page)).toBeHidden({ timeout: 20_000 });
   await expectMarkerAt(viper.page, 'Ghost', offsetPosition(70, 30));
 });
 

@@ -1,4 +1,11 @@
-import { expect, joinOperation, RED_ALPHA, test, type Device } from './support';
+import {
+  expect,
+  joinOperation,
+  RED_ALPHA,
+  test,
+  waitForLivePosition,
+  type Device,
+} from './support';
 import { raiseSos } from './support/sos';
 
 let sender: Device;
@@ -7,7 +14,7 @@ test.beforeEach(async ({ openDevice, simulator }) => {
   await simulator.createOperation();
   sender = await openDevice({ callsign: 'Juno' });
   await joinOperation(sender.page);
-  await expect(sender.page.getByTestId('position-bar')).toContainText(/live/i);
+  await waitForLivePosition(sender.page);
 });
 
 test('should deliver an SOS raised offline exactly once', async ({ openDevice, server }) => {

@@ -5,27 +5,22 @@ import { createDatabase, dropDatabase } from '../../dev/setup/database';
 import type { UnitPath } from '../../dev/simulator/operationPlan';
 import type { Operation } from '../../src/services/api/schema.generated';
 import { launchDevice, type Device, type LaunchOptions } from './Device';
-import { joinAsCommander, saveCallsign } from './flows';
+import { joinAsCommander } from './flows';
 import { Simulator } from './Simulator';
 import { generateDatabaseName, TestServer } from './TestServer';
 
-export interface DeviceOptions extends LaunchOptions {
-  /** With a callsign the device opens on the Lobby; without one, on the Callsign screen. */
-  callsign?: string;
-}
-
 interface Fixtures {
-  /** A program of the server's virtual environment: the production server, except in the stub's own test. */
+  /** A program in the server's virtual environment, and its arguments. */
   serverCommand: string[];
   /** Environment variables for the server; set them with `test.use`. */
   serverSettings: Record<string, string>;
   server: TestServer;
   simulator: Simulator;
-  openDevice: (options?: DeviceOptions) => Promise<Device>;
+  openDevice: (options?: LaunchOptions) => Promise<Device>;
   /** Opens a device on the Field Map as the commander of an operation that `simulator` created. */
   openCommanderDevice: (
     operation: Operation,
-    options?: DeviceOptions & { unit?: UnitPath }
+    options?: LaunchOptions & { unit?: UnitPath }
   ) => Promise<Device>;
 }
 
@@ -59,18 +54,14 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await use(async ({ callsign, config, ...launchOptions } = {}) => {
+    await use(async ({ config, ...launchOptions } = {}) => {
       const context = await browser.newContext({ baseURL: process.env.E2E_APP_URL });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-      const device = await launchDevice(context, {
+      return launchDevice(context, {
         ...launchOptions,
         config: { apiUrl: server.url, ...config },
       });
-      if (callsign !== undefined) {
-        await saveCallsign(device.page, callsign);
-      }
-      return device;
     });
 
     await Promise.all(contexts.map((context) => context.close()));
@@ -78,9 +69,9 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   openCommanderDevice: async ({ openDevice, simulator }, use) => {
-    await use(async (operation, { unit, ...deviceOptions } = {}) => {
+    await use(async (operation, { unit, ...launchOptions } = {}) => {
       const { callsign, deviceId } = simulator.getCommander(operation);
-      const device = await openDevice({ callsign, deviceId, ...deviceOptions });
+      const device = await openDevice({ callsign, deviceId, ...launchOptions });
       await joinAsCommander(device.page, { operationName: operation.name, unit });
       return device;
     });
