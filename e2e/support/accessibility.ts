@@ -17,10 +17,14 @@ const RULE_IDS = [
   'select-name',
 ];
 
+/** react-native-web puts one of these on each side of a Modal. A phone has none. */
+const MODAL_FOCUS_TRAP_SELECTOR = '[role="presentation"][tabindex="0"]:empty';
+
 /** Returns one line for each control without a role or label, and each text under 4.5:1 contrast. */
 export async function listAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .exclude('.leaflet-container')
+    .exclude(MODAL_FOCUS_TRAP_SELECTOR)
     .withRules(RULE_IDS)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>

@@ -10,7 +10,8 @@ export interface PhoneScreen {
   height: number;
   /** The safe-area insets of the status bar and the home indicator. */
   insets: { top: number; bottom: number; left?: number; right?: number };
-  hasLargeText?: boolean;
+  /** The factor by which the system setting enlarges text. */
+  fontScale?: number;
 }
 
 export const SMALL_PHONE: PhoneScreen = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
@@ -20,7 +21,7 @@ export const STANDARD_PHONE: PhoneScreen = {
   insets: { top: 47, bottom: 34 },
 };
 
-export const LARGE_TEXT_PHONE: PhoneScreen = { ...STANDARD_PHONE, hasLargeText: true };
+export const LARGE_TEXT_PHONE: PhoneScreen = { ...STANDARD_PHONE, fontScale: MAX_FONT_SCALE };
 
 /**
  * Writes `screenshots/<name>-<width>x<height>.png` for each screen, then stays at the last one and
@@ -33,7 +34,7 @@ export async function captureScreen(
 ): Promise<void> {
   for (const screen of phoneScreens) {
     await emulatePhoneScreen(page, screen);
-    const suffix = `${screen.width}x${screen.height}${screen.hasLargeText ? '-large-text' : ''}`;
+    const suffix = `${screen.width}x${screen.height}${screen.fontScale ? '-large-text' : ''}`;
     await page.screenshot({
       path: path.join(PROJECT_DIRECTORY, `screenshots/${name}-${suffix}.png`),
       animations: 'disabled',
@@ -44,19 +45,20 @@ export async function captureScreen(
 
 export async function emulatePhoneScreen(
   page: Page,
-  { width, height, insets, hasLargeText }: PhoneScreen
+  { width, height, insets, fontScale = 1 }: PhoneScreen
 ): Promise<void> {
   const devToolsSession = await page.context().newCDPSession(page);
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
   await waitForLayout(page);
-  await setFontScale(page, hasLargeText ? MAX_FONT_SCALE : 1);
+  await setFontScale(page, fontScale);
   await waitForLayout(page);
 }
 
 /** Scales text as the system setting does. Icons and map labels keep their size, as on a phone. */
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
+    // A finished animation overrides a style without changing the attribute that React manages.
     const id = 'font-scale';
     for (const animation of document.getAnimations()) {
       if (animation.id === id) animation.cancel();
