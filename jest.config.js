@@ -1,17 +1,25 @@
-/** Runs the app's tests once per phone platform; pure `core/` tests run under iOS only. */
+/** Runs the pure `core/` tests in plain Node, and all others once per phone platform. */
 
-function createProject(platform, ignoredPaths) {
+const TEST_MATCH = ['**/*.test.{ts,tsx}'];
+
+function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
-    testMatch: ['**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ignoredPaths,
+    testMatch: TEST_MATCH,
+    testPathIgnorePatterns: ['<rootDir>/src/core/'],
     setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
   };
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a CI runner.
+  maxWorkers: '100%',
   testTimeout: 30_000,
-  projects: [createProject('ios', []), createProject('android', ['<rootDir>/src/core/'])],
+  projects: [
+    { displayName: 'core', roots: ['<rootDir>/src/core'], testMatch: TEST_MATCH },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
 };
