@@ -8,9 +8,11 @@ import {
   openCalibration,
   readNumberField,
   saveCalibration,
+  selectTab,
   tapImage,
   WEST_JUNCTION,
 } from './support/calibration';
+import { emulatePhoneScreen, SMALL_PHONE } from './support/captureScreen';
 
 /** Returns the size of the drawn overlay's image and the alpha value of its top left pixel. */
 function readOverlayImage(page: Page) {
@@ -37,10 +39,12 @@ test('check 9: should show a player the saved overlay within 5 s', async ({
 
   await openCalibration(page);
   await chooseImage(page, 'dev/fixtures/field-map.png');
+  await selectTab(page, 'Position');
   await page.getByRole('textbox', { name: 'Latitude' }).fill('49.6');
   await page.getByRole('textbox', { name: 'Longitude' }).fill('14.2');
-  await page.getByRole('tab', { name: 'Size and angle' }).click();
+  await selectTab(page, 'Size and angle');
   await page.getByRole('textbox', { name: 'Width' }).fill('500');
+  await selectTab(page, 'Align');
   // A click lands on the middle of the track.
   await page.getByRole('slider', { name: 'Opacity' }).click();
   await expect(getOverlay(player.page)).toBeHidden();
@@ -67,13 +71,27 @@ test('should resize the preview while a width is typed', async ({
   const { page } = await openCommanderDevice(operation);
   await simulator.publishOverlay(operation, { widthMeters: 800 });
   await openCalibration(page);
-  await page.getByRole('tab', { name: 'Size and angle' }).click();
+  await selectTab(page, 'Size and angle');
   const readDrawnWidth = async () => (await getOverlay(page).boundingBox())!.width;
   const initialWidth = await readDrawnWidth();
 
   await page.getByRole('textbox', { name: 'Width' }).fill('400');
 
   await expect.poll(async () => (await readDrawnWidth()) / initialWidth).toBeCloseTo(0.5, 1);
+});
+
+test('should draw the preview across most of a small phone', async ({
+  openCommanderDevice,
+  simulator,
+}) => {
+  const operation = await simulator.createOperation();
+  const { page } = await openCommanderDevice(operation);
+  await simulator.publishOverlay(operation);
+  await emulatePhoneScreen(page, SMALL_PHONE);
+
+  await openCalibration(page);
+
+  await expect.poll(async () => (await getOverlay(page).boundingBox())?.width).toBeCloseTo(288, -1);
 });
 
 test('should fit the rotated map from two landmarks', async ({
@@ -95,12 +113,13 @@ test('should fit the rotated map from two landmarks', async ({
     await markPoint(page);
   }
 
+  await selectTab(page, 'Position');
   // A tap is exact to one screen pixel, which is about 3 m at this zoom.
   expect(await readNumberField(page, 'Latitude')).toBeCloseTo(49.6, 4);
   expect(Math.abs((await readNumberField(page, 'Longitude')) - 14.2)).toBeLessThan(0.0001);
-  await page.getByRole('tab', { name: 'Size and angle' }).click();
+  await selectTab(page, 'Size and angle');
   expect(Math.abs((await readNumberField(page, 'Width')) - 800)).toBeLessThan(12);
-  expect(Math.abs((await readNumberField(page, 'Rotation')) - 32)).toBeLessThan(1);
+  expect(Math.abs((await readNumberField(page, 'Angle')) - 32)).toBeLessThan(1);
 });
 
 test("should remove the overlay from a player's map", async ({
@@ -116,6 +135,7 @@ test("should remove the overlay from a player's map", async ({
   await expect(getOverlay(player.page)).toBeVisible();
 
   await openCalibration(page);
+  await selectTab(page, 'Image');
   await page.getByRole('button', { name: 'Remove' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
 

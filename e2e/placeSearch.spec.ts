@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Position } from '../src/core/geo';
 import { expect, getOverlay, test, type Device } from './support';
-import { openCalibration, readNumberField } from './support/calibration';
+import { openCalibration, readNumberField, selectTab } from './support/calibration';
 
 let commander: Device;
 
@@ -23,7 +23,9 @@ async function jumpToPlace(page: Page, query: string, resultName: string): Promi
 /** "Center on map" copies the camera's position into the fields, where it can be read. */
 async function expectCameraAt(page: Page, { lat, lng }: Position): Promise<void> {
   await expect(async () => {
+    await selectTab(page, 'Align');
     await page.getByRole('button', { name: 'Center on map' }).click();
+    await selectTab(page, 'Position');
     expect(await readNumberField(page, 'Latitude')).toBeCloseTo(lat, 3);
     expect(await readNumberField(page, 'Longitude')).toBeCloseTo(lng, 3);
   }).toPass({ timeout: 10_000 });

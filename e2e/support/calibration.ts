@@ -24,8 +24,12 @@ export async function openCalibration(page: Page): Promise<void> {
 /** `filePath` is relative to the project. Does not wait for the upload. */
 export async function chooseImage(page: Page, filePath: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^(Choose|Replace) image$/ }).click();
+  await page.getByRole('button', { name: 'Choose image' }).click();
   await (await fileChooser).setFiles(path.join(PROJECT_DIRECTORY, filePath));
+}
+
+export async function selectTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
 }
 
 export async function saveCalibration(page: Page): Promise<void> {

@@ -3,13 +3,16 @@
  * last valid value while a field is invalid, and nudges are not rounded to the displayed digits.
  */
 
+import omit from 'lodash/omit';
 import { useState } from 'react';
 
 import type { Position } from '../core/geo';
 import {
   calculateNudgedValue,
   parsePlacementField,
+  validatePlacement,
   type OverlayPlacement,
+  type PlacementErrors,
   type PlacementField,
   type PlacementTexts,
 } from '../core/overlay';
@@ -24,6 +27,8 @@ export interface OverlayDraft {
   stagedImageUri: string | null;
   /** The fields that are being typed in, or were left invalid. */
   typedTexts: Partial<PlacementTexts>;
+  /** A message for each field that prevents saving. */
+  errors: PlacementErrors;
   isDirty: boolean;
   /** A replacement image keeps the current settings; the first image gets the default ones. */
   stageImage: (image: OverlayImage, localUri: string, defaultCenter: Position) => void;
@@ -57,15 +62,20 @@ export function useOverlayDraft(savedOverlay: Overlay | null): OverlayDraft {
   }
 
   function clearTypedTexts(fields: string[]): void {
-    setTypedTexts((texts) =>
-      Object.fromEntries(Object.entries(texts).filter(([field]) => !fields.includes(field)))
-    );
+    setTypedTexts((texts) => omit(texts, fields));
   }
 
+  function setPlacement(changes: Partial<OverlayPlacement>): void {
+    clearTypedTexts(Object.keys(changes));
+    updateOverlay(() => changes);
+  }
+
+  const currentOverlay = editedOverlay ?? savedOverlay;
   return {
-    overlay: editedOverlay ?? savedOverlay,
+    overlay: currentOverlay,
     stagedImageUri,
     typedTexts,
+    errors: currentOverlay ? validatePlacement(currentOverlay, typedTexts) : {},
     isDirty: editedOverlay !== null || Object.keys(typedTexts).length > 0,
     stageImage: (image, localUri, defaultCenter) => {
       setStagedImageUri(localUri);
@@ -74,19 +84,16 @@ export function useOverlayDraft(savedOverlay: Overlay | null): OverlayDraft {
         return overlay ? { ...overlay, ...image } : createDefaultOverlay(image, defaultCenter);
       });
     },
-    setPlacement: (changes) => {
-      clearTypedTexts(Object.keys(changes));
-      updateOverlay(() => changes);
-    },
+    setPlacement,
     setOpacity: (opacity) => updateOverlay(() => ({ opacity })),
     nudgeField: (field, stepCount) => {
       clearTypedTexts([field]);
       updateOverlay((overlay) => ({ [field]: calculateNudgedValue(overlay, field, stepCount) }));
     },
     setFieldText: (field, text) => {
+      const { changes } = parsePlacementField(field, text);
+      if (changes) setPlacement(changes);
       setTypedTexts((texts) => ({ ...texts, [field]: text }));
-      const { value } = parsePlacementField(field, text);
-      if (value !== undefined) updateOverlay(() => ({ [field]: value }));
     },
   };
 }

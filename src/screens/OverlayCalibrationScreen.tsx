@@ -1,30 +1,28 @@
 /** The commander places the organiser's field map over the satellite map. */
 
-import { useRef, type JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   CalibrationMap,
   CalibrationTopBar,
   DistantOverlayHint,
+  findToolWithError,
   MatchPanel,
   NoImagePanel,
-  SettingsPanel,
+  ToolControls,
+  ToolPanel,
   UploadPanel,
   useCrosshairAreaInsets,
   ZoomableImage,
   type CalibrationCamera,
-  type ZoomableImageHandle,
+  type CalibrationTool,
+  type LandmarkMatching,
 } from '../components/calibration';
 import { OverlayImageNotice, StatusBarScrim } from '../components/field';
 import type { Position } from '../core/geo';
-import {
-  addMatchPixel,
-  addMatchPosition,
-  EMPTY_MATCH,
-  isPixelExpected,
-  type LandmarkMatch,
-} from '../core/overlay';
+import { isPixelExpected } from '../core/overlay';
 import type { OverlayDraft } from '../hooks/useOverlayDraft';
 import type { OverlayImageState } from '../hooks/useOverlayImage';
 import type { OverlayUpload } from '../hooks/useOverlayUpload';
@@ -35,12 +33,11 @@ export interface OverlayCalibrationScreenProps {
   savedImage: OverlayImageState;
   upload: OverlayUpload;
   camera: CalibrationCamera;
+  matching: LandmarkMatching;
   ownPosition: Position | null;
-  /** Null unless "Match 2 points" is in progress. */
-  match: LandmarkMatch | null;
   isSaving: boolean;
-  onChangeMatch: (match: LandmarkMatch | null) => void;
   onSearch: () => void;
+  /** Called only if every field is valid. */
   onSave: () => void;
   /** Omit while no overlay is saved. */
   onRemove?: () => void;
@@ -52,45 +49,32 @@ export function OverlayCalibrationScreen({
   savedImage,
   upload,
   camera,
+  matching,
   ownPosition,
-  match,
   isSaving,
-  onChangeMatch,
   onSearch,
   onSave,
   onRemove,
   onBack,
 }: OverlayCalibrationScreenProps): JSX.Element {
-  const imageRef = useRef<ZoomableImageHandle>(null);
-  const insets = useCrosshairAreaInsets();
+  const [selectedTool, setSelectedTool] = useState<CalibrationTool>('align');
+  const safeAreaInsets = useSafeAreaInsets();
+  const mapInsets = useCrosshairAreaInsets();
   const { overlay, stagedImageUri } = draft;
+  const { match, imageRef, startMatch, markPoint, cancelMatch } = matching;
   const imageUri = stagedImageUri ?? savedImage.uri;
   const isMarkingImage = match !== null && isPixelExpected(match);
-  const isBusy = isSaving || upload.isPicking || upload.progress !== null;
+  const canSave = overlay !== null && !match && !upload.isPicking && upload.progress === null;
 
-  function handleStartMatch(): void {
+  function handleSelectTool(tool: CalibrationTool): void {
     Keyboard.dismiss();
-    onChangeMatch(EMPTY_MATCH);
+    setSelectedTool(tool);
   }
 
-  function handleConfirmPoint(): void {
-    if (!overlay || !match) return;
-    if (imageRef.current) {
-      onChangeMatch(addMatchPixel(match, overlay, imageRef.current.getCenterPixel()));
-      return;
-    }
-    camera.readCamera((center) => {
-      const { placement, ...nextMatch } = addMatchPosition(match, overlay, center);
-      onChangeMatch(placement ? null : nextMatch);
-      if (placement) {
-        draft.setPlacement(placement);
-        camera.frameOverlay({ ...overlay, ...placement });
-      }
-    });
-  }
-
-  function handleCenterOnMap(): void {
-    camera.readCamera(({ lat, lng }) => draft.setPlacement({ centerLat: lat, centerLng: lng }));
+  function handleSave(): void {
+    const invalidTool = findToolWithError(draft.errors);
+    handleSelectTool(invalidTool ?? selectedTool);
+    if (!invalidTool) onSave();
   }
 
   function renderPanel(): JSX.Element {
@@ -101,31 +85,36 @@ export function OverlayCalibrationScreen({
       return <NoImagePanel isPicking={upload.isPicking} onChooseImage={upload.chooseImage} />;
     }
     if (match) {
-      return (
-        <MatchPanel
-          match={match}
-          onConfirmPoint={handleConfirmPoint}
-          onCancel={() => onChangeMatch(null)}
-        />
-      );
+      return <MatchPanel match={match} onMarkPoint={markPoint} onCancel={cancelMatch} />;
     }
     return (
-      <SettingsPanel
-        overlay={overlay}
-        draft={draft}
-        isBusy={isBusy}
-        onValueTyped={() => camera.frameOverlay(overlay)}
-        onCenterOnMap={handleCenterOnMap}
-        onStartMatch={imageUri === null ? undefined : handleStartMatch}
-        onRemove={onRemove}
-        onSave={onSave}
-      />
+      <ToolPanel
+        selectedTool={selectedTool}
+        isDisabled={isSaving || upload.isPicking}
+        onSelectTool={handleSelectTool}
+      >
+        <ToolControls
+          tool={selectedTool}
+          overlay={overlay}
+          imageUri={imageUri}
+          draft={draft}
+          camera={camera}
+          onStartMatch={startMatch}
+          onReplaceImage={upload.chooseImage}
+          onRemove={onRemove}
+        />
+      </ToolPanel>
     );
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.mapArea, { minHeight: insets.top + insets.bottom }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover the panel's padding for the home indicator.
+      keyboardVerticalOffset={-safeAreaInsets.bottom}
+      style={styles.screen}
+    >
+      <View style={[styles.mapArea, { minHeight: mapInsets.top + mapInsets.bottom }]}>
         <CalibrationMap
           camera={camera}
           overlay={overlay}
@@ -143,9 +132,10 @@ export function OverlayCalibrationScreen({
         )}
         <StatusBarScrim />
         <CalibrationTopBar
+          isSaving={isSaving}
           onBack={onBack}
           onSearch={isMarkingImage ? undefined : onSearch}
-          onReplaceImage={overlay && !match && !isBusy ? upload.chooseImage : undefined}
+          onSave={canSave ? handleSave : undefined}
         >
           {stagedImageUri === null && <OverlayImageNotice {...savedImage} />}
           {overlay && !match && camera.idleCenter && (
@@ -160,5 +150,5 @@ export function OverlayCalibrationScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  mapArea: { flex: 1, backgroundColor: colors.navy },
+  mapArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.navy },
 });

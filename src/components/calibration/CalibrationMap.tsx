@@ -11,12 +11,12 @@ import {
   type LandmarkMatch,
 } from '../../core/overlay';
 import type { OverlaySettings } from '../../hooks/useOverlayDraft';
-import { colors } from '../../styles';
 import { IconButton } from '../common';
-import { BitmapMarker, FieldOverlay, OwnMarker, SatelliteMap } from '../map';
+import { BitmapMarker, FieldOverlay, SatelliteMap } from '../map';
+import { CrosshairArea, useCrosshairAreaInsets } from './CrosshairArea';
 import { LandmarkPin, PIN_SIZE } from './LandmarkPin';
+import { OwnPositionDot } from './OwnPositionDot';
 import type { CalibrationCamera } from './useCalibrationCamera';
-import { useCrosshairAreaInsets, CrosshairArea } from './CrosshairArea';
 import { ZoomButtons } from './ZoomButtons';
 
 export interface CalibrationMapProps {
@@ -54,7 +54,7 @@ export function CalibrationMap({
         onPress={handlePress}
         {...mapCallbacks}
       >
-        {!match && ownPosition && <OwnMarker position={ownPosition} color={colors.primary} />}
+        {!match && ownPosition && <OwnPositionDot position={ownPosition} />}
         {!match && overlay && imageUri !== null && isOverlayWithinMap(overlay) && (
           <FieldOverlay imageUri={imageUri} overlay={overlay} hasOutline />
         )}

@@ -4,48 +4,50 @@ import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, touchTarget } from '../../styles';
-import { AppText, Icon, IconButton, Touchable } from '../common';
+import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
+import { ActionButton, AppText, Icon, IconButton, Touchable } from '../common';
 import { MapPanel } from '../field';
 
 export interface CalibrationTopBarProps {
+  isSaving: boolean;
   onBack: () => void;
   /** Omit to hide the search button. */
   onSearch?: () => void;
-  /** Omit to hide the image button. */
-  onReplaceImage?: () => void;
+  /** Omit to hide Save. */
+  onSave?: () => void;
   /** Shown below the controls. */
   children?: ReactNode;
 }
 
 export function CalibrationTopBar({
+  isSaving,
   onBack,
   onSearch,
-  onReplaceImage,
+  onSave,
   children,
 }: CalibrationTopBarProps): JSX.Element {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
       <View style={styles.controls}>
-        <IconButton icon="chevron-back" label="Back" variant="floating" onPress={() => onBack()} />
+        <IconButton icon="chevron-back" label="Back" variant="floating" onPress={onBack} />
         {onSearch && (
-          <Touchable aria-label="Jump to place" style={styles.search} onPress={() => onSearch()}>
+          <Touchable aria-label="Jump to place" style={styles.search} onPress={onSearch}>
             <MapPanel style={styles.searchPanel}>
-              <Icon name="search" color={colors.textSecondaryOnDark} />
-              <AppText color={colors.textSecondaryOnDark} numberOfLines={1} style={styles.search}>
+              <Icon name="search" size={20} color={colors.textSecondaryOnDark} />
+              <AppText
+                color={colors.textSecondaryOnDark}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.search}
+              >
                 Jump to place
               </AppText>
             </MapPanel>
           </Touchable>
         )}
-        {onReplaceImage && (
-          <IconButton
-            icon="image-outline"
-            label="Replace image"
-            variant="floating"
-            onPress={() => onReplaceImage()}
-          />
+        {onSave && (
+          <ActionButton label="Save" isBusy={isSaving} style={styles.save} onPress={onSave} />
         )}
       </View>
       {children}
@@ -69,5 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: 0,
+    paddingRight: spacing.xs,
   },
+  save: { ...shadows.floating, paddingHorizontal: spacing.lg, borderRadius: radius.panel },
 });

@@ -1,19 +1,19 @@
-/** The white panel under the map. Its content scrolls on a small screen; its buttons stay in view. */
+/** The white panel under the map. Its content scrolls on a small screen; its footer stays in view. */
 
 import type { JSX, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../styles';
-import { FooterBar } from '../common';
 
-const MAX_HEIGHT_FRACTION = 0.625;
+const MAX_HEIGHT_FRACTION = 0.5;
 
 export interface ControlPanelProps {
-  buttons: ReactNode;
+  /** Includes the bottom safe-area inset. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
-export function ControlPanel({ buttons, children }: ControlPanelProps): JSX.Element {
+export function ControlPanel({ footer, children }: ControlPanelProps): JSX.Element {
   const { height } = useWindowDimensions();
   return (
     <View style={[styles.panel, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
@@ -25,7 +25,7 @@ export function ControlPanel({ buttons, children }: ControlPanelProps): JSX.Elem
       >
         {children}
       </ScrollView>
-      <FooterBar>{buttons}</FooterBar>
+      {footer}
     </View>
   );
 }

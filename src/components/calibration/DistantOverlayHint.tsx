@@ -22,7 +22,7 @@ export function DistantOverlayHint({
   return (
     <MapHint
       icon="layers-outline"
-      message={`Your image is ${formatDistance(distanceMeters)} away. Center on map brings it here.`}
+      message={`Your image is ${formatDistance(distanceMeters)} away. In Align, Center on map brings it here.`}
     />
   );
 }

@@ -1,35 +1,31 @@
-/** A row of controls after a label column of fixed width. */
+/** A row of controls after a short label. The labels of adjacent rows form a column. */
 
 import type { JSX, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles';
 import { AppText } from '../common';
 
+const LABEL_WIDTH = 48;
+const MAX_LABEL_SCALE = 1.2;
+
 export interface LabelledRowProps {
   label: string;
-  /** Replaces `label` on a narrow screen. */
-  shortLabel?: string;
   children: ReactNode;
 }
 
-export function LabelledRow({
-  label,
-  shortLabel = label,
-  children,
-}: LabelledRowProps): JSX.Element {
-  const isNarrow = useIsNarrowScreen();
+export function LabelledRow({ label, children }: LabelledRowProps): JSX.Element {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <AppText
         aria-hidden
         variant="label"
         color={colors.textSecondary}
-        maxFontSizeMultiplier={1.2}
-        style={{ minWidth: isNarrow ? 52 : 80 }}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={{ minWidth: LABEL_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE) }}
       >
-        {isNarrow ? shortLabel : label}
+        {label}
       </AppText>
       {children}
     </View>

@@ -4,8 +4,9 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isPixelExpected, type FitError, type LandmarkMatch } from '../../core/overlay';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors } from '../../styles';
-import { ActionButton, AppText, ButtonRow, FieldError, SectionLabel } from '../common';
+import { ActionButton, AppText, ButtonRow, FieldError, FooterBar, SectionLabel } from '../common';
 import { ControlPanel } from './ControlPanel';
 
 const INSTRUCTIONS = [
@@ -24,32 +25,32 @@ const MESSAGE_BY_ERROR: Record<FitError, string> = {
 
 export interface MatchPanelProps {
   match: LandmarkMatch;
-  onConfirmPoint: () => void;
+  onMarkPoint: () => void;
   onCancel: () => void;
 }
 
-export function MatchPanel({ match, onConfirmPoint, onCancel }: MatchPanelProps): JSX.Element {
+export function MatchPanel({ match, onMarkPoint, onCancel }: MatchPanelProps): JSX.Element {
   const stepIndex = match.pixels.length + match.positions.length;
   const landmarkNumber = match.positions.length + 1;
+  const title = `Point ${landmarkNumber} on ${isPixelExpected(match) ? 'your image' : 'the satellite map'}`;
+  useScreenReaderMessage(title);
   return (
     <ControlPanel
-      buttons={
-        <ButtonRow>
-          <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
-          <ActionButton
-            label={`Mark point ${landmarkNumber}`}
-
-            onPress={onConfirmPoint}
-          />
-        </ButtonRow>
+      footer={
+        <FooterBar>
+          <ButtonRow>
+            <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
+            <ActionButton label={`Mark point ${landmarkNumber}`} onPress={onMarkPoint} />
+          </ButtonRow>
+        </FooterBar>
       }
     >
       <View>
         <SectionLabel>
           Match 2 points · Step {stepIndex + 1} of {INSTRUCTIONS.length}
         </SectionLabel>
-        <AppText role="heading" aria-live="polite" variant="title">
-          Point {landmarkNumber} on {isPixelExpected(match) ? 'your image' : 'the satellite map'}
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
+          {title}
         </AppText>
       </View>
       <View style={styles.message}>

@@ -2,7 +2,8 @@
 
 import type { JSX } from 'react';
 
-import { ActionButton, StateMessage } from '../common';
+import { colors } from '../../styles';
+import { ActionButton, AppText, FooterBar } from '../common';
 import { ControlPanel } from './ControlPanel';
 
 export interface NoImagePanelProps {
@@ -13,20 +14,23 @@ export interface NoImagePanelProps {
 export function NoImagePanel({ isPicking, onChooseImage }: NoImagePanelProps): JSX.Element {
   return (
     <ControlPanel
-      buttons={
-        <ActionButton
-          label="Choose image"
-          icon="image-outline"
-          isBusy={isPicking}
-          onPress={onChooseImage}
-        />
+      footer={
+        <FooterBar>
+          <ActionButton
+            label="Choose image"
+            icon="image-outline"
+            isBusy={isPicking}
+            onPress={onChooseImage}
+          />
+        </FooterBar>
       }
     >
-      <StateMessage
-        icon="layers-outline"
-        title="Add your field map"
-        message="Move the crosshair to your field, then choose a JPEG or PNG to lay over it."
-      />
+      <AppText role="heading" variant="title">
+        Add your field map
+      </AppText>
+      <AppText color={colors.textSecondary}>
+        Move the crosshair to your field, then choose a JPEG or PNG to lay over it.
+      </AppText>
     </ControlPanel>
   );
 }

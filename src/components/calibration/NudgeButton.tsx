@@ -34,7 +34,7 @@ export function NudgeButton({ icon, label, onNudge }: NudgeButtonProps): JSX.Ele
       label={label}
       variant="outlined"
       delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => onNudge()}
+      onPress={onNudge}
       onLongPress={handleLongPress}
       onPressOut={() => setIsHeld(false)}
     />

@@ -4,7 +4,7 @@ import Slider from '@react-native-community/slider';
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, touchTarget } from '../../styles';
+import { colors, spacing, touchTarget } from '../../styles';
 import { AppText } from '../common';
 import { LabelledRow } from './LabelledRow';
 
@@ -39,6 +39,6 @@ export function OpacityRow({ opacity, onChange }: OpacityRowProps): JSX.Element 
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: touchTarget.standard },
+  slider: { flex: 1, height: touchTarget.standard, marginHorizontal: spacing.xs },
   value: { minWidth: 42 },
 });

@@ -1,7 +1,7 @@
 /** One value of the overlay's placement: a numeric field between two nudge buttons. */
 
-import type { JSX } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { JSX, Ref } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import type { PlacementField } from '../../core/overlay';
 import { fonts, spacing, touchTarget } from '../../styles';
@@ -9,75 +9,89 @@ import { FieldError, TextField } from '../common';
 import { LabelledRow } from './LabelledRow';
 import { NudgeButton } from './NudgeButton';
 
-const TEXTS_BY_FIELD = {
+interface RowTexts {
+  label: string;
+  /** Shown in place of `label`, which screen readers still get. */
+  shortLabel?: string;
+  unit?: string;
+  decrease: string;
+  increase: string;
+}
+
+const TEXTS_BY_FIELD: Record<PlacementField, RowTexts> = {
   centerLat: {
     label: 'Latitude',
     shortLabel: 'Lat',
-    unit: undefined,
     decrease: 'Move 1 m south',
     increase: 'Move 1 m north',
   },
   centerLng: {
     label: 'Longitude',
     shortLabel: 'Long',
-    unit: undefined,
     decrease: 'Move 1 m west',
     increase: 'Move 1 m east',
   },
   widthMeters: {
     label: 'Width',
-    shortLabel: 'Width',
     unit: 'm',
     decrease: 'Make 1 m narrower',
     increase: 'Make 1 m wider',
   },
   rotationDeg: {
-    label: 'Rotation',
-    shortLabel: 'Angle',
-    unit: '°',
+    label: 'Angle',
+    unit: 'deg',
     decrease: 'Turn anticlockwise',
     increase: 'Turn clockwise',
   },
 };
 
 export interface PlacementRowProps {
+  ref?: Ref<TextInput>;
   field: PlacementField;
   text: string;
   error?: string;
   onChangeText: (text: string) => void;
   onBlur: () => void;
   onNudge: (stepCount: number) => void;
+  /** Called on Return. Without it, Return closes the keyboard. */
+  onNext?: () => void;
 }
 
 export function PlacementRow({
+  ref,
   field,
   text,
   error,
   onChangeText,
   onBlur,
   onNudge,
+  onNext,
 }: PlacementRowProps): JSX.Element {
-  const { label, shortLabel, unit, decrease, increase } = TEXTS_BY_FIELD[field];
+  const { label, shortLabel = label, unit, decrease, increase } = TEXTS_BY_FIELD[field];
   // The numeric keypads of iOS have no minus sign and no Return key.
   const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return (
     <>
-      <LabelledRow label={label} shortLabel={shortLabel}>
+      <LabelledRow label={shortLabel}>
         <NudgeButton icon="remove" label={decrease} onNudge={() => onNudge(-1)} />
         <View style={styles.field}>
           <TextField
+            ref={ref}
             label={label}
             isLabelHidden
             isInvalid={error !== undefined}
             value={text}
             counter={unit}
             keyboardType={keyboardType}
+            maxFontSizeMultiplier={1.2}
             autoCorrect={false}
             selectTextOnFocus
-            returnKeyType="done"
+            returnKeyType={onNext ? 'next' : 'done'}
+            submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
             style={styles.input}
             onChangeText={onChangeText}
             onBlur={() => onBlur()}
+            onSubmitEditing={() => onNext?.()}
           />
         </View>
         <NudgeButton icon="add" label={increase} onNudge={() => onNudge(1)} />

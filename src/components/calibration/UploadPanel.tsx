@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../styles';
-import { ActionButton, AppText } from '../common';
+import { ActionButton, AppText, FooterBar } from '../common';
 import { ControlPanel } from './ControlPanel';
 
 export interface UploadPanelProps {
@@ -17,7 +17,11 @@ export function UploadPanel({ progress, onCancel }: UploadPanelProps): JSX.Eleme
   const percent = Math.round(progress * 100);
   return (
     <ControlPanel
-      buttons={<ActionButton label="Cancel upload" variant="secondary" onPress={onCancel} />}
+      footer={
+        <FooterBar>
+          <ActionButton label="Cancel upload" variant="secondary" onPress={onCancel} />
+        </FooterBar>
+      }
     >
       <View style={styles.heading}>
         <AppText role="heading" variant="title">

@@ -4,6 +4,7 @@ import {
   ReactNativeZoomableView,
   type ZoomableViewEvent,
 } from '@openspacelabs/react-native-zoomable-view';
+import clamp from 'lodash/clamp';
 import { useImperativeHandle, useRef, useState, type JSX, type Ref } from 'react';
 import { Animated, Image, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
@@ -39,7 +40,12 @@ export function ZoomableImage({
   const [zoomValue] = useState(() => new Animated.Value(1));
   const [viewport, setViewport] = useState<LayoutRectangle | null>(null);
   const insets = useCrosshairAreaInsets();
-  const minZoom = viewport ? Math.min(viewport.width / width, viewport.height / height) : 1;
+  // The viewport extends under the top bar and equally far under the panel, so that its center is
+  // the crosshair.
+  const viewportEdges = { top: 0, right: 0, bottom: insets.bottom - insets.top, left: 0 };
+  const minZoom = viewport
+    ? Math.min(viewport.width / width, (viewport.height - 2 * insets.top) / height)
+    : 1;
   const maxZoom = minZoom * MAX_MAGNIFICATION;
 
   useImperativeHandle(ref, () => ({
@@ -51,13 +57,13 @@ export function ZoomableImage({
 
   function handleZoom(levelCount: number): void {
     const zoom = (transformRef.current?.zoomLevel ?? minZoom) * 2 ** levelCount;
-    zoomableViewRef.current?.zoomTo(Math.min(Math.max(zoom, minZoom), maxZoom));
+    zoomableViewRef.current?.zoomTo(clamp(zoom, minZoom, maxZoom));
   }
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View
-        style={[styles.absolute, insets]}
+        style={[styles.absolute, viewportEdges]}
         onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
       >
         {viewport && (

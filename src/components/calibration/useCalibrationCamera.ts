@@ -16,7 +16,7 @@ const FRAME_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
 const MIN_FRAME_HEIGHT = 64;
 
 /** Props for `CalibrationMap`. */
-export interface CameraBindings {
+interface CameraBindings {
   mapRef: RefObject<MapViewHandle | null>;
   onReady: () => void;
   onGestureStart: () => void;

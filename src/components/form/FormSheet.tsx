@@ -20,12 +20,19 @@ export function FormSheet({
   children,
 }: FormSheetProps): JSX.Element {
   return (
-    <BottomSheet isVisible title={title} onDismiss={onSubmit} onShow={onShow}>
+    <BottomSheet
+      isVisible
+      title={title}
+      footer={
+        <ButtonRow>
+          <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
+          <ActionButton label="Done" onPress={onSubmit} />
+        </ButtonRow>
+      }
+      onDismiss={onSubmit}
+      onShow={onShow}
+    >
       {children}
-      <ButtonRow>
-        <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
-        <ActionButton label="Done" onPress={onSubmit} />
-      </ButtonRow>
     </BottomSheet>
   );
 }

@@ -8,7 +8,7 @@ import { colors, fonts, spacing } from '../../styles';
 import { AppText, Icon, Section, Touchable } from '../common';
 import { fieldStyles } from './fieldStyles';
 
-export interface PickerOption {
+interface PickerOption {
   value: string;
   label: string;
 }

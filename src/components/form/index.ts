@@ -1,6 +1,7 @@
-export { DiscardDialog, type DiscardDialogProps } from './DiscardDialog';
-export { FormField, type FormFieldProps } from './FormField';
-export { FormSheet, type FormSheetProps } from './FormSheet';
-export { GameDayField, type GameDayFieldProps } from './GameDayField';
-export { PickerField, type PickerFieldProps } from './PickerField';
-export { SegmentedTabs, type SegmentedTabsProps } from './SegmentedTabs';
+export { DiscardDialog } from './DiscardDialog';
+export { Fieldset } from './Fieldset';
+export { FormField } from './FormField';
+export { FormSheet } from './FormSheet';
+export { GameDayField } from './GameDayField';
+export { PickerField } from './PickerField';
+export { SegmentedTabs } from './SegmentedTabs';

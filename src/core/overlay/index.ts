@@ -1,11 +1,9 @@
 export {
   calculateOverlayBounds,
   calculateOverlayCorners,
-  convertPixelToPosition,
   getOverlayCenter,
   isOverlayWithinMap,
   type ImageSize,
-  type OverlayBounds,
   type OverlayGeometry,
   type OverlayPlacement,
   type Pixel,

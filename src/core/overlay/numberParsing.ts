@@ -3,6 +3,8 @@
 import { parseSingleAngle, type Position } from '../geo';
 
 const DECIMAL_NUMBER = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
+/** The start of ".5" or "-,5". */
+const MISSING_ZERO = /^-?(?=[.,]\d)/;
 
 function parseDecimal(text: string): number | null {
   return DECIMAL_NUMBER.test(text) ? Number(text.replace(',', '.')) : null;
@@ -11,13 +13,17 @@ function parseDecimal(text: string): number | null {
 /** A hemisphere letter must belong to `axis`. A trailing decimal separator is still being typed. */
 export function parseAxisDegrees(text: string, axis?: keyof Position): number | null {
   const asciiText = text.replace(/[\uFF01-\uFF5E]/g, (fullWidth) => fullWidth.normalize('NFKC'));
-  const angle = parseSingleAngle(asciiText.replace(/[.,]$/, ''));
+  const angle = parseSingleAngle(asciiText.replace(/[.,]$/, '').replace(MISSING_ZERO, '$&0'));
   return angle && (angle.axis === undefined || angle.axis === axis) ? angle.degrees : null;
 }
 
-/** Accepts "m" or "km". In meters, a separator before exactly three digits groups thousands. */
+/** Accepts "m", "meters" or "km". In meters, a separator before exactly three digits groups thousands. */
 export function parseMeters(text: string): number | null {
-  const normalizedText = text.normalize('NFKC').trim().toUpperCase();
+  const normalizedText = text
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .replace(/MET(ER|RE)S?$/, 'M');
   const digits = normalizedText.replace(/K?M$/, '').trim();
   if (normalizedText.endsWith('KM')) {
     const kilometers = parseDecimal(digits);

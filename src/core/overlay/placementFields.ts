@@ -1,8 +1,10 @@
 /** How each value of an overlay's placement is typed, displayed and nudged. */
 
+import clamp from 'lodash/clamp';
+import round from 'lodash/round';
 import { z } from 'zod';
 
-import { normalizeDegrees } from '../geo';
+import { normalizeDegrees, parseCoordinates } from '../geo';
 import {
   getOverlayCenter,
   isOverlayWithinMap,
@@ -18,13 +20,20 @@ import { parseAxisDegrees, parseMeters } from './numberParsing';
 export type PlacementField = keyof OverlayPlacement;
 export type PlacementTexts = Record<PlacementField, string>;
 
+/** Invisible characters in pasted text, such as directional marks. */
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
+
 function createNumberSchema(
   parse: (text: string) => number | null,
   min: number,
   max: number,
   message: string
 ): z.ZodType<number, string> {
-  return z.string().transform(parse).pipe(z.number(message).min(min, message).max(max, message));
+  return z
+    .string()
+    .overwrite((text) => text.replace(FORMAT_CHARACTERS, ''))
+    .transform(parse)
+    .pipe(z.number(message).min(min, message).max(max, message));
 }
 
 const SCHEMA_BY_FIELD = {
@@ -51,16 +60,28 @@ const SCHEMA_BY_FIELD = {
     -360,
     360,
     'Enter an angle from -360 to 360.'
-  ).transform((degrees) => roundToHundredths(normalizeDegrees(degrees)) % 360),
+  ).transform((degrees) => round(normalizeDegrees(degrees), 2) % 360),
 };
 
-/** Returns either the value or a message for the user. */
+/**
+ * Parses a whole position, as map applications copy it. An integer angle is refused, because "49, 6"
+ * may be a mistyped 49.6.
+ */
+function parseCenter(text: string): Partial<OverlayPlacement> | null {
+  const position = parseCoordinates(text);
+  if (!position || Number.isInteger(position.lat) || Number.isInteger(position.lng)) return null;
+  return { centerLat: position.lat, centerLng: position.lng };
+}
+
+/** Returns either the values that `text` sets or a message for the user. */
 export function parsePlacementField(
   field: PlacementField,
   text: string
-): { value?: number; error?: string } {
+): { changes?: Partial<OverlayPlacement>; error?: string } {
   const { data, error } = SCHEMA_BY_FIELD[field].safeParse(text);
-  return { value: data, error: error?.issues[0]?.message };
+  if (!error) return { changes: { [field]: data } };
+  const center = field === 'centerLat' || field === 'centerLng' ? parseCenter(text) : null;
+  return center ? { changes: center } : { error: error.issues[0]?.message };
 }
 
 export type PlacementErrors = Partial<Record<PlacementField, string>>;
@@ -80,17 +101,13 @@ export function validatePlacement(
   return errors;
 }
 
-function roundToHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
-}
-
 /** Rounds to about 10 cm for display. */
 export function formatPlacement(placement: OverlayPlacement): PlacementTexts {
   return {
     centerLat: placement.centerLat.toFixed(6),
     centerLng: placement.centerLng.toFixed(6),
-    widthMeters: String(Math.round(placement.widthMeters * 10) / 10),
-    rotationDeg: String(roundToHundredths(placement.rotationDeg) % 360),
+    widthMeters: String(round(placement.widthMeters, 1)),
+    rotationDeg: String(round(placement.rotationDeg, 2) % 360),
   };
 }
 
@@ -109,10 +126,7 @@ export function calculateNudgedValue(
     case 'centerLng':
       return offsetPosition(center, { eastMeters: stepCount, northMeters: 0 }).lng;
     case 'widthMeters':
-      return Math.min(
-        Math.max(placement.widthMeters + stepCount, MIN_WIDTH_METERS),
-        MAX_WIDTH_METERS
-      );
+      return clamp(placement.widthMeters + stepCount, MIN_WIDTH_METERS, MAX_WIDTH_METERS);
     case 'rotationDeg':
       return normalizeDegrees(placement.rotationDeg + stepCount * ROTATION_STEP_DEG);
   }

@@ -2,11 +2,10 @@
 
 import { useState, type JSX } from 'react';
 
-import { useCalibrationCamera } from '../../components/calibration';
+import { useCalibrationCamera, useLandmarkMatching } from '../../components/calibration';
 import { ConfirmDialog } from '../../components/common';
 import { DiscardDialog } from '../../components/form';
 import type { Position } from '../../core/geo';
-import { removeLastMatchPoint, type LandmarkMatch } from '../../core/overlay';
 import { useAbortController } from '../../hooks/useAbortController';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -51,13 +50,13 @@ function LoadedCalibration({
   // An edit withdraws Retry. A snapshot, which only replaces the saved overlay, does not.
   const { showFailure, hideFailure } = useRetryToast(draft.isDirty ? draft.overlay : null);
   const discardGuard = useDiscardGuard(draft.isDirty || upload.progress !== null);
-  const [match, setMatch] = useState<LandmarkMatch | null>(null);
+  const matching = useLandmarkMatching(draft, camera);
   const [isSearching, setIsSearching] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   function handleBack(): void {
-    if (match) {
-      setMatch(removeLastMatchPoint(match));
+    if (matching.match) {
+      matching.undoPoint();
     } else {
       navigation.goBack();
     }
@@ -99,9 +98,8 @@ function LoadedCalibration({
         upload={upload}
         camera={camera}
         ownPosition={ownFix}
-        match={match}
+        matching={matching}
         isSaving={isPending}
-        onChangeMatch={setMatch}
         onSearch={() => setIsSearching(true)}
         onSave={() => handlePublish(draft.overlay)}
         onRemove={operation.overlay ? () => setIsConfirmingRemoval(true) : undefined}

@@ -10,11 +10,8 @@ import {
   OVERLAY_URL,
   renderCalibration,
   saveCalibration,
+  selectTab,
 } from './renderCalibration';
-
-async function selectTab(name: string) {
-  await userEvent.press(screen.getByRole('tab', { name }));
-}
 
 let mapHandle;
 
@@ -28,7 +25,7 @@ describe('editing the calibration', () => {
   it('should preview a typed value before it is saved', async () => {
     await selectTab('Size and angle');
 
-    fireEvent.changeText(screen.getByLabelText('Rotation'), '32');
+    fireEvent.changeText(screen.getByLabelText('Angle'), '32');
 
     expect(getPreviewProps().bearing).toBe(32);
   });
@@ -41,6 +38,16 @@ describe('editing the calibration', () => {
     expect(screen.getByLabelText('Width')).toHaveDisplayValue('1500');
   });
 
+  it('should fill both fields from a pasted position', async () => {
+    await selectTab('Position');
+    await fillField('Longitude', 'abc');
+
+    await fillField('Latitude', '51.25, -1.75');
+
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('51.250000');
+    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('-1.750000');
+  });
+
   it('should keep the last valid width in the preview while the field is invalid', async () => {
     const { bounds } = getPreviewProps();
     await selectTab('Size and angle');
@@ -51,13 +58,17 @@ describe('editing the calibration', () => {
     expect(getPreviewProps().bounds).toEqual(bounds);
   });
 
-  it('should offer a keyboard with a minus sign', () => {
+  it('should offer a keyboard with a minus sign', async () => {
     const expected = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
+
+    await selectTab('Position');
 
     expect(screen.getByLabelText('Longitude')).toHaveProp('keyboardType', expected);
   });
 
   it('should move 1 m per tap', async () => {
+    await selectTab('Position');
+
     await pressButton('Move 1 m north');
 
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('49.600009');
@@ -76,9 +87,12 @@ describe('editing the calibration', () => {
   });
 
   it('should replace invalid text when the overlay is centered on the map', async () => {
+    await selectTab('Position');
     await fillField('Latitude', 'abc');
+    await selectTab('Align');
 
     await pressButton('Center on map');
+    await selectTab('Position');
 
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('50.000000');
   });
@@ -90,6 +104,8 @@ describe('editing the calibration', () => {
   });
 
   it('should not give the map an overlay that crosses the antimeridian', async () => {
+    await selectTab('Position');
+
     await fillField('Longitude', '180');
 
     expect(screen.getByText(/can't cross longitude 180°/)).toBeOnTheScreen();
@@ -98,7 +114,10 @@ describe('editing the calibration', () => {
 });
 
 describe('publishing the calibration', () => {
+  beforeEach(() => selectTab('Position'));
+
   it('should show the saved settings on the Field Map', async () => {
+    await selectTab('Align');
     fireEvent(screen.getByLabelText('Opacity'), 'valueChange', 85);
 
     await saveCalibration();
@@ -107,7 +126,7 @@ describe('publishing the calibration', () => {
     expect(getPreviewProps().opacity).toBe(0.85);
   });
 
-  it('should reveal an invalid field on the other tab instead of saving', async () => {
+  it('should reveal an invalid field on another tab instead of saving', async () => {
     await fillField('Latitude', '91');
     await selectTab('Size and angle');
 
@@ -153,6 +172,7 @@ describe('publishing the calibration', () => {
 
   it('should remove the overlay after a confirmation', async () => {
     apiMock.onDelete(OVERLAY_URL).reply(204);
+    await selectTab('Image');
 
     await pressButton('Remove');
     await userEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
@@ -162,6 +182,7 @@ describe('publishing the calibration', () => {
   });
 
   it('should leave the saved overlay unchanged when edits are discarded', async () => {
+    await selectTab('Align');
     fireEvent(screen.getByLabelText('Opacity'), 'valueChange', 85);
 
     await pressButton('Back');

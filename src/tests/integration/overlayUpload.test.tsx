@@ -10,6 +10,7 @@ import {
   OVERLAY_URL,
   renderCalibration,
   saveCalibration,
+  selectTab,
 } from './renderCalibration';
 
 jest.mock('../../services/imagePicking');
@@ -20,6 +21,11 @@ const STAGED_IMAGE = {
   imageWidthPx: 640,
   imageHeightPx: 480,
 };
+
+async function replaceImage() {
+  await selectTab('Image');
+  await pressButton('Replace image');
+}
 
 async function startPendingUpload() {
   apiMock
@@ -65,7 +71,7 @@ describe('uploading an overlay image', () => {
   it('should keep the calibration when the image is replaced', async () => {
     await renderCalibration();
 
-    await pressButton('Replace image');
+    await replaceImage();
     await waitFor(() => expect(getPreviewProps().image.uri).toBe('file:///encoded.png'));
     await saveCalibration();
 
@@ -119,7 +125,7 @@ describe('uploading an overlay image', () => {
     apiMock.onPost(UPLOAD_URL).networkError();
     await renderCalibration();
 
-    await pressButton('Replace image');
+    await replaceImage();
     await screen.findByText(/^Upload failed/);
 
     expect(getPreviewProps().image.uri).toContain('image-1.png');
@@ -143,8 +149,9 @@ describe('uploading an overlay image', () => {
   it('should keep edits made between a failure and Retry', async () => {
     apiMock.onPost(UPLOAD_URL).networkError();
     await renderCalibration();
-    await pressButton('Replace image');
+    await replaceImage();
     await screen.findByText(/^Upload failed/);
+    await selectTab('Position');
     await fillField('Latitude', '48');
     apiMock.onPost(UPLOAD_URL).reply(200, STAGED_IMAGE);
 

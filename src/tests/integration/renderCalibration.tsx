@@ -1,7 +1,7 @@
 /** Opens Overlay Calibration from the commander's Field Map, with the camera at 50° N, 15° E. */
 
 import { NavigationContainer } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { useProfileStore } from '../../state/profileStore';
@@ -34,6 +34,10 @@ export async function renderCalibration(overlay = buildOverlay()) {
   await pressButton('Calibrate');
   if (overlay) await screen.findByTestId('map-overlay');
   return device.map.mapHandle;
+}
+
+export async function selectTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
 export function getPreviewProps() {

@@ -3,14 +3,22 @@ import { calculateNudgedValue, formatPlacement, parsePlacementField } from '../p
 const PLACEMENT = { centerLat: 60, centerLng: 10, widthMeters: 500, rotationDeg: 0 };
 
 describe('parsePlacementField', () => {
-  it.each(['49.6', '49,6', ' 49.6 ', '49.6°', '+49.6', '49.6° N', 'n49.6', "49°36'N", '４９．６'])(
-    'should parse the latitude %j as 49.6',
-    (text) => {
-      expect(parsePlacementField('centerLat', text)).toEqual({ value: 49.6 });
-    }
-  );
+  it.each([
+    '49.6',
+    '49,6',
+    ' 49.6 ',
+    '49.6°',
+    '+49.6',
+    '49.6° N',
+    'n49.6',
+    "49°36'N",
+    '４９．６',
+    '\u200E49.6',
+  ])('should parse the latitude %j as 49.6', (text) => {
+    expect(parsePlacementField('centerLat', text)).toEqual({ changes: { centerLat: 49.6 } });
+  });
 
-  it.each(['', '-', '91', '49.6 E', '-49.6 S', '49.6, 14.2', '1e1'])(
+  it.each(['', '-', '91', '49.6 E', '-49.6 S', '49, 6', '1e1'])(
     'should reject the latitude %j',
     (text) => {
       expect(parsePlacementField('centerLat', text)).toEqual({
@@ -19,10 +27,16 @@ describe('parsePlacementField', () => {
     }
   );
 
+  it.each(['centerLat', 'centerLng'])('should parse a whole position in %s', (field) => {
+    expect(parsePlacementField(field, '49.6, -14.2')).toEqual({
+      changes: { centerLat: 49.6, centerLng: -14.2 },
+    });
+  });
+
   it.each(['-14.2', '\u221214.2', '\u201314,2', '14.2°W'])(
     'should parse the longitude %j as -14.2',
     (text) => {
-      expect(parsePlacementField('centerLng', text)).toEqual({ value: -14.2 });
+      expect(parsePlacementField('centerLng', text)).toEqual({ changes: { centerLng: -14.2 } });
     }
   );
 
@@ -35,16 +49,19 @@ describe('parsePlacementField', () => {
     "1'500",
     '1,500.0',
     '1500 m',
+    '1500 metres',
     '1,5 km',
   ])('should parse the width %j as 1500', (text) => {
-    expect(parsePlacementField('widthMeters', text)).toEqual({ value: 1500 });
+    expect(parsePlacementField('widthMeters', text)).toEqual({ changes: { widthMeters: 1500 } });
   });
 
   it('should parse a decimal comma in a width', () => {
-    expect(parsePlacementField('widthMeters', '812,5')).toEqual({ value: 812.5 });
+    expect(parsePlacementField('widthMeters', '812,5')).toEqual({
+      changes: { widthMeters: 812.5 },
+    });
   });
 
-  it.each(['', '9', '20001', 'abc', '500 ft', '-500', '50 0'])(
+  it.each(['', '9', '20001', 'abc', '500 ft', '-500', '50 0', '49.6, 14.2'])(
     'should reject the width %j with the range',
     (text) => {
       expect(parsePlacementField('widthMeters', text)).toEqual({
@@ -56,9 +73,11 @@ describe('parsePlacementField', () => {
   it.each([
     ['32.1°', 32.1],
     ['-5', 355],
+    ['.5', 0.5],
+    ['-,5', 359.5],
     ['360', 0],
-  ])('should parse the rotation %j as %d', (text, value) => {
-    expect(parsePlacementField('rotationDeg', text)).toEqual({ value });
+  ])('should parse the rotation %j as %d', (text, rotationDeg) => {
+    expect(parsePlacementField('rotationDeg', text)).toEqual({ changes: { rotationDeg } });
   });
 });
 
