@@ -1,4 +1,4 @@
-/** Predicts the server's answer to a join, so that nobody types a password in vain. */
+/** Predicts the server's response to a join, so that a refusal shows before a password is typed. */
 
 export type JoinRefusal = 'ended' | 'removed' | 'forcesLocked' | 'inviteReplaced';
 

@@ -8,9 +8,21 @@ export function normalizeName(text: string): string {
   return text.replace(CONTROL_CHARACTERS, '').trim().replace(/\s+/g, ' ').normalize('NFC');
 }
 
-/** Trims and normalizes to NFC. Inner whitespace is significant in a password. */
+/** The zero-width space and the directional marks that chat applications add to copied text. */
+const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+/**
+ * Trims and normalizes to NFC. Also reverts the Smart Punctuation of iOS, so that the same
+ * keystrokes give the same password on every phone. Inner whitespace is significant.
+ */
 export function normalizePassword(text: string): string {
-  return text.trim().normalize('NFC');
+  return text
+    .replace(INVISIBLE_MARKS, '')
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/—/g, '--')
+    .trim()
+    .normalize('NFC');
 }
 
 export function countCodePoints(text: string): number {

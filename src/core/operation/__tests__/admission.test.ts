@@ -10,14 +10,14 @@ describe('getJoinRefusal', () => {
     ['an invite to a deleted force', {}, 'green', 'inviteReplaced'],
     ['a new player with an invite while locked', LOCKED, 'red', 'forcesLocked'],
     [
-      'an invite to the other side while locked',
+      'an invite to another force while locked',
       { ...LOCKED, ownForceId: 'blue' },
       'red',
       'forcesLocked',
     ],
     ['an invite to the own force while locked', { ...LOCKED, ownForceId: 'red' }, 'red', null],
     ['the commander while locked', { ...LOCKED, isCommander: true }, undefined, null],
-  ])('should judge %s', (_, fields, invitedForceId, expected) => {
+  ])('should predict the response for %s', (_, fields, invitedForceId, expected) => {
     expect(getJoinRefusal(buildOperation(fields), invitedForceId)).toBe(expected);
   });
 });
@@ -26,7 +26,7 @@ describe('getRequiredForceId', () => {
   it.each([
     ['a returning player while unlocked', { ownForceId: 'red' }],
     ['the commander while locked', { ...LOCKED, ownForceId: 'red', isCommander: true }],
-  ])('should leave the choice to %s', (_, fields) => {
+  ])('should require no force for %s', (_, fields) => {
     expect(getRequiredForceId(buildOperation(fields))).toBeNull();
   });
 });

@@ -79,6 +79,9 @@ describe('createNameSchema', () => {
 describe('passwordSchema', () => {
   it.each([
     ['trim surrounding spaces', ' pine ', 'pine'],
+    ['straighten quotes', '“viper’s”', `"viper's"`],
+    ['expand an em dash', 'pine—1', 'pine--1'],
+    ['remove directional marks', '\u202Apine\u202C', 'pine'],
     ['keep inner spaces', 'pine  ridge', 'pine  ridge'],
     ['compose accents', 'cafe\u0301', 'caf\u00E9'],
   ])('should %s', (_, input, expected) => {
