@@ -54,7 +54,6 @@ export function PlaceSearchScreen({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
       // Android opens the keyboard only for an input whose window is already shown.
       onShow={() => inputRef.current?.focus()}
       onRequestClose={() => onClose()}
@@ -66,7 +65,7 @@ export function PlaceSearchScreen({
             icon="chevron-back"
             label="Close search"
             color={colors.textOnDark}
-            onPress={() => onClose()}
+            onPress={onClose}
           />
           <View style={styles.searchField}>
             <SearchField

@@ -3,11 +3,13 @@
 import type { JSX } from 'react';
 
 import { calculateDistanceMeters, type Position } from '../../core/geo';
-import { colors } from '../../styles';
-import { AppText, Icon, ListRow, Touchable, type IconName } from '../common';
+import { Icon, ListRow, Touchable, type IconName } from '../common';
 
+const INTEGER_FORMAT = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+
+/** Uses no-break spaces, so that the distance wraps as one word. */
 function formatWholeKilometers(meters: number): string {
-  return meters < 1_000 ? '< 1 km' : `${Math.round(meters / 1_000)} km`;
+  return meters < 1_000 ? '<\u00A01\u00A0km' : `${INTEGER_FORMAT.format(meters / 1_000)}\u00A0km`;
 }
 
 export interface DestinationRowProps {
@@ -36,13 +38,8 @@ export function DestinationRow({
     >
       <ListRow
         title={title}
-        description={description}
+        description={distance ? `${description} · ${distance}` : description}
         leading={<Icon name={icon} />}
-        trailing={
-          <AppText variant="caption" color={colors.textSecondary}>
-            {distance}
-          </AppText>
-        }
       />
     </Touchable>
   );

@@ -4,26 +4,10 @@ import type { JSX } from 'react';
 
 import { formatMgrs, type Position } from '../../core/geo';
 import type { PlaceSearchResult } from '../../hooks/usePlaceSearch';
-import { Card, Notice, Section, StateMessage } from '../common';
+import { Card, Notice, Section } from '../common';
 import { DestinationRow } from './DestinationRow';
+import { NoMatchMessage } from './NoMatchMessage';
 import { PlaceSearchExamples } from './PlaceSearchExamples';
-
-function NoMatchMessage({ query }: { query: string }): JSX.Element {
-  const resemblesCoordinates = /^\W*[NS]?\s*\d/i.test(query);
-  return resemblesCoordinates ? (
-    <StateMessage
-      icon="globe-outline"
-      title="Not a position yet"
-      message="Put latitude (up to 90) before longitude, or check each part of the MGRS reference."
-    />
-  ) : (
-    <StateMessage
-      icon="search-outline"
-      title="No place found"
-      message={`Nothing matches “${query}”. Try a larger town nearby, or its English name.`}
-    />
-  );
-}
 
 export interface PlaceSearchResultsProps {
   result: PlaceSearchResult;
@@ -72,9 +56,9 @@ export function PlaceSearchResults({
       return (
         <Section label="Places">
           <Card hasDividers>
-            {result.places.map(({ name, regionName, position }, rank) => (
+            {result.places.map(({ name, regionName, position }, index) => (
               <DestinationRow
-                key={rank}
+                key={index}
                 icon="location-outline"
                 title={name}
                 description={regionName}

@@ -1,2 +1,2 @@
 export { PlaceSearchResults, type PlaceSearchResultsProps } from './PlaceSearchResults';
-export { SearchField, type SearchFieldProps } from './SearchField';
+export { SearchField } from './SearchField';

@@ -1,7 +1,7 @@
+export { classifyQuery } from './classifyQuery';
 export {
   decodeGazetteer,
   encodeGazetteer,
-  type EncodedGazetteer,
   type Gazetteer,
   type Place,
   type SourcePlace,

@@ -6,6 +6,8 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE_PATTERN = new RegExp(
   `^([+-]?)(${NUMBER})(?:[° ]+(${NUMBER})(?:[' ]+(${NUMBER}))?)?[°'" ]*$`
 );
+/** Longitude is matched only after a digit, so a labelled pair in reverse order stays invalid. */
+const LABEL_PATTERN = /^\s*(?:GEO|LAT(?:ITUDE)?):?|(?<=\d.*)(?:LONGITUDE|LONG?|LNG):?/g;
 const HEMISPHERE_PATTERN = /[NSEW]/;
 /** A comma between digits, unless another comma or a point adjoins those digits. */
 const DECIMAL_COMMA_PATTERN = /(?<![\d.,])(\d+),(\d+)(?![\d.]|,\d)/g;
@@ -27,6 +29,10 @@ interface Angle {
 function normalizeText(text: string): string {
   return text
     .toUpperCase()
+    .replace(/\p{Cf}/gu, '')
+    .replace(LABEL_PATTERN, ' ')
+    .replace('/', ';')
+    .replace(/\.\s*$/, '')
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘]/g, "'")

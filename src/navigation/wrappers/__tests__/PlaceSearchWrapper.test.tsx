@@ -25,7 +25,7 @@ describe('PlaceSearchWrapper', () => {
     await searchFor('  ');
 
     expect(screen.getByText('What you can type')).toBeOnTheScreen();
-    expect(screen.queryByRole('heading')).toBeNull();
+    expect(screen.queryByText('No place found')).toBeNull();
   });
 
   it('should select a place at the zoom of a town', async () => {
@@ -91,6 +91,12 @@ describe('PlaceSearchWrapper', () => {
     await searchFor(query);
 
     expect(await screen.findByText('Not a position yet')).toBeOnTheScreen();
+  });
+
+  it('should ask for coordinates in place of a pasted link', async () => {
+    await searchFor('https://maps.example/abc');
+
+    expect(await screen.findByText("Links don't work here")).toBeOnTheScreen();
   });
 
   it('should close on Android Back', async () => {
