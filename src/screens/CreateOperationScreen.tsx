@@ -1,4 +1,4 @@
-/** The first step of creating an operation: its name and password. */
+/** The first step of creating an operation: its name, password and game day. */
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type JSX } from 'react';
@@ -88,8 +88,8 @@ export function CreateOperationScreen({
         label="Repeat password"
         isPassword
         trailing={isPasswordConfirmed && <Icon name="checkmark-circle" color={colors.success} />}
+        // Return only closes the keyboard, which covers the game day.
         returnKeyType="done"
-        onSubmitEditing={submitForm}
       />
       <GameDayField value={gameDay} nowMs={nowMs} onChange={setGameDay} />
     </ScreenLayout>

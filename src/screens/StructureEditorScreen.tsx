@@ -3,6 +3,7 @@
 import type { JSX } from 'react';
 
 import { ActionButton, AppText, ScreenLayout } from '../components/common';
+import { Fieldset } from '../components/form';
 import { StructureEditor } from '../components/structure';
 import type { StructureDraft } from '../core/operation';
 import { colors } from '../styles';
@@ -32,7 +33,9 @@ export function StructureEditorScreen({
       <AppText variant="caption" color={colors.textSecondary}>
         Tap a name to change it. Other forces can see a unit only with its password.
       </AppText>
-      <StructureEditor forces={forces} isDisabled={isSaving} onChange={onChangeForces} />
+      <Fieldset isDisabled={isSaving}>
+        <StructureEditor forces={forces} onChange={onChangeForces} />
+      </Fieldset>
     </ScreenLayout>
   );
 }

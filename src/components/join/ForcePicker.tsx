@@ -1,14 +1,15 @@
 /** The operation's forces as radio cards: pairs of tiles where they fit, otherwise full-width rows. */
 
+import sumBy from 'lodash/sumBy';
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '../../core/text';
 import type { Force } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
 import { AppText, Card, Icon, Section, Touchable } from '../common';
 
-/** The longest name that a tile holds on one line of a 320-point screen. */
+/** The longest name that a tile holds on one line of a 320-point screen at `fontScale` 1. */
 const MAX_TILE_NAME_LENGTH = 12;
 
 export interface ForcePickerProps {
@@ -18,8 +19,10 @@ export interface ForcePickerProps {
 }
 
 export function ForcePicker({ forces, selectedForceId, onSelect }: ForcePickerProps): JSX.Element {
+  const { fontScale } = useWindowDimensions();
   const isTile =
-    forces.length % 2 === 0 && forces.every(({ name }) => name.length <= MAX_TILE_NAME_LENGTH);
+    forces.length % 2 === 0 &&
+    forces.every(({ name }) => name.length * fontScale <= MAX_TILE_NAME_LENGTH);
   return (
     <Section label="Force">
       <View role="radiogroup" aria-label="Force" style={styles.options}>
@@ -45,7 +48,7 @@ interface ForceOptionProps {
 }
 
 function ForceOption({ force, isTile, isSelected, onPress }: ForceOptionProps): JSX.Element {
-  const activeCount = force.units.reduce((total, unit) => total + unit.activeCount, 0);
+  const activeCount = sumBy(force.units, 'activeCount');
   const summary = `${formatCount(force.units.length, 'unit')} · ${formatCount(activeCount, 'player')}`;
   const titleColor = isSelected ? colors.textOnDark : force.color;
   const detailColor = isSelected ? colors.textOnDark : colors.textSecondary;

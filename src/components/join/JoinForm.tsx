@@ -1,13 +1,14 @@
-/** The Join screen once its operation has loaded.  */
+/** The Join screen once its operation has loaded. */
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { getRequiredForceId, passwordEntrySchema } from '../../core/operation';
 import { formatCount } from '../../core/text';
 import type { Operation } from '../../services/api/schema.generated';
+import { spacing } from '../../styles';
 import { ActionButton, Notice, ScreenLayout } from '../common';
 import { FormField, PickerField } from '../form';
 import { AdmissionNotice } from './AdmissionNotice';
@@ -59,6 +60,7 @@ export function JoinForm({
   onBack,
 }: JoinFormProps): JSX.Element {
   const scrollRef = useRef<ScrollView>(null);
+  const passwordOffsetRef = useRef(0);
   const [selectedForceId, setSelectedForceId] = useState(operation.ownForceId);
   const [selectedUnitId, setSelectedUnitId] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
@@ -73,8 +75,9 @@ export function JoinForm({
   const isLockedOut = lockoutSeconds > 0;
 
   useEffect(() => {
-    // On a small screen the password field can be below the visible area.
-    if (passwordError !== undefined) scrollRef.current?.scrollToEnd({ animated: false });
+    if (passwordError === undefined) return;
+    // The footer or the keyboard can cover the password field and its error.
+    scrollRef.current?.scrollTo({ y: passwordOffsetRef.current - spacing.sm, animated: false });
   }, [passwordError]);
 
   function submitForm(): void {
@@ -131,18 +134,24 @@ export function JoinForm({
         onSelect={setSelectedUnitId}
       />
       {isPasswordRequired && (
-        <FormField
-          control={control}
-          name="password"
-          label="Operation password"
-          hint="Ask the commander or your organiser."
-          error={passwordError}
-          isPassword
-          editable={!isLockedOut}
-          returnKeyType="go"
-          onChangeText={onChangePassword}
-          onSubmitEditing={submitForm}
-        />
+        <View
+          onLayout={({ nativeEvent }) => {
+            passwordOffsetRef.current = nativeEvent.layout.y;
+          }}
+        >
+          <FormField
+            control={control}
+            name="password"
+            label="Operation password"
+            hint="Ask the commander or your organiser."
+            error={passwordError}
+            isPassword
+            editable={!isLockedOut}
+            returnKeyType="go"
+            onChangeText={onChangePassword}
+            onSubmitEditing={submitForm}
+          />
+        </View>
       )}
       <Notice
         icon="eye-outline"

@@ -26,7 +26,7 @@ const block = { borderRadius: radius.card, backgroundColor: colors.divider };
 
 const styles = StyleSheet.create({
   label: { ...block, width: 72, height: 13, marginTop: 2, marginBottom: 10 },
-  forces: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.lg },
+  forces: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.lg },
   force: { ...block, flex: 1, height: 108 },
   field: { ...block, height: 52, marginBottom: spacing.lg },
 });

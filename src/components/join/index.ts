@@ -1,3 +1,3 @@
 export { JoinForm, type JoinFormProps, type JoinFormValues } from './JoinForm';
 export { JoinSkeleton } from './JoinSkeleton';
-export { RefusalMessage, type RefusalMessageProps } from './RefusalMessage';
+export { RefusalMessage } from './RefusalMessage';

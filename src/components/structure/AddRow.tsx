@@ -33,7 +33,7 @@ export function AddRow({
     );
   }
   return (
-    <Touchable aria-label={ariaLabel} style={[styles.row, style]} onPress={() => onAdd()}>
+    <Touchable aria-label={ariaLabel} style={[styles.row, style]} onPress={onAdd}>
       <Icon name="add" size={20} />
       <AppText variant="bodyStrong" color={colors.primary}>
         {label}

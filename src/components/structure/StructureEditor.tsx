@@ -19,7 +19,7 @@ import {
   type StructureDraft,
   type UnitDraft,
 } from '../../core/operation';
-import { colors, opacity, radius, spacing } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 import { AppText, Card } from '../common';
 import { AddRow } from './AddRow';
 import { ForceHeader } from './ForceHeader';
@@ -29,20 +29,18 @@ export interface StructureEditorProps {
   forces: StructureDraft;
   /** A unit with players cannot be deleted, nor can its force. */
   playerCountByUnitId?: Record<string, number>;
-  isDisabled: boolean;
   onChange: (forces: StructureDraft) => void;
 }
 
 export function StructureEditor({
   forces,
   playerCountByUnitId = {},
-  isDisabled,
   onChange,
 }: StructureEditorProps): JSX.Element {
   const getPlayerCount = ({ id = '' }: UnitDraft): number => playerCountByUnitId[id] ?? 0;
 
   return (
-    <View aria-hidden={isDisabled} style={[styles.editor, isDisabled && styles.disabled]}>
+    <View style={styles.editor}>
       {forces.map((force, forceIndex) => (
         <Card key={force.name} stripeColor={force.color} hasDividers>
           <ForceHeader
@@ -92,7 +90,6 @@ export function StructureEditor({
 
 const styles = StyleSheet.create({
   editor: { gap: spacing.md },
-  disabled: { opacity: opacity.disabled, pointerEvents: 'none' },
   emptyMessage: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   addForce: {
     justifyContent: 'center',

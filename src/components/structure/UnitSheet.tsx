@@ -57,7 +57,6 @@ export function UnitSheet({
         name="name"
         label="Unit name"
         counterLimit={UNIT_NAME_LENGTH.max}
-
         autoCapitalize="words"
         autoCorrect={false}
         selectTextOnFocus
@@ -71,7 +70,6 @@ export function UnitSheet({
         hint={unit.savedSalt ? undefined : PASSWORD_HINT}
         placeholder={savedSalt ? 'Unchanged' : 'Optional'}
         isPassword
-
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -1,1 +1,1 @@
-export { StructureEditor, type StructureEditorProps } from './StructureEditor';
+export { StructureEditor } from './StructureEditor';

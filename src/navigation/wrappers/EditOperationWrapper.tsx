@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type JSX } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { DiscardDialog } from '../../components/form';
 import {
@@ -37,7 +38,7 @@ function LoadedEditor({
   operation,
   navigation,
 }: WrapperProps & { operation: Operation }): JSX.Element {
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(editedDetailsSchema),
     defaultValues: {
       name: operation.name,
@@ -46,7 +47,7 @@ function LoadedEditor({
     },
     mode: 'onTouched',
   });
-  const { isDirty } = useFormState({ control });
+  const { isDirty } = useFormState({ control: form.control });
   const [nowMs] = useState(getServerNowMs);
   const [editedForces, setEditedForces] = useState<StructureDraft | null>(null);
   // Socket events keep only `activeCount` current, and stale players also prevent a deletion.
@@ -71,7 +72,8 @@ function LoadedEditor({
   }
 
   const saveEdits = (draftForces: StructureDraft): void => {
-    void handleSubmit((details) => {
+    void form.handleSubmit((details) => {
+      Keyboard.dismiss();
       // The draft keeps the generated ids, so that another attempt creates no duplicates.
       const completeForces = completeStructure(draftForces, randomUUID);
       handleChangeForces(completeForces);
@@ -88,7 +90,7 @@ function LoadedEditor({
   return (
     <>
       <EditOperationScreen
-        control={control}
+        form={form}
         forces={forces}
         playerCountByUnitId={Object.fromEntries(
           countedUnits.map((unit) => [unit.id, unit.playerCount])

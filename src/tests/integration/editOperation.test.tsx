@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { hashPassword } from '../../services/passwordHashing';
@@ -78,6 +78,17 @@ describe('editing the details of a saved operation', () => {
 
     expect(screen.getByText('Use at least 4 characters.')).toBeOnTheScreen();
     expect(getSentBodies()).toEqual([]);
+  });
+
+  it('should ignore a change of the game day while saving', async () => {
+    apiMock.onPatch(OPERATION_URL).reply(() => new Promise(() => undefined));
+    const clearButton = screen.getByRole('button', { name: 'Clear game day' });
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Save', busy: true });
+
+    await userEvent.press(clearButton);
+
+    expect(screen.queryByText('Not set', { includeHiddenElements: true })).toBeNull();
   });
 
   it('should ask before Back discards an edit', async () => {

@@ -134,7 +134,7 @@ describe('JoinWrapper submitting', () => {
     expect(await waitForJoinBody()).toMatchObject({ passwordHash: PINE_HASH });
   });
 
-  it('should start no session if the screen closes before the answer', async () => {
+  it('should start no session if the screen closes before the response', async () => {
     let sendResponse;
     apiMock.onPost(PLAYERS_URL).reply(() => new Promise((resolve) => (sendResponse = resolve)));
     const { services } = renderJoin();
