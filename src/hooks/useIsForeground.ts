@@ -1,12 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { isInBackground, subscribeToAppState } from '../services/appState';
 
-/** iOS's `inactive` state (Control Center, a system prompt) counts as the foreground. */
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return !useSyncExternalStore(subscribeToAppState, isInBackground);
 }

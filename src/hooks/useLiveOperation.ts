@@ -6,7 +6,7 @@ import type { Position } from '../core/geo';
 import { isLinkInterrupted } from '../core/location';
 import { getMarkerPlayers } from '../core/players';
 import type { Operation, Player } from '../services/api/schema.generated';
-import { useLiveOperationStore } from '../state/liveOperationStore';
+import { selectOwnPlayer, useLiveOperationStore } from '../state/liveOperationStore';
 import { useLinkStatus } from './useLinkStatus';
 
 type MarkerPlayer = Player & Position;
@@ -17,9 +17,7 @@ export function useLiveOperation(): Operation | null {
 }
 
 export function useOwnPlayer(): Player | null {
-  return useLiveOperationStore(({ players, ownPlayerNumber }) =>
-    ownPlayerNumber === null ? null : (players.get(ownPlayerNumber) ?? null)
-  );
+  return useLiveOperationStore(selectOwnPlayer);
 }
 
 /**

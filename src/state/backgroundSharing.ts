@@ -1,67 +1,56 @@
-/** "Share with screen off": when the location task may run. It needs no React tree. */
+/** "Share with screen off": the location task. It needs no React tree. */
 
-import { AppState } from 'react-native';
+import debounce from 'lodash/debounce';
 
-import { isLeaseValid, type LocationFix } from '../core/location';
+import type { LocationFix } from '../core/location';
+import { isInBackground, subscribeToAppState } from '../services/appState';
 import { createServices } from '../services/createServices';
 import type { DeviceServices } from '../services/device/types';
-import { createBackgroundExchange, type BackgroundExchange } from './backgroundExchange';
+import { createBackgroundClient, type BackgroundClient } from './backgroundClient';
 import { loadPersistedState } from './loadPersistedState';
-import { useProfileStore } from './profileStore';
-import { useSessionStore } from './sessionStore';
-import { useSettingsStore } from './settingsStore';
+import { restoreCachedOperation } from './restoreCachedOperation';
 import { useSharingLeaseStore } from './sharingLeaseStore';
+import { getSharedOperationId, stopBackgroundSharing } from './sharingLifecycle';
+import { watchBackgroundExit } from './watchBackgroundExit';
 
-/** iOS may stop running the task on a still phone, but its timers keep running. */
-const HEARTBEAT_INTERVAL_MS = 1_000;
-
-export function stopBackgroundSharing(device: DeviceServices): Promise<void> {
-  useSharingLeaseStore.getState().revokeLease();
-  return device.locationTask.stopTask();
-}
-
-/** Returns null if sharing must stop. */
-function getSharedOperationId(): string | null {
-  const { lease, isHeadless } = useSharingLeaseStore.getState();
-  const isAllowed =
-    useSettingsStore.getState().isBackgroundSharingEnabled &&
-    lease !== null &&
-    isLeaseValid(lease, isHeadless, Date.now());
-  return isAllowed ? (useSessionStore.getState().session?.operationId ?? null) : null;
-}
+/** iOS may stop running the task on a still phone, so a timer runs it after this long without a run. */
+const HEARTBEAT_DELAY_MS = 1_000;
 
 /** Call it at module scope of the entry point: the system may launch the app only for the task. */
 export function registerBackgroundSharing(device: DeviceServices): void {
-  let exchange: BackgroundExchange | undefined;
-  let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function scheduleHeartbeat(): void {
-    clearTimeout(heartbeatTimer);
-    heartbeatTimer = setTimeout(() => void runTask([]), HEARTBEAT_INTERVAL_MS);
+  const { apiUrl } = device.config;
+  if (apiUrl !== null) {
+    defineLocationTask(device, apiUrl);
+    watchBackgroundExit(device);
   }
+}
 
-  async function runTask(taskFixes: LocationFix[]): Promise<void> {
+function defineLocationTask(device: DeviceServices, apiUrl: string): void {
+  const scheduleHeartbeat = debounce(() => void runTask([]), HEARTBEAT_DELAY_MS);
+  let client: BackgroundClient | undefined;
+
+  async function runTask(newFixes: LocationFix[]): Promise<void> {
     // In the foreground the socket publishes.
-    if (AppState.currentState !== 'background') {
-      return;
-    }
-    const deviceId = useProfileStore.getState().deviceId ?? (await loadPersistedState()).deviceId;
-    const operationId = getSharedOperationId();
-    const { apiUrl } = device.config;
-    if (operationId === null || apiUrl === null) {
-      await stopBackgroundSharing(device);
-      return;
-    }
-    useSharingLeaseStore.getState().renewLease();
-    scheduleHeartbeat();
+    if (!isInBackground()) return;
 
-    exchange ??= createBackgroundExchange(createServices({ device, apiUrl, deviceId }));
-    await exchange.sendDueRequests(operationId, taskFixes);
+    // These three steps have an effect only on the first run of a process.
+    const { deviceId } = await loadPersistedState();
+    await restoreCachedOperation();
+    client ??= createBackgroundClient(createServices({ device, apiUrl, deviceId }));
+
+    const operationId = getSharedOperationId();
+    if (operationId !== null) {
+      useSharingLeaseStore.getState().renewLease();
+      scheduleHeartbeat();
+      await client.sendDueRequests(operationId, newFixes);
+    }
+
+    // Checked again, because a response may have closed the session.
     if (getSharedOperationId() === null) {
-      await stopBackgroundSharing(device);
+      await stopBackgroundSharing(device.locationTask);
     }
   }
 
   device.locationTask.defineTask(runTask);
-  AppState.addEventListener('change', scheduleHeartbeat);
+  subscribeToAppState(scheduleHeartbeat);
 }

@@ -1,4 +1,4 @@
-import { getRequestExitReason, type ExitReason } from '../services/api/errors';
+import { getRequestExitReason, type ExitReason } from '../services/api/exitReason';
 import { hideToast } from '../services/toasts';
 import { useLiveOperationStore } from './liveOperationStore';
 import { isJoinedOperation, useSessionStore } from './sessionStore';

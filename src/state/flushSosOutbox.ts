@@ -8,7 +8,7 @@ import {
   type LocationFix,
 } from '../core/location';
 import { clearAlert, createAlert } from '../services/api/alerts';
-import { getRequestExitReason } from '../services/api/errors';
+import { getRequestExitReason } from '../services/api/exitReason';
 import type { AlertCreate } from '../services/api/schema.generated';
 import { useAlertStore } from './alertStore';
 import { exitOperationIfRefused } from './exitOperation';
@@ -54,6 +54,7 @@ async function sendCancellation(
   try {
     await clearAlert(apiClient, operationId, alertId);
   } catch (error) {
+    // After an exit the server will never accept the cancellation, so it is not retried.
     if (getRequestExitReason(error) === null) return;
   }
   useAlertStore.getState().removeAlert(alertId);
@@ -63,8 +64,9 @@ async function sendCancellation(
 /** Never rejects: what could not be delivered stays in the outbox. */
 export async function flushSosOutbox(apiClient: AxiosInstance): Promise<void> {
   const { unsentSos, unsentCancellations } = useSosOutboxStore.getState();
-  await Promise.all([
-    unsentSos && isJoinedOperation(unsentSos.operationId) && sendSos(apiClient, unsentSos),
-    ...unsentCancellations.map((sos) => sendCancellation(apiClient, sos)),
-  ]);
+  const requests = unsentCancellations.map((sos) => sendCancellation(apiClient, sos));
+  if (unsentSos !== null && isJoinedOperation(unsentSos.operationId)) {
+    requests.push(sendSos(apiClient, unsentSos));
+  }
+  await Promise.all(requests);
 }

@@ -13,6 +13,7 @@ import type {
   PlayerIdentity,
   PlayersEvent,
 } from '../services/api/schema.generated';
+import type { CachedOperation } from '../services/storage/operationCache';
 
 interface LiveOperationState {
   operation: Operation | null;
@@ -24,6 +25,7 @@ interface LiveOperationState {
   /** True while a sent position has not come back from the server in time. */
   isEchoOverdue: boolean;
   applySnapshot: (snapshot: OperationSnapshot) => void;
+  applyCache: (cache: CachedOperation) => void;
   applyPlayersEvent: (event: PlayersEvent) => { hasUnknownPlayer: boolean };
   applyCountEvent: (event: MemberCountEvent) => void;
   setOverlay: (overlay: Overlay | null) => void;
@@ -32,6 +34,10 @@ interface LiveOperationState {
   setConnectionStatus: (connectionStatus: ConnectionStatus) => void;
   setEchoOverdue: (isEchoOverdue: boolean) => void;
   clearOperation: () => void;
+}
+
+export function selectOwnPlayer({ players, ownPlayerNumber }: LiveOperationState): Player | null {
+  return ownPlayerNumber === null ? null : (players.get(ownPlayerNumber) ?? null);
 }
 
 function replaceCounts(
@@ -55,6 +61,8 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
 
   applySnapshot: ({ operation, ownPlayerNumber, players, marshals }) =>
     set({ operation, ownPlayerNumber, players: indexPlayers(players), marshals }),
+  applyCache: ({ operation, ownPlayer }) =>
+    set({ operation, ownPlayerNumber: ownPlayer.playerNumber, players: indexPlayers([ownPlayer]) }),
   applyPlayersEvent: (event) => {
     const { players, hasUnknownPlayer } = applyPlayerBatch(get().players, event);
     set({ players });
@@ -67,10 +75,9 @@ export const useLiveOperationStore = create<LiveOperationState>()((set, get, sto
   setForcesLocked: (areForcesLocked) =>
     set(({ operation }) => ({ operation: operation && { ...operation, areForcesLocked } })),
   setOwnHit: (isHit) => {
-    const { players, ownPlayerNumber } = get();
-    const ownPlayer = ownPlayerNumber === null ? undefined : players.get(ownPlayerNumber);
+    const ownPlayer = selectOwnPlayer(get());
     if (ownPlayer) {
-      set({ players: new Map(players).set(ownPlayer.playerNumber, { ...ownPlayer, isHit }) });
+      set({ players: new Map(get().players).set(ownPlayer.playerNumber, { ...ownPlayer, isHit }) });
     }
   },
   setConnectionStatus: (connectionStatus) => set({ connectionStatus }),

@@ -1,4 +1,4 @@
-/** Reads the persisted stores. It must finish before anything writes to them. */
+/** Reads the persisted stores, once per process. It must finish before anything writes to them. */
 
 import { randomUUID } from 'expo-crypto';
 
@@ -42,7 +42,11 @@ async function hydrateStores(): Promise<{ deviceId: string }> {
  * Resolves to the `deviceId`, which the first launch generates. Rejects if storage cannot be
  * read, since continuing with defaults would overwrite the device's identity.
  */
-export function loadPersistedState(): Promise<{ deviceId: string }> {
+export async function loadPersistedState(): Promise<{ deviceId: string }> {
+  const { deviceId } = useProfileStore.getState();
+  if (deviceId !== null) {
+    return { deviceId };
+  }
   // The app and the location task may call at once, and zustand abandons an overtaken hydration.
   pendingLoad ??= hydrateStores().finally(() => {
     pendingLoad = null;

@@ -1,9 +1,8 @@
-/** The one entry for the server's list of alerts, from the socket or from a background response. */
-
-import { AppState } from 'react-native';
+/** Applies the server's list of alerts, whether from the socket or from a background response. */
 
 import { buildAlertNotification } from '../core/notifications';
 import type { Alert, OpenAlerts } from '../services/api/schema.generated';
+import { isInBackground } from '../services/appState';
 import type { NotificationService } from '../services/device/types';
 import { playAlertVibration } from '../services/haptics';
 import { useAlertStore } from './alertStore';
@@ -27,7 +26,7 @@ async function notifyOfNewAlerts(
 
   newNotifications.forEach(({ notification }) => recordNotification(notification.id));
   playAlertVibration(newNotifications.some(({ kind }) => kind === 'sos') ? 'sos' : 'announcement');
-  if (AppState.currentState === 'background') {
+  if (isInBackground()) {
     // A notification that the system refuses must not keep the others from showing.
     await Promise.allSettled(
       newNotifications.map(({ notification }) => notifications.showNotification(notification))

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { Position } from '../core/geo';
-import type { ExitReason } from '../services/api/errors';
+import type { ExitReason } from '../services/api/exitReason';
 import { createPersistOptions } from '../services/storage/persistOptions';
 
 const localSessionSchema = z.object({
@@ -24,7 +24,7 @@ const storedSessionSchema = z.object({
   pendingLeaveOperationId: z.string().nullable(),
 });
 
-export type LocalSession = z.infer<typeof localSessionSchema>;
+type LocalSession = z.infer<typeof localSessionSchema>;
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
 /** Why the server closed the session, for the Lobby to show. */
@@ -81,6 +81,10 @@ export const useSessionStore = create<SessionState>()(
   )
 );
 
+export function selectOperationId({ session }: SessionState): string | null {
+  return session?.operationId ?? null;
+}
+
 export function isJoinedOperation(operationId: string): boolean {
-  return useSessionStore.getState().session?.operationId === operationId;
+  return selectOperationId(useSessionStore.getState()) === operationId;
 }

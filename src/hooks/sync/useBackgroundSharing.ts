@@ -1,30 +1,15 @@
-/** Starts and stops the location task. Both platforms allow a start only in the foreground. */
+/** Runs the location task while the player is in an operation with "Share with screen off" on. */
 
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
-import type { LocationTask } from '../../services/device/types';
-import { showRetryToast } from '../../services/toasts';
-import { stopBackgroundSharing } from '../../state/backgroundSharing';
 import { useServices } from '../../state/ServicesContext';
 import { useSettingsStore } from '../../state/settingsStore';
 import { useSharingLeaseStore } from '../../state/sharingLeaseStore';
+import { startBackgroundSharing, stopBackgroundSharing } from '../../state/sharingLifecycle';
 import { useCurrentLocationAccess } from '../useLocationAccess';
 
-function startTaskIfLeased(locationTask: LocationTask): void {
-  // Retry may be pressed after sharing has been stopped.
-  if (useSharingLeaseStore.getState().lease === null) return;
-  locationTask.startTask().catch(() => {
-    // A system prompt sends an Android app to the background, and its return starts the task.
-    if (AppState.currentState === 'background') return;
-    showRetryToast("Couldn't start sharing with the screen off.", () =>
-      startTaskIfLeased(locationTask)
-    );
-  });
-}
-
 export function useBackgroundSharing(operationId: string | null, isForeground: boolean): void {
-  const { device } = useServices();
+  const { locationTask } = useServices().device;
   const access = useCurrentLocationAccess();
   const isEnabled = useSettingsStore((settings) => settings.isBackgroundSharingEnabled);
   const grantLease = useSharingLeaseStore((state) => state.grantLease);
@@ -32,15 +17,16 @@ export function useBackgroundSharing(operationId: string | null, isForeground: b
   useEffect(() => {
     if (access === null) return;
     if (!isEnabled || operationId === null || access !== 'granted') {
-      void stopBackgroundSharing(device);
+      void stopBackgroundSharing(locationTask);
     } else if (isForeground) {
-      grantLease();
-      startTaskIfLeased(device.locationTask);
+      void startBackgroundSharing(locationTask);
       // The lease counts from the moment that the app leaves the foreground.
       return () => void grantLease();
     }
-  }, [device, access, isEnabled, operationId, isForeground, grantLease]);
+  }, [locationTask, access, isEnabled, operationId, isForeground, grantLease]);
 
-  // Closing the app on Android unmounts it, while the process and the task may live on.
-  useEffect(() => () => void stopBackgroundSharing(device), [device]);
+  // Closing the app on Android unmounts it, while the process and the task may keep running.
+  useEffect(() => {
+    return () => void stopBackgroundSharing(locationTask);
+  }, [locationTask]);
 }

@@ -1,6 +1,6 @@
 /** Everything that runs regardless of the screen: the socket, the GPS and position publishing. */
 
-import { useSessionStore } from '../../state/sessionStore';
+import { selectOperationId, useSessionStore } from '../../state/sessionStore';
 import { useIsForeground } from '../useIsForeground';
 import { useBackgroundSharing } from './useBackgroundSharing';
 import { useLeaveDelivery } from './useLeaveDelivery';
@@ -18,7 +18,7 @@ import { useSosDelivery } from './useSosDelivery';
 /** Call it once, above the navigator. */
 export function useLiveSync(): void {
   const isForeground = useIsForeground();
-  const operationId = useSessionStore((state) => state.session?.operationId ?? null);
+  const operationId = useSessionStore(selectOperationId);
 
   useLobbyUpdates();
   useOperationChannel(operationId, isForeground);

@@ -1,4 +1,4 @@
-/** Retries the SOS outbox for as long as the app runs. */
+/** Delivers the SOS outbox for as long as the app runs. */
 
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
@@ -13,10 +13,15 @@ import { useSosOutboxStore } from '../../state/sosOutboxStore';
 const KEEP_AWAKE_TAG = 'unsentSos';
 
 export function useSosDelivery(operationId: string | null, isForeground: boolean): void {
+  useOutboxRetries(isForeground);
+  useKeepAwakeWhileUnsent();
+  useCancellationOnLeave(operationId);
+}
+
+function useOutboxRetries(isForeground: boolean): void {
   const { apiClient } = useServices();
-  const { unsentSos, unsentCancellations, queueCancellation } = useSosOutboxStore();
+  const { unsentSos, unsentCancellations } = useSosOutboxStore();
   const isJoined = useLiveOperationStore((state) => state.connectionStatus === 'joined');
-  const hasUnsentSos = unsentSos !== null;
 
   // `isJoined` and `isForeground` are dependencies so that a change of either skips the backoff.
   useEffect(() => {
@@ -35,15 +40,24 @@ export function useSosDelivery(operationId: string | null, isForeground: boolean
       retryTimer.resetBackoff();
     };
   }, [apiClient, unsentSos, unsentCancellations, isJoined, isForeground]);
+}
 
-  // Without background sharing, an automatic screen lock would suspend the retries.
+/** Without background sharing, an automatic screen lock would suspend the retries. */
+function useKeepAwakeWhileUnsent(): void {
+  const hasUnsentSos = useSosOutboxStore((state) => state.unsentSos !== null);
+
   useEffect(() => {
     if (!hasUnsentSos) return;
-    const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    activation.catch(() => undefined);
-    return () =>
-      void activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => undefined);
+    // Android rejects both calls while the app has no activity, and so no screen to keep on.
+    const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+    return () => {
+      activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => undefined);
+    };
   }, [hasUnsentSos]);
+}
+
+function useCancellationOnLeave(operationId: string | null): void {
+  const { unsentSos, queueCancellation } = useSosOutboxStore();
 
   useEffect(() => {
     if (unsentSos !== null && unsentSos.operationId !== operationId) {

@@ -9,15 +9,6 @@ export interface ApiError extends ErrorResponse {
   retryAfterSeconds: number | null;
 }
 
-export type ExitReason = 'ended' | 'removed' | 'notMember';
-
-const EXIT_REASON_BY_CODE: Partial<Record<ErrorCode, ExitReason>> = {
-  operation_ended: 'ended',
-  not_found: 'ended',
-  player_removed: 'removed',
-  not_member: 'notMember',
-};
-
 const NO_RESPONSE_MESSAGE = "Can't reach the server. Check your connection.";
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
@@ -82,15 +73,4 @@ export function getErrorMessage(error: unknown): string {
 /** True for a network failure, a timeout or a 5xx status. */
 export function isTransientError(error: unknown): boolean {
   return isAxiosError(error) && (!error.response || error.response.status >= 500);
-}
-
-/** Returns a reason if `code` means that the device is no longer in the operation. */
-export function getExitReason(code: ErrorCode): ExitReason | null {
-  return EXIT_REASON_BY_CODE[code] ?? null;
-}
-
-/** As `getExitReason`, for the error of a failed request. */
-export function getRequestExitReason(error: unknown): ExitReason | null {
-  const apiError = getApiError(error);
-  return apiError && getExitReason(apiError.code);
 }

@@ -21,7 +21,7 @@ export type MapViewHandle = Pick<
 >;
 export type MarkerHandle = Pick<MapMarker, 'redraw'>;
 
-export interface MapPrimitives {
+interface MapPrimitives {
   MapView: JSXElementConstructor<MapViewProps & RefAttributes<MapViewHandle>>;
   Marker: JSXElementConstructor<MapMarkerProps & RefAttributes<MarkerHandle>>;
   Polyline: JSXElementConstructor<MapPolylineProps>;

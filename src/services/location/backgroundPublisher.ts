@@ -1,7 +1,9 @@
 /**
  * The publishing rule for the background. Android runs no timers there between two location
- * tasks, so nothing is scheduled: each call decides from the clock what is due.
+ * tasks, so nothing depends on one: each call decides from the clock what is due.
  */
+
+import throttle from 'lodash/throttle';
 
 import {
   applyJumpFilter,
@@ -29,8 +31,8 @@ export function createBackgroundPublisher(
 ): BackgroundPublisher {
   let filterState = INITIAL_JUMP_FILTER_STATE;
   let lastSent: SentPosition | null = null;
-  let lastRequestAtMs = -Infinity;
   let isSending = false;
+  const requestFixIfDue = throttle(requestFix, FIX_REQUEST_TIMEOUT_MS, { trailing: false });
 
   function isCurrent(fix: LocationFix): boolean {
     return calculateRemainingLifetimeMs(fix, Date.now(), getServerNowMs()) > 0;
@@ -50,14 +52,11 @@ export function createBackgroundPublisher(
   }
 
   function requestFix(): void {
-    if (Math.abs(Date.now() - lastRequestAtMs) >= FIX_REQUEST_TIMEOUT_MS) {
-      lastRequestAtMs = Date.now();
-      // A rejection means that GPS is lost. A later call requests again.
-      location.getCurrentFix().then(
-        (fix) => addFixes([fix]),
-        () => undefined
-      );
-    }
+    // A rejection means that GPS is lost. A later call requests again.
+    location.getCurrentFix().then(
+      (fix) => addFixes([fix]),
+      () => undefined
+    );
   }
 
   return {
@@ -67,7 +66,7 @@ export function createBackgroundPublisher(
       addFixes(newFixes);
       const fix = getCurrentFix();
       if (fix === null) {
-        requestFix();
+        requestFixIfDue();
         return;
       }
       // Concurrent requests could arrive out of order.

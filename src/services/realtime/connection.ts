@@ -4,8 +4,8 @@ import { io } from 'socket.io-client';
 
 import type { ErrorResponse } from '../api/schema.generated';
 import type { TokenProvider } from '../api/tokenProvider';
-import type { AppSocket } from './events';
 import { createRetryTimer } from '../retryTimer';
+import type { AppSocket } from './events';
 
 export interface RealtimeConnection {
   socket: AppSocket;

@@ -1,10 +1,10 @@
 /** Sends `leave` whenever the socket is connected, until the server acknowledges it. */
 
 import { REQUEST_TIMEOUT_MS } from '../api/client';
-import { getExitReason } from '../api/errors';
+import { getExitReason } from '../api/exitReason';
+import { createRetryTimer } from '../retryTimer';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
-import { createRetryTimer } from '../retryTimer';
 
 /** Returns a function that cancels the delivery. */
 export function deliverLeave(

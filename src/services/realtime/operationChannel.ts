@@ -1,7 +1,9 @@
 /** Follows one operation on the socket: a snapshot after every connect, then the changes to it. */
 
+import throttle from 'lodash/throttle';
+
 import type { ConnectionStatus } from '../../core/location';
-import { getExitReason, type ExitReason } from '../api/errors';
+import { getExitReason, type ExitReason } from '../api/exitReason';
 import type {
   ErrorResponse,
   MemberCountEvent,
@@ -11,9 +13,9 @@ import type {
   PlayersEvent,
   SharedMarker,
 } from '../api/schema.generated';
+import { createRetryTimer } from '../retryTimer';
 import type { RealtimeConnection } from './connection';
 import { subscribeToSocket } from './events';
-import { createRetryTimer } from '../retryTimer';
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 5_000;
 /** Snapshots queue when a whole operation reconnects, and retrying sooner would lengthen the queue. */
@@ -47,7 +49,9 @@ export function openOperationChannel(
   listener: OperationListener
 ): () => void {
   let pendingJoin: PendingJoin | null = null;
-  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
+  const requestSnapshotThrottled = throttle(requestSnapshot, UNKNOWN_PLAYER_THROTTLE_MS, {
+    trailing: false,
+  });
   const retryTimer = createRetryTimer(requestSnapshot);
   const firstSnapshotTimer = setTimeout(reportOffline, FIRST_SNAPSHOT_TIMEOUT_MS);
 
@@ -112,9 +116,8 @@ export function openOperationChannel(
 
   function handlePlayers(event: PlayersEvent): void {
     const { hasUnknownPlayer } = listener.onPlayers(event);
-    if (hasUnknownPlayer && throttleTimer === undefined) {
-      throttleTimer = setTimeout(() => (throttleTimer = undefined), UNKNOWN_PLAYER_THROTTLE_MS);
-      requestSnapshot();
+    if (hasUnknownPlayer) {
+      requestSnapshotThrottled();
     }
   }
 
@@ -128,7 +131,7 @@ export function openOperationChannel(
     pendingJoin = null;
     retryTimer.resetBackoff();
     clearTimeout(firstSnapshotTimer);
-    clearTimeout(throttleTimer);
+    requestSnapshotThrottled.cancel();
   }
 
   const unsubscribe = subscribeToSocket(socket, {

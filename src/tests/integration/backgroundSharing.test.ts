@@ -40,6 +40,10 @@ describe('before the player agrees', () => {
     expect(device.locationTask.startTask).not.toHaveBeenCalled();
   });
 
+  it('should not ask for the notification permission', () => {
+    expect(device.notifications.requestPermission).not.toHaveBeenCalled();
+  });
+
   it('should send nothing from the background', async () => {
     act(() => setAppState('background'));
     await advanceTime(60_000);
@@ -48,14 +52,40 @@ describe('before the player agrees', () => {
   });
 });
 
-describe('when the task fails to start', () => {
-  it('should start it on Retry', async () => {
-    device.locationTask.startTask.mockRejectedValueOnce(new Error('Service start not allowed'));
+describe('when the player agrees', () => {
+  it('should ask for the notification permission', async () => {
     await setSharingEnabled(true);
 
+    expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('should warn that an SOS may be missed if notifications are refused', async () => {
+    device.notifications.requestPermission.mockResolvedValue(false);
+
+    await setSharingEnabled(true);
+
+    expect(screen.getByText(/you may miss an SOS/)).toBeOnTheScreen();
+  });
+});
+
+describe('when the task fails to start', () => {
+  beforeEach(async () => {
+    device.locationTask.startTask.mockRejectedValueOnce(new Error('Service start not allowed'));
+    await setSharingEnabled(true);
+  });
+
+  it('should start it on Retry', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(device.locationTask.isRunning()).toBe(true);
+  });
+
+  it('should ignore Retry after the switch is turned off', async () => {
+    await setSharingEnabled(false);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(device.locationTask.isRunning()).toBe(false);
   });
 });
 

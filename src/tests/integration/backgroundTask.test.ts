@@ -1,19 +1,27 @@
 /** The executor that expo-task-manager receives, in a new process with no React tree. */
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
 
 import { createPhoneDevice } from '../../services/device/phoneDevice';
+import { writeOperationCache } from '../../services/storage/operationCache';
 import { registerBackgroundSharing } from '../../state/backgroundSharing';
-import { useProfileStore } from '../../state/profileStore';
+import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
 import { useSharingLeaseStore } from '../../state/sharingLeaseStore';
 import { apiMock, getRequestBodies } from '../apiMock';
-import { buildErrorResponse, buildPositionReceipt } from '../factories';
+import {
+  buildErrorResponse,
+  buildOperation,
+  buildPlayer,
+  buildPositionReceipt,
+} from '../factories';
 import { setAppState } from '../platformState';
 import { simulateRestart } from '../storeRegistry';
+import { enterSharingSession } from './enterSharingSession';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
@@ -47,10 +55,8 @@ beforeEach(() => {
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   Location.stopLocationUpdatesAsync.mockClear();
   apiMock.onPut(POSITION_URL).reply(200, buildPositionReceipt());
-  useProfileStore.getState().setDeviceId('device-1');
-  useSessionStore.getState().startSession('operation-1', 'blue-alpha');
-  useSettingsStore.getState().setBackgroundSharingEnabled(true);
-  useSharingLeaseStore.getState().grantLease();
+  enterSharingSession();
+  writeOperationCache({ operation: buildOperation(), ownPlayer: buildPlayer() });
 });
 
 describe('when the system restarts a process that was sharing', () => {
@@ -124,9 +130,17 @@ describe.each([
   it('should close the session', () => {
     expect(useSessionStore.getState()).toMatchObject({ session: null, exitNotice: { reason } });
   });
+
+  it('should delete the cached operation', async () => {
+    expect(await AsyncStorage.getItem('squadgrid.operation')).toBeNull();
+  });
+
+  it('should discard the operation in memory', () => {
+    expect(useLiveOperationStore.getState().operation).toBeNull();
+  });
 });
 
-describe('when the task outlives its purpose', () => {
+describe('when the task runs although sharing is over', () => {
   it.each([
     ['the app was closed 2 minutes ago', () => jest.advanceTimersByTime(120_000)],
     ['the app recorded that it was closed', () => useSharingLeaseStore.getState().revokeLease()],

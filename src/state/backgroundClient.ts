@@ -1,49 +1,38 @@
-/** The HTTP traffic of a phone in the background: its position and SOS out, the open alerts in. */
+/** The HTTP traffic of a phone in the background: it sends position and SOS, and receives alerts. */
 
-import { AppState } from 'react-native';
+import throttle from 'lodash/throttle';
 
 import type { LocationFix } from '../core/location';
-import { UNSENT_SOS_NOTIFICATION } from '../core/notifications';
 import { listAlerts } from '../services/api/alerts';
 import { updatePosition } from '../services/api/positions';
 import type { OpenAlerts } from '../services/api/schema.generated';
+import { isInBackground } from '../services/appState';
 import type { Services } from '../services/createServices';
 import { createBackgroundPublisher } from '../services/location/backgroundPublisher';
-import { deleteSessionData } from './deleteSessionData';
 import { exitOperationIfRefused } from './exitOperation';
 import { flushSosOutbox } from './flushSosOutbox';
 import { useLocationStore } from './locationStore';
 import { receiveAlerts } from './receiveAlerts';
 import { getServerNowMs, recordServerTime } from './serverClockStore';
-import { isJoinedOperation, useSessionStore } from './sessionStore';
+import { isJoinedOperation } from './sessionStore';
 
 const REQUEST_INTERVAL_MS = 5_000;
 
-export interface BackgroundExchange {
-  /** Closes the session if the server says that it is over. */
+export interface BackgroundClient {
+  /** Never rejects. Closes the session if the server says that it is over. */
   sendDueRequests: (operationId: string, newFixes: LocationFix[]) => Promise<void>;
 }
 
-/** Returns a function that is true at most once an interval. It needs no timer. */
-function createIntervalCheck(): () => boolean {
-  let lastDueAtMs = -Infinity;
-  return () => {
-    const isDue = Math.abs(Date.now() - lastDueAtMs) >= REQUEST_INTERVAL_MS;
-    if (isDue) lastDueAtMs = Date.now();
-    return isDue;
-  };
-}
-
-export function createBackgroundExchange({ apiClient, device }: Services): BackgroundExchange {
+export function createBackgroundClient({ apiClient, device }: Services): BackgroundClient {
   const publisher = createBackgroundPublisher(device.location, getServerNowMs);
-  const isFlushDue = createIntervalCheck();
-  const isPollDue = createIntervalCheck();
+  const flushOutboxIfDue = throttle(flushSosOutbox, REQUEST_INTERVAL_MS, { trailing: false });
+  const pollAlertsIfDue = throttle(pollAlerts, REQUEST_INTERVAL_MS, { trailing: false });
 
   async function handleResponse(operationId: string, request: Promise<OpenAlerts>): Promise<void> {
     try {
       const openAlerts = await request;
       // In the foreground the socket may already have delivered a newer list.
-      if (AppState.currentState === 'background' && isJoinedOperation(operationId)) {
+      if (isInBackground() && isJoinedOperation(operationId)) {
         recordServerTime(openAlerts.serverTime);
         await receiveAlerts(device.notifications, openAlerts);
       }
@@ -53,31 +42,25 @@ export function createBackgroundExchange({ apiClient, device }: Services): Backg
     }
   }
 
-  /** Either response lists the open alerts. */
+  function pollAlerts(operationId: string): Promise<void> {
+    return handleResponse(operationId, listAlerts(apiClient, operationId));
+  }
+
+  /** The response to a position lists the open alerts, so only a phone without GPS polls. */
   async function sendPositionOrPoll(operationId: string, newFixes: LocationFix[]): Promise<void> {
     const foregroundFix = useLocationStore.getState().fix;
-    await publisher.publishIfDue(foregroundFix ? [foregroundFix, ...newFixes] : newFixes, (fix) =>
+    const fixes = foregroundFix === null ? newFixes : [foregroundFix, ...newFixes];
+    await publisher.publishIfDue(fixes, (fix) =>
       handleResponse(operationId, updatePosition(apiClient, operationId, fix))
     );
-    if (!publisher.hasCurrentFix() && isPollDue()) {
-      await handleResponse(operationId, listAlerts(apiClient, operationId));
+    if (!publisher.hasCurrentFix()) {
+      await pollAlertsIfDue(operationId);
     }
   }
 
   return {
     async sendDueRequests(operationId, newFixes) {
-      await Promise.all([
-        isFlushDue() && flushSosOutbox(apiClient),
-        sendPositionOrPoll(operationId, newFixes),
-      ]);
-
-      const { session, exitNotice } = useSessionStore.getState();
-      if (session === null) {
-        deleteSessionData(device);
-      }
-      if (exitNotice?.hasUnsentSos) {
-        await device.notifications.showNotification(UNSENT_SOS_NOTIFICATION);
-      }
+      await Promise.all([flushOutboxIfDue(apiClient), sendPositionOrPoll(operationId, newFixes)]);
     },
   };
 }
