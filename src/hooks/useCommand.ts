@@ -29,14 +29,15 @@ export function useCommand<TInput = void>(
     onSuccess: (_response, input) => onSuccess?.(input),
   });
 
-  function send(input: TInput): void {
+  const send = (input: TInput): void => {
     hideFailure();
     // Unlike the callbacks of `mutate`, this promise also settles after the control has unmounted.
     mutateAsync(input).then(playSuccessHaptic, (error: unknown) => {
+      // After an exit the Lobby explains what happened, and a retry could not succeed.
       if (useSessionStore.getState().session === null) return;
       showFailure([failureSummary, getErrorMessage(error)].join(' ').trim(), () => send(input));
     });
-  }
+  };
 
   return { send, isPending, pendingInput: isPending ? variables : undefined };
 }
