@@ -7,7 +7,7 @@ import { loadOverlayImage } from '../services/overlayImageFiles';
 import { overlayImageKeys } from '../state/queryKeys';
 import { useServices } from '../state/ServicesContext';
 
-export type OverlayImageStatus = 'none' | 'loading' | 'ready' | 'failed';
+type OverlayImageStatus = 'none' | 'loading' | 'ready' | 'failed';
 
 export interface OverlayImageState {
   status: OverlayImageStatus;

@@ -37,7 +37,7 @@ export function createFakeLocationService(access: LocationAccess = 'granted') {
   };
 }
 
-export function createFakeLocationTask() {
+function createFakeLocationTask() {
   let isRunning = false;
   let definedTask: (fixes: LocationFix[]) => Promise<void>;
   return {
@@ -50,7 +50,7 @@ export function createFakeLocationTask() {
   };
 }
 
-export function createFakeSecureStorage() {
+function createFakeSecureStorage() {
   const valueByKey = new Map<string, string>();
   return {
     getItem: jest.fn(async (key: string) => valueByKey.get(key) ?? null),
@@ -58,7 +58,7 @@ export function createFakeSecureStorage() {
   };
 }
 
-export function createFakeImageCache() {
+function createFakeImageCache() {
   let fileNames: string[] = [];
   const getUri = (fileName: string) => `file:///cache/${fileName}`;
   return {
@@ -85,7 +85,7 @@ function createFakePrimitive(testID: string, handle = {}) {
 }
 
 /** Each primitive renders a View that carries its props, under a `testID` such as `map-marker`. */
-export function createFakeMap() {
+function createFakeMap() {
   const mapHandle = {
     animateCamera: jest.fn(),
     setCamera: jest.fn(),

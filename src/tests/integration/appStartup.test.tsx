@@ -1,10 +1,9 @@
 /** What `App` shows at launch, for each kind of configuration and stored state. */
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { App } from '../../../App';
 import { useProfileStore } from '../../state/profileStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { advanceTime } from '../advanceTime';
@@ -13,16 +12,9 @@ import { buildOperationPage } from '../factories';
 import { createFakeDevice } from '../fakeDevice';
 import { getFakeSocket } from '../fakeSocket';
 import { simulateRestart } from '../storeRegistry';
+import { launchApp } from './launchApp';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
-
-async function launchApp(config = {}) {
-  const device = createFakeDevice();
-  render(<App device={{ ...device, config: { ...device.config, ...config } }} />);
-  await advanceTime(0);
-  await advanceTime(100);
-  return device;
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -53,7 +45,9 @@ describe('at the first launch', () => {
     ['Server address missing', { apiUrl: null }],
     ['Google Maps key missing', { hasMapsKey: false }],
   ])('should replace the splash screen with "%s"', async (title, config) => {
-    await launchApp(config);
+    const device = createFakeDevice();
+
+    await launchApp({ ...device, config: { ...device.config, ...config } });
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
@@ -113,7 +107,7 @@ describe('after a restart', () => {
       throw new Error('MapView failed to render');
     };
 
-    render(<App device={device} />);
+    await launchApp(device);
     await screen.findByText('Something went wrong');
 
     expect(getFakeSocket().active).toBe(true);

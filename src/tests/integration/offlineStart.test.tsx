@@ -1,9 +1,8 @@
 /** A launch during an operation while the socket never connects. */
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { App } from '../../../App';
 import { useProfileStore } from '../../state/profileStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
@@ -19,6 +18,7 @@ import {
 import { createFakeDevice } from '../fakeDevice';
 import { getFakeSocket } from '../fakeSocket';
 import { simulateRestart } from '../storeRegistry';
+import { launchApp } from './launchApp';
 import versionOneCache from './operationCacheVersion1.json';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -27,13 +27,6 @@ const CACHE_KEY = 'squadgrid.operation';
 const OVERLAY = buildOverlay();
 
 let device;
-
-async function launchApp() {
-  render(<App device={device} />);
-  await advanceTime(0);
-  await advanceTime(100);
-  await advanceTime(100);
-}
 
 async function deliverSnapshot(snapshot) {
   act(() => getFakeSocket().acceptConnection());
@@ -54,7 +47,7 @@ beforeEach(async () => {
   useProfileStore.getState().setCallsign('Viper-1');
   useSettingsStore.getState().setBackgroundSharingEnabled(false);
   useSessionStore.getState().startSession('operation-1', 'blue-alpha');
-  await launchApp();
+  await launchApp(device);
   await deliverSnapshot(buildSnapshot({ operation: buildOperation({ overlay: OVERLAY }) }));
 });
 
@@ -66,7 +59,7 @@ describe('starting offline', () => {
   it('should show the own force and unit', async () => {
     await closeApp();
 
-    await launchApp();
+    await launchApp(device);
 
     expect(getPositionBar()).toHaveTextContent(/BLUE FORCE \/ Alpha/);
   });
@@ -75,7 +68,7 @@ describe('starting offline', () => {
     act(() => getFakeSocket().deliverEvent('overlay', buildOverlay({ opacity: 0.9 })));
     await closeApp();
 
-    await launchApp();
+    await launchApp(device);
 
     expect(screen.getByTestId('map-overlay')).toHaveProp('opacity', 0.9);
   });
@@ -84,7 +77,7 @@ describe('starting offline', () => {
     await closeApp();
     await AsyncStorage.setItem(CACHE_KEY, JSON.stringify(versionOneCache));
 
-    await launchApp();
+    await launchApp(device);
 
     expect(getPositionBar()).toHaveTextContent(/Militia \/ Recon/);
   });
@@ -95,18 +88,18 @@ describe('starting offline', () => {
       'the cache of another operation',
       JSON.stringify(versionOneCache).replaceAll('operation-1', 'operation-2'),
     ],
-  ])('should open the Field Map without %s', async (_, json) => {
+  ])('should open the Field Map without %s', async (_description, json) => {
     await closeApp();
     await AsyncStorage.setItem(CACHE_KEY, json);
 
-    await launchApp();
+    await launchApp(device);
 
     expect(getPositionBar()).not.toHaveTextContent(/Alpha|Recon/);
   });
 
   it('should replace the cached unit with the one in the first snapshot', async () => {
     await closeApp();
-    await launchApp();
+    await launchApp(device);
 
     await deliverSnapshot(buildSnapshot({ players: [buildPlayer({ unitId: 'blue-beta' })] }));
 

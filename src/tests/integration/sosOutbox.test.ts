@@ -156,9 +156,11 @@ describe('without a connection', () => {
       acceptRequests();
     });
 
-    it('should be cancelling until the server confirms', async () => {
+    it('should be cancelling before the server confirms', () => {
       expect(session.getSosStatus()).toBe('cancelling');
+    });
 
+    it('should end when the server confirms', async () => {
       await advanceTime(1_000);
 
       expect(session.getSosStatus()).toBeNull();

@@ -96,11 +96,14 @@ describe('with a DSN', () => {
     expect(findSensitiveValues(await captureEvent(new Error('Render failed')))).toEqual([]);
   });
 
-  it('should configure the native SDKs to keep no breadcrumbs and one unsent report', () => {
+  it('should configure the native SDKs to keep no breadcrumbs', () => {
     expect(Sentry.getClient().getOptions()).toMatchObject({
       maxBreadcrumbs: 0,
       enableNetworkBreadcrumbs: false,
-      maxCacheItems: 1,
     });
+  });
+
+  it('should configure the native SDKs to keep one unsent report', () => {
+    expect(Sentry.getClient().getOptions().maxCacheItems).toBe(1);
   });
 });

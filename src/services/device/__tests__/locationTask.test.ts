@@ -8,15 +8,19 @@ jest.mock('expo-task-manager', () => ({}));
 describe('locationTask', () => {
   beforeEach(() => jest.clearAllMocks());
 
-  it('should start visibly, without pausing, and end with the app', async () => {
+  it.each([
+    ['reports a still phone', { distanceInterval: 0, pausesUpdatesAutomatically: false }],
+    ['shows the iOS indicator', { showsBackgroundLocationIndicator: true }],
+    [
+      'shows an Android notification',
+      { foregroundService: { notificationTitle: 'Sharing your position' } },
+    ],
+    ['ends with the Android app', { foregroundService: { killServiceOnDestroy: true } }],
+  ])('should start a task that %s', async (_description, expectedOptions) => {
     await locationTask.startTask();
 
-    expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
-      distanceInterval: 0,
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: { notificationTitle: 'Sharing your position', killServiceOnDestroy: true },
-    });
+    const [, options] = Location.startLocationUpdatesAsync.mock.lastCall;
+    expect(options).toMatchObject(expectedOptions);
   });
 
   it('should not stop a task that is not registered', async () => {

@@ -14,15 +14,18 @@ describe('notificationService', () => {
     await expect(notificationService.requestPermission()).resolves.toBe(false);
   });
 
-  it('should notify on the high-importance channel that it created', async () => {
+  it('should create a high-importance channel with the permission request', async () => {
     await notificationService.requestPermission();
-
-    await notificationService.showNotification({ id: 'alert-1', title: 'SOS', body: 'Needs help' });
 
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
       'alerts',
       expect.objectContaining({ importance: 'high' })
     );
+  });
+
+  it('should notify on that channel with a sound', async () => {
+    await notificationService.showNotification({ id: 'alert-1', title: 'SOS', body: 'Needs help' });
+
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'alert-1',
       content: { title: 'SOS', body: 'Needs help', sound: true },
