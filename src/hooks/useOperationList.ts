@@ -14,7 +14,7 @@ import { useServices } from '../state/ServicesContext';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-export interface OperationList {
+export interface OperationListState {
   operations: OperationSummary[];
   /** Number of matches on all pages. */
   totalCount: number;
@@ -25,14 +25,14 @@ export interface OperationList {
   isOffline: boolean;
   /** Set if the server itself refused the failed request. */
   serverErrorMessage?: string;
-  /** True only during `refresh`, not during a background refetch. */
+  /** True only during `refreshList`, not during a background refetch. */
   isRefreshing: boolean;
   isLoadingMore: boolean;
-  refresh: () => void;
-  loadMore: () => void;
+  refreshList: () => void;
+  loadNextPage: () => void;
 }
 
-export function useOperationList(searchText: string): OperationList {
+export function useOperationList(searchText: string): OperationListState {
   const { apiClient } = useServices();
   const [search] = useDebounce(normalizeName(searchText), SEARCH_DEBOUNCE_MS);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -63,11 +63,11 @@ export function useOperationList(searchText: string): OperationList {
     serverErrorMessage: getApiError(error) ? getErrorMessage(error) : undefined,
     isRefreshing,
     isLoadingMore: query.isFetchingNextPage,
-    refresh: () => {
+    refreshList: () => {
       setIsRefreshing(true);
       void query.refetch().finally(() => setIsRefreshing(false));
     },
-    loadMore: () => {
+    loadNextPage: () => {
       if (query.hasNextPage && !query.isFetching) {
         void query.fetchNextPage();
       }

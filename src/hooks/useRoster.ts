@@ -15,9 +15,8 @@ const MIN_REFETCH_INTERVAL_MS = 3_000;
 export interface RosterState {
   /** A `RosterEntry` is a player whose position the user may not see. */
   players: (Player | RosterEntry)[];
-
   hasFailed: boolean;
-  retry: () => void;
+  refetchRoster: () => void;
 }
 
 export function useRoster(operation: Operation): RosterState {
@@ -32,8 +31,8 @@ export function useRoster(operation: Operation): RosterState {
     queryFn: ({ signal }) => getRoster(apiClient, operation.id, signal),
     enabled: operation.isCommander,
   });
-  const retry = (): void => void refetch({ cancelRefetch: false });
-  const refetchThrottled = useThrottledCallback(retry, MIN_REFETCH_INTERVAL_MS);
+  const refetchRoster = (): void => void refetch({ cancelRefetch: false });
+  const refetchThrottled = useThrottledCallback(refetchRoster, MIN_REFETCH_INTERVAL_MS);
 
   // Each snapshot and each change of a count replaces `operation`.
   useEffect(() => {
@@ -41,5 +40,9 @@ export function useRoster(operation: Operation): RosterState {
   }, [operation, refetchThrottled]);
 
   const hiddenPlayers = entries.filter(({ playerNumber }) => !livePlayers.has(playerNumber));
-  return { players: [...livePlayers.values(), ...hiddenPlayers], hasFailed: isError, retry };
+  return {
+    players: [...livePlayers.values(), ...hiddenPlayers],
+    hasFailed: isError,
+    refetchRoster,
+  };
 }

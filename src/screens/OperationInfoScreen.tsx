@@ -6,14 +6,18 @@ import {
   ActionButton,
   ButtonRow,
   Card,
-  ConfirmDialog,
+  Icon,
   IconButton,
   ListRow,
-  Notice,
   ScreenLayout,
   SwitchRow,
 } from '../components/common';
-import { Roster, type RosterProps } from '../components/operation';
+import {
+  EndOperationDialog,
+  Roster,
+  RosterNotices,
+  type RosterProps,
+} from '../components/operation';
 import type { OperationCommands } from '../hooks/useOperationCommands';
 import type { RosterState } from '../hooks/useRoster';
 
@@ -46,40 +50,12 @@ export function OperationInfoScreen({
     rosterProps.operation;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
-  const notices = (
-    <>
-      {isOffline && (
-        <Notice
-          icon="cloud-offline-outline"
-          tone="warning"
-          message="You're offline. This list may be out of date."
-        />
-      )}
-      {!isOffline && roster.hasFailed && (
-        <>
-          <Notice
-            icon="warning-outline"
-            tone="warning"
-            message="Couldn't load the other forces' players."
-          />
-          <ActionButton label="Retry" icon="refresh" variant="secondary" onPress={roster.retry} />
-        </>
-      )}
-      {marshalCallsigns.length > 0 && (
-        <Notice
-          icon="shield-checkmark"
-          tone="action"
-          message={`Marshals, who see every force: ${marshalCallsigns.join(', ')}`}
-        />
-      )}
-    </>
-  );
-
   const commanderControls = (
     <Card hasDividers>
       <SwitchRow
         title="Lock forces"
         description="No new players, no changing force."
+        leading={<Icon name="lock-closed-outline" />}
         value={lockCommand.pendingInput ?? areForcesLocked}
         isDisabled={lockCommand.isPending}
         onValueChange={lockCommand.send}
@@ -87,6 +63,7 @@ export function OperationInfoScreen({
       <ListRow
         title="Edit Operation"
         description="Forces, units, passwords and game day."
+        leading={<Icon name="create-outline" />}
         onPress={onOpenEditor}
       />
     </Card>
@@ -95,7 +72,7 @@ export function OperationInfoScreen({
   return (
     <ScreenLayout
       title={name}
-      subtitle={`Commander ${commanderCallsign} · ${activeCount} active`}
+      subtitle={`Commander ${commanderCallsign} · ${activeCount}\u00A0active`}
       headerAction={
         isCommander && (
           <IconButton icon="qr-code-outline" label="Invite players" onPress={onOpenInvite} />
@@ -125,21 +102,21 @@ export function OperationInfoScreen({
     >
       <Roster
         players={roster.players}
-        header={notices}
+        header={
+          <RosterNotices
+            isOffline={isOffline}
+            hasLoadFailed={roster.hasFailed}
+            marshalCallsigns={marshalCallsigns}
+            onRetry={roster.refetchRoster}
+          />
+        }
         footer={isCommander ? commanderControls : null}
         {...rosterProps}
       />
-      <ConfirmDialog
+      <EndOperationDialog
         isVisible={isConfirmingEnd}
-        icon={hasOpenSos ? 'medkit-outline' : 'flag-outline'}
-        title={`End ${name}?`}
-        message={
-          hasOpenSos
-            ? "An SOS is still open. Ending removes the injured player's position from every phone, and can't be undone."
-            : "Every player returns to the lobby and stops sharing their position. This can't be undone."
-        }
-        confirmLabel="End"
-        cancelLabel="Cancel"
+        operationName={name}
+        hasOpenSos={hasOpenSos}
         isBusy={endCommand.isPending}
         onConfirm={endCommand.send}
         onCancel={() => setIsConfirmingEnd(false)}

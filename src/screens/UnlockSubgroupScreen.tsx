@@ -4,7 +4,6 @@ import { useState, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  AppText,
   Badge,
   Card,
   ListRow,
@@ -15,7 +14,7 @@ import {
 } from '../components/common';
 import { ForceCard, LockedUnitRow, type LockedUnitRowProps } from '../components/operation';
 import type { Operation, Unit } from '../services/api/schema.generated';
-import { colors, spacing } from '../styles';
+import { spacing } from '../styles';
 
 export interface UnlockSubgroupScreenProps {
   operation: Operation;
@@ -57,6 +56,12 @@ export function UnlockSubgroupScreen({
           message="As a marshal you already see every force."
         />
       )}
+      {!isMarshal && unlockableForces.length > 0 && (
+        <Notice
+          icon="key-outline"
+          message="Tap a locked unit and enter its password to see it on your map. It won't see you in return."
+        />
+      )}
       <Section label="Other forces">
         {unlockableForces.map((force) => (
           <ForceCard key={force.id} force={force}>
@@ -82,12 +87,7 @@ export function UnlockSubgroupScreen({
               )}
           </ForceCard>
         ))}
-        {unlockableForces.length > 0 ? (
-          <AppText variant="caption" color={colors.textSecondary}>
-            Tap a locked unit and enter its password to see it on your map. It won't see you in
-            return.
-          </AppText>
-        ) : (
+        {unlockableForces.length === 0 && (
           <Card style={styles.emptyCard}>
             <StateMessage
               icon="lock-open-outline"

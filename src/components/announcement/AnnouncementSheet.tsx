@@ -40,6 +40,22 @@ export function AnnouncementSheet({
     <BottomSheet
       isVisible={isVisible}
       title="Announce to everyone"
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Close"
+            variant="secondary"
+            isDisabled={isSending}
+            onPress={onClose}
+          />
+          <ActionButton
+            label="Send"
+            icon="megaphone-outline"
+            isBusy={isSending}
+            onPress={submitForm}
+          />
+        </ButtonRow>
+      }
       onDismiss={isSending ? undefined : onClose}
     >
       <ButtonRow>
@@ -56,6 +72,7 @@ export function AnnouncementSheet({
         control={control}
         name="message"
         label="Message"
+        placeholder="For example, Lunch at 13:00"
         hint="Reaches only phones that have signal, with the app open or sharing."
         error={sendError}
         counterLimit={ANNOUNCEMENT_LENGTH.max}
@@ -63,15 +80,6 @@ export function AnnouncementSheet({
         readOnly={isSending}
         returnKeyType="done"
       />
-      <ButtonRow>
-        <ActionButton label="Close" variant="secondary" isDisabled={isSending} onPress={onClose} />
-        <ActionButton
-          label="Send"
-          icon="megaphone-outline"
-          isBusy={isSending}
-          onPress={submitForm}
-        />
-      </ButtonRow>
     </BottomSheet>
   );
 }

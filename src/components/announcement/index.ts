@@ -1,1 +1,1 @@
-export { AnnouncementSheet, type AnnouncementSheetProps } from './AnnouncementSheet';
+export { AnnouncementSheet } from './AnnouncementSheet';

@@ -1,3 +1,3 @@
-export { BrandLayout, type BrandLayoutProps } from './BrandLayout';
-export { BrandMark, type BrandMarkProps } from './BrandMark';
+export { BrandLayout } from './BrandLayout';
+export { BrandMark } from './BrandMark';
 export { GridBackdrop } from './GridBackdrop';

@@ -52,7 +52,7 @@ export function ActionButton({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator color={text} />}
+      {isBusy && <ActivityIndicator aria-hidden color={text} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={text} />}
       <AppText variant="button" color={text} align="center" style={styles.label}>
         {label}

@@ -8,6 +8,9 @@ import { colors, spacing, touchTarget } from '../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header does not scroll, so its text grows less than the content's. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 export interface HeaderBarProps {
   title: string;
   subtitle?: string;
@@ -22,11 +25,21 @@ export function HeaderBar({ title, subtitle, onBack, headerAction }: HeaderBarPr
     <View style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
       <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color={colors.textSecondary} align="center" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

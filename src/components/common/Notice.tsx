@@ -1,6 +1,6 @@
 /** An explanation or warning set among a screen's content. */
 
-import type { JSX } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../styles';
@@ -12,9 +12,11 @@ export interface NoticeProps {
   icon: IconName;
   message: string;
   tone?: Tone;
+  /** One button, shown after the message. */
+  action?: ReactNode;
 }
 
-export function Notice({ icon, message, tone = 'neutral' }: NoticeProps): JSX.Element {
+export function Notice({ icon, message, tone = 'neutral', action }: NoticeProps): JSX.Element {
   const { fill, text } = COLORS_BY_TONE[tone];
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
@@ -22,6 +24,7 @@ export function Notice({ icon, message, tone = 'neutral' }: NoticeProps): JSX.El
       <AppText variant="caption" color={text} style={styles.message}>
         {message}
       </AppText>
+      {action}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { JSX, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { colors, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { FooterBar } from './FooterBar';
@@ -18,7 +18,7 @@ export interface SheetPanelProps {
 
 export function SheetPanel({ title, children, footer }: SheetPanelProps): JSX.Element {
   const insets = useSafeAreaInsets();
-  const paddingTop = useIsShortScreen() ? spacing.lg : spacing.xl;
+  const paddingTop = useIsLandscape() ? spacing.lg : spacing.xl;
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
   return (
     <View style={styles.sheet}>

@@ -3,7 +3,7 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { colors, radius, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,10 +29,10 @@ export function StateMessage({
   children,
 }: StateMessageProps): JSX.Element {
   const { fill, text } = COLORS_BY_TONE[tone];
-  const isShortScreen = useIsShortScreen();
+  const isLandscape = useIsLandscape();
   return (
     <View style={[styles.container, isCentered && styles.centered]}>
-      {!isShortScreen && (
+      {!isLandscape && (
         <View style={[styles.circle, { backgroundColor: fill }]}>
           <Icon name={icon} size={34} color={text} />
         </View>

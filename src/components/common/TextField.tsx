@@ -19,6 +19,7 @@ export interface TextFieldProps extends TextInputProps {
   isInvalid?: boolean;
   /** Shown inside the field, for example "7/16". */
   counter?: string;
+  leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -30,6 +31,7 @@ export function TextField({
   error,
   isInvalid = false,
   counter,
+  leading,
   trailing,
   multiline,
   style,
@@ -50,6 +52,7 @@ export function TextField({
           hasErrorBorder && styles.invalid,
         ]}
       >
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -108,6 +111,7 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   singleLineInput: { flex: 1, minWidth: 0, minHeight: 50 },
-  multilineInput: { height: 96, paddingTop: spacing.md, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 112, paddingTop: spacing.md, textAlignVertical: 'top' },
+  leading: { marginLeft: 14, marginRight: -spacing.xs },
   counter: { paddingRight: 14, paddingVertical: 6 },
 });

@@ -1,4 +1,4 @@
-/** The Lobby's navy header: brand, the way to Settings, search and the scanner. */
+/** The Lobby's navy header: brand, Settings button, search and scan button. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -35,7 +35,7 @@ export function OfflineBanner({
         onPress={onRetry}
       >
         {isRetrying ? (
-          <ActivityIndicator color={colors.warningText} />
+          <ActivityIndicator aria-hidden color={colors.warningText} />
         ) : (
           <AppText variant="bodyStrong" color={colors.warningText} style={styles.retryLabel}>
             Retry

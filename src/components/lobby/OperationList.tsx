@@ -53,7 +53,9 @@ export function OperationList({
           onSelect={onSelectOperation}
         />
       )}
-      ListHeaderComponent={operations.length > 0 ? <SectionLabel>{heading}</SectionLabel> : null}
+      ListHeaderComponent={
+        operations.length > 0 ? <SectionLabel role="heading">{heading}</SectionLabel> : null
+      }
       ListEmptyComponent={
         <OperationListPlaceholder
           appliedSearch={appliedSearch}

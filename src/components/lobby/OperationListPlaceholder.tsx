@@ -1,4 +1,4 @@
-/** What the Lobby shows in place of rows: loading, offline, no search result, or no operations. */
+/** What the Lobby shows instead of rows: loading, offline, no search result, or no operations. */
 
 import type { JSX } from 'react';
 

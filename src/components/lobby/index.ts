@@ -1,4 +1,4 @@
-export { ExitNoticeCard, type ExitNoticeCardProps } from './ExitNoticeCard';
+export { ExitNoticeCard } from './ExitNoticeCard';
 export { LobbyHeader, type LobbyHeaderProps } from './LobbyHeader';
-export { OfflineBanner, type OfflineBannerProps } from './OfflineBanner';
+export { OfflineBanner } from './OfflineBanner';
 export { OperationList, type OperationListProps } from './OperationList';

@@ -2,8 +2,7 @@
 
 import type { JSX } from 'react';
 
-import { colors } from '../../styles';
-import { ActionButton, AppText, BottomSheet, Notice, StateMessage } from '../common';
+import { ActionButton, BottomSheet, ButtonRow, Notice, StateMessage } from '../common';
 
 export interface BackgroundSharingSheetProps {
   isVisible: boolean;
@@ -15,7 +14,15 @@ export function BackgroundSharingSheet({
   onAnswer,
 }: BackgroundSharingSheetProps): JSX.Element {
   return (
-    <BottomSheet isVisible={isVisible}>
+    <BottomSheet
+      isVisible={isVisible}
+      footer={
+        <ButtonRow>
+          <ActionButton label="Not now" variant="secondary" onPress={() => onAnswer(false)} />
+          <ActionButton label="Share with screen off" onPress={() => onAnswer(true)} />
+        </ButtonRow>
+      }
+    >
       <StateMessage
         icon="radio-outline"
         title="Share with screen off?"
@@ -23,13 +30,8 @@ export function BackgroundSharingSheet({
       />
       <Notice
         icon="battery-half"
-        message="Uses more battery. Stops when you leave, the operation ends or you close the app."
+        message="Uses more battery. Stops when you leave, the operation ends or you close the app. You can change this in Settings."
       />
-      <ActionButton label="Share with screen off" onPress={() => onAnswer(true)} />
-      <ActionButton label="Not now" variant="secondary" onPress={() => onAnswer(false)} />
-      <AppText variant="caption" color={colors.textSecondary} align="center">
-        You can change this in Settings.
-      </AppText>
     </BottomSheet>
   );
 }

@@ -1,6 +1,2 @@
-export { BackgroundSharingSheet, type BackgroundSharingSheetProps } from './BackgroundSharingSheet';
-export {
-  isLocationBlocked,
-  LocationAccessSheet,
-  type LocationAccessSheetProps,
-} from './LocationAccessSheet';
+export { BackgroundSharingSheet } from './BackgroundSharingSheet';
+export { isLocationBlocked, LocationAccessSheet } from './LocationAccessSheet';

@@ -36,7 +36,7 @@ export function LockedUnitRow({
   const { isSubmitting } = useFormState({ control });
   const isLockedOut = lockoutSeconds > 0;
 
-  function submitForm(): void {
+  const submitForm = (): void => {
     if (isSubmitting || isLockedOut) return;
     clearRejection();
     void handleSubmit(({ password }) =>
@@ -44,13 +44,14 @@ export function LockedUnitRow({
         if (!recordRejection(error)) onFailure(error, submitForm);
       })
     )();
-  }
+  };
 
   return (
     <View>
       <ListRow
         title={name}
         trailing={<Badge icon="lock-closed" label="Locked" />}
+        isExpanded={isOpen}
         onPress={onToggle}
       />
       {isOpen && (

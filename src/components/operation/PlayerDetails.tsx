@@ -35,15 +35,17 @@ export function PlayerDetails({
         <AppText variant="bodyStrong" color={assignment?.color} style={styles.assignment}>
           {assignment?.label}
         </AppText>
-        {player.isMarshal && <Badge icon="shield-checkmark" tone="action" label="Marshal" />}
-        {isVisible && player.isHit && <Badge icon="skull" tone="danger" label="Hit" />}
-        {isVisible && (
-          <Badge
-            icon={isCurrent ? 'radio-outline' : 'time-outline'}
-            tone={isCurrent ? 'success' : 'warning'}
-            label={`${isCurrent ? 'Seen' : 'Last seen'} ${formatAge(player.lastSeen, nowMs)}`}
-          />
-        )}
+        <View style={styles.badges}>
+          {player.isMarshal && <Badge icon="shield-checkmark" tone="action" label="Marshal" />}
+          {isVisible && player.isHit && <Badge icon="skull" tone="danger" label="Hit" />}
+          {isVisible && (
+            <Badge
+              icon={isCurrent ? 'radio-outline' : 'time-outline'}
+              tone={isCurrent ? 'success' : 'warning'}
+              label={`${isCurrent ? 'Seen' : 'Last seen'} ${formatAge(player.lastSeen, nowMs)}`}
+            />
+          )}
+        </View>
       </View>
       {isVisible && hasPosition(player) ? (
         <PositionDetails
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: -spacing.sm,
   },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   assignment: { flexGrow: 1, flexShrink: 1 },
 });

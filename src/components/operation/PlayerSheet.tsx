@@ -1,23 +1,14 @@
 /** The player card. The commander's steps replace its content, as iOS shows one modal at a time. */
 
 import { useState, type JSX } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Position } from '../../core/geo';
 import { hasPosition } from '../../core/players';
 import { isVisiblePlayer } from '../../core/roster';
 import type { PlayerCommands } from '../../hooks/usePlayerCommands';
 import { colors } from '../../styles';
-import {
-  ActionButton,
-  AppText,
-  BottomSheet,
-  ButtonRow,
-  Card,
-  Icon,
-  ListRow,
-  SwitchRow,
-} from '../common';
+import { ActionButton, AppText, BottomSheet, ButtonRow } from '../common';
+import { PlayerCommandList } from './PlayerCommandList';
 import { PlayerDetails, type PlayerDetailsProps } from './PlayerDetails';
 import { UnitChooser } from './UnitChooser';
 
@@ -53,22 +44,28 @@ export function PlayerSheet({
   if (commands && step.name === 'move') {
     const { send, isPending } = commands.moveCommand;
     return (
-      <BottomSheet isVisible title={`Move ${player.displayCallsign}`} onDismiss={showDetails}>
+      <BottomSheet
+        isVisible
+        title={`Move ${player.displayCallsign}`}
+        onDismiss={showDetails}
+        footer={
+          <ButtonRow>
+            {cancelButton}
+            <ActionButton
+              label="Move"
+              isBusy={isPending}
+              isDisabled={step.toUnitId === player.unitId}
+              onPress={() => send(step.toUnitId)}
+            />
+          </ButtonRow>
+        }
+      >
         <UnitChooser
           forces={forces}
           selectedUnitId={step.toUnitId}
           isDisabled={isPending}
           onSelect={(toUnitId) => setStep({ ...step, toUnitId })}
         />
-        <ButtonRow>
-          {cancelButton}
-          <ActionButton
-            label="Move"
-            isBusy={isPending}
-            isDisabled={step.toUnitId === player.unitId}
-            onPress={() => send(step.toUnitId)}
-          />
-        </ButtonRow>
       </BottomSheet>
     );
   }
@@ -76,61 +73,54 @@ export function PlayerSheet({
   if (commands && step.name === 'remove') {
     const { send, isPending } = commands.removeCommand;
     return (
-      <BottomSheet isVisible title={`Remove ${player.displayCallsign}?`} onDismiss={showDetails}>
+      <BottomSheet
+        isVisible
+        title={`Remove ${player.displayCallsign}?`}
+        onDismiss={showDetails}
+        footer={
+          <ButtonRow>
+            {cancelButton}
+            <ActionButton label="Remove" variant="danger" isBusy={isPending} onPress={send} />
+          </ButtonRow>
+        }
+      >
         <AppText color={colors.textSecondary}>
           They leave the map at once, and their phone can't join this operation again.
         </AppText>
-        <ButtonRow>
-          {cancelButton}
-          <ActionButton label="Remove" variant="danger" isBusy={isPending} onPress={send} />
-        </ButtonRow>
       </BottomSheet>
     );
   }
 
   return (
-    <BottomSheet isVisible title={player.displayCallsign} onDismiss={onClose}>
-      <PlayerDetails {...detailsProps} />
-      {commands && (
-        <Card hasDividers style={styles.commands}>
-          <ListRow
-            title="Move to another unit"
-            leading={<Icon name="swap-horizontal" />}
-            onPress={() =>
-              setStep({ name: 'move', fromUnitId: player.unitId, toUnitId: player.unitId })
-            }
-          />
-          <SwitchRow
-            title="Marshal"
-            description="Sees every force."
-            leading={<Icon name="shield-checkmark-outline" />}
-            value={commands.marshalCommand.pendingInput ?? player.isMarshal}
-            isDisabled={commands.marshalCommand.isPending}
-            onValueChange={commands.marshalCommand.send}
-          />
-          {!isOwnPlayer && (
-            <ListRow
-              title="Remove player"
-              leading={<Icon name="person-remove-outline" color={colors.danger} />}
-              onPress={() => setStep({ name: 'remove' })}
+    <BottomSheet
+      isVisible
+      title={player.displayCallsign}
+      onDismiss={onClose}
+      footer={
+        <ButtonRow>
+          <ActionButton label="Close" variant="secondary" onPress={onClose} />
+          {isVisiblePlayer(player) && hasPosition(player) && (
+            <ActionButton
+              label="Set as target"
+              icon="locate"
+              onPress={() => onSetTarget({ lat: player.lat, lng: player.lng })}
             />
           )}
-        </Card>
+        </ButtonRow>
+      }
+    >
+      <PlayerDetails {...detailsProps} />
+      {commands && (
+        <PlayerCommandList
+          isMarshal={player.isMarshal}
+          isRemovable={!isOwnPlayer}
+          marshalCommand={commands.marshalCommand}
+          onMove={() =>
+            setStep({ name: 'move', fromUnitId: player.unitId, toUnitId: player.unitId })
+          }
+          onRemove={() => setStep({ name: 'remove' })}
+        />
       )}
-      <ButtonRow>
-        <ActionButton label="Close" variant="secondary" onPress={onClose} />
-        {isVisiblePlayer(player) && hasPosition(player) && (
-          <ActionButton
-            label="Set as target"
-            icon="locate"
-            onPress={() => onSetTarget({ lat: player.lat, lng: player.lng })}
-          />
-        )}
-      </ButtonRow>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  commands: { borderWidth: 1, borderColor: colors.divider },
-});

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   referenceRow: { width: '100%' },
-  reference: { fontSize: 22, lineHeight: 30 },
+  reference: { fontSize: 20, lineHeight: 28 },
   measurement: { flexGrow: 1 },
 });

@@ -1,22 +1,22 @@
 /** The searchable list of forces, units and players. */
 
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import { useState, type JSX, type ReactElement, type ReactNode } from 'react';
 
 import type { Position } from '../../core/geo';
-import { formatPlayerStatus, isPlayerCurrent, isVisiblePlayer } from '../../core/roster';
+import {
+  formatPlayerStatus,
+  isPlayerCurrent,
+  isVisiblePlayer,
+  searchPlayers,
+} from '../../core/roster';
 import type { Operation, Player, RosterEntry } from '../../services/api/schema.generated';
-import { colors } from '../../styles';
-import { IconButton, Notice, TextField } from '../common';
+import { Notice } from '../common';
 import { PlayerRow } from './PlayerRow';
 import { RosterList } from './RosterList';
+import { RosterSearchField } from './RosterSearchField';
 
 const MIN_SEARCHABLE_PLAYER_COUNT = 10;
-
-function normalizeForSearch(text: string): string {
-  return deburr(text).trim().toLowerCase();
-}
 
 export interface RosterProps {
   operation: Operation;
@@ -41,13 +41,9 @@ export function Roster({
   onSelectPlayer,
 }: RosterProps): JSX.Element {
   const [search, setSearch] = useState('');
-  const searchKey = normalizeForSearch(search);
-  const isSearching = searchKey !== '';
-  const matchingPlayers = isSearching
-    ? players.filter((player) => normalizeForSearch(player.displayCallsign).includes(searchKey))
-    : players;
+  const isSearching = search.trim() !== '';
   // Sorted by name, not distance, so that a row does not move under the user's finger.
-  const sortedPlayers = sortBy(matchingPlayers, [
+  const sortedPlayers = sortBy(searchPlayers(players, search), [
     (player) => player !== ownPlayer,
     (player) => player.displayCallsign.toLowerCase(),
   ]);
@@ -73,27 +69,7 @@ export function Roster({
       header={
         <>
           {(players.length >= MIN_SEARCHABLE_PLAYER_COUNT || search !== '') && (
-            <TextField
-              role="searchbox"
-              label="Search players"
-              placeholder="Search players"
-              isLabelHidden
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="search"
-              value={search}
-              trailing={
-                search !== '' && (
-                  <IconButton
-                    icon="close-circle"
-                    label="Clear search"
-                    color={colors.textSecondary}
-                    onPress={() => setSearch('')}
-                  />
-                )
-              }
-              onChangeText={setSearch}
-            />
+            <RosterSearchField search={search} onSearchChange={setSearch} />
           )}
           {header}
           {sortedPlayers.length === 0 && (

@@ -7,32 +7,29 @@ import { useState, type JSX, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Force, Unit } from '../../services/api/schema.generated';
+import type { Force, Player, RosterEntry, Unit } from '../../services/api/schema.generated';
 import { colors, radius, spacing } from '../../styles';
 import { ForceHeading } from './ForceHeading';
 import { UnitRow } from './UnitRow';
 
-interface ListedPlayer {
-  playerNumber: number;
-  unitId: string;
-}
+type ListedPlayer = Player | RosterEntry;
 
-type Row<TPlayer> = { key: string; unit: Unit } | { key: string; player: TPlayer };
+type Row = { key: string; unit: Unit } | { key: string; player: ListedPlayer };
 
-export interface RosterListProps<TPlayer extends ListedPlayer> {
+export interface RosterListProps {
   forces: readonly Force[];
   /** In display order. */
-  players: readonly TPlayer[];
+  players: readonly ListedPlayer[];
   /** Starts expanded. */
   ownUnitId: string;
   /** Expands the units that contain any of `players`, and hides the others. */
   isFiltered: boolean;
-  header: ReactElement | null;
+  header: ReactElement;
   footer: ReactElement | null;
-  renderPlayer: (player: TPlayer) => ReactElement;
+  renderPlayer: (player: ListedPlayer) => ReactElement;
 }
 
-export function RosterList<TPlayer extends ListedPlayer>({
+export function RosterList({
   forces,
   players,
   ownUnitId,
@@ -40,12 +37,12 @@ export function RosterList<TPlayer extends ListedPlayer>({
   header,
   footer,
   renderPlayer,
-}: RosterListProps<TPlayer>): JSX.Element {
+}: RosterListProps): JSX.Element {
   const insets = useSafeAreaInsets();
   const [expandedUnitIds, setExpandedUnitIds] = useState([ownUnitId]);
   const playersByUnitId = groupBy(players, 'unitId');
 
-  const listUnitRows = (unit: Unit): Row<TPlayer>[] => {
+  const listUnitRows = (unit: Unit): Row[] => {
     if (isFiltered && !(unit.id in playersByUnitId)) return [];
     const listedPlayers =
       isFiltered || expandedUnitIds.includes(unit.id) ? (playersByUnitId[unit.id] ?? []) : [];
@@ -68,11 +65,14 @@ export function RosterList<TPlayer extends ListedPlayer>({
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Adds a gap below `header` only if that renders something. */}
+          <View />
+        </View>
+      }
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       renderSectionHeader={({ section: { force } }) => (
@@ -107,15 +107,14 @@ export function RosterList<TPlayer extends ListedPlayer>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md, marginTop: spacing.md },
-  footer: { paddingTop: spacing.md },
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md },
   cardSegment: { borderLeftWidth: 4, backgroundColor: colors.surface },
-  cardTop: {
-    marginTop: spacing.md,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
+  cardTop: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  cardBottom: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
   },
-  cardBottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   divider: { height: 1, backgroundColor: colors.divider },
 });

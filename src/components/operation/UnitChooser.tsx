@@ -25,6 +25,7 @@ export function UnitChooser({
       <View style={styles.units}>
         {force.units.map((unit) => {
           const isSelected = unit.id === selectedUnitId;
+          const textColor = isSelected ? colors.textOnDark : force.color;
           return (
             <Touchable
               key={unit.id}
@@ -39,12 +40,12 @@ export function UnitChooser({
               ]}
               onPress={() => onSelect(unit.id)}
             >
-              {isSelected && <Icon name="checkmark" size={18} color={colors.textOnDark} />}
-              <AppText
-                variant="bodyStrong"
-                color={isSelected ? colors.textOnDark : force.color}
-                style={styles.name}
-              >
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={20}
+                color={textColor}
+              />
+              <AppText variant="bodyStrong" color={textColor} style={styles.name}>
                 {unit.name}
               </AppText>
             </Touchable>
@@ -59,14 +60,14 @@ const styles = StyleSheet.create({
   units: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   unit: {
     minHeight: touchTarget.standard,
-    minWidth: '30%',
+    minWidth: '45%',
     maxWidth: '100%',
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.card,
   },

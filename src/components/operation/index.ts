@@ -1,5 +1,7 @@
-export { ForceCard, type ForceCardProps } from './ForceCard';
+export { EndOperationDialog } from './EndOperationDialog';
+export { ForceCard } from './ForceCard';
 export { LockedUnitRow, type LockedUnitRowProps } from './LockedUnitRow';
 export { PlayerSheet, type PlayerSheetProps } from './PlayerSheet';
-export { PositionDetails, type PositionDetailsProps } from './PositionDetails';
+export { PositionDetails } from './PositionDetails';
 export { Roster, type RosterProps } from './Roster';
+export { RosterNotices } from './RosterNotices';

@@ -1,1 +1,1 @@
-export { CallsignField, type CallsignFieldProps } from './CallsignField';
+export { CallsignField } from './CallsignField';

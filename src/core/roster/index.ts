@@ -1,3 +1,4 @@
-export { findAssignment, type Assignment } from './assignment';
+export { findAssignment } from './assignment';
 export { describeMembershipChanges } from './membershipChanges';
 export { formatPlayerStatus, isPlayerCurrent, isVisiblePlayer } from './playerStatus';
+export { searchPlayers } from './searchPlayers';

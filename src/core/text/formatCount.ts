@@ -1,4 +1,4 @@
-/** Formats a count with a noun whose plural ends in "s": "1 unit", "2 units". */
+/** Joins a count and a noun whose plural ends in "s" with a no-break space: "1 unit", "2 units". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${count}\u00A0${singularNoun}${count === 1 ? '' : 's'}`;
 }

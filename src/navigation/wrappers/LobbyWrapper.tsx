@@ -13,7 +13,7 @@ import type { RouteProps } from '../types';
 
 export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
   const [search, setSearch] = useState('');
-  const { refresh, loadMore, ...listState } = useOperationList(search);
+  const { refreshList, loadNextPage, ...listState } = useOperationList(search);
   const nowMs = useServerNow();
   const location = useLocationAccess();
   const callsign = useProfileStore((profile) => profile.callsign ?? '');
@@ -30,8 +30,8 @@ export function LobbyWrapper({ navigation }: RouteProps<'Lobby'>): JSX.Element {
       exitNotice={exitNotice}
       locationAccess={location.access}
       onSearchChange={setSearch}
-      onRefresh={refresh}
-      onLoadMore={loadMore}
+      onRefresh={refreshList}
+      onLoadMore={loadNextPage}
       onDismissExitNotice={dismissExitNotice}
       onRequestLocationAccess={location.requestAccess}
       onOpenLocationSettings={location.openSettings}

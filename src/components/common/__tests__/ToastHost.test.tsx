@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { showNoticeToast } from '../../../services/toasts';
 import { advanceTime } from '../../../tests/advanceTime';
@@ -22,6 +23,10 @@ describe('a notice shown over a sheet', () => {
   beforeEach(() => {
     render(<ScreenWithSheet isSheetVisible />);
     act(() => showNoticeToast(NOTICE));
+  });
+
+  it('should be announced to the screen reader', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(NOTICE);
   });
 
   it('should stay when the sheet closes', () => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ActionButton } from '../../../components/common';
 import { useAlertStore } from '../../../state/alertStore';
-import { apiMock, getRequests } from '../../../tests/apiMock';
+import { apiMock, getRequestBodies } from '../../../tests/apiMock';
 import { buildAlert } from '../../../tests/factories';
 import { renderWithServices } from '../../../tests/renderWithServices';
 import { fillField, pressButton } from '../../../tests/userActions';
@@ -28,7 +28,7 @@ function SheetWithButton() {
 }
 
 function getSentAlerts() {
-  return getRequests(ALERTS_URL).map(({ data }) => JSON.parse(data));
+  return getRequestBodies(ALERTS_URL);
 }
 
 async function sendMessage(message) {

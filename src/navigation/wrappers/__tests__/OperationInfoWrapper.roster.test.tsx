@@ -53,6 +53,21 @@ async function pressControl(role, name) {
   await advanceTime(100);
 }
 
+async function moveJackal() {
+  await openJackalCard();
+  await pressButton(/Move to another unit/);
+  await pressControl('radio', 'BLUE FORCE / Beta');
+  mockRoster([{ ...JACKAL, forceId: 'blue', unitId: 'blue-beta' }]);
+  await pressControl('button', 'Move');
+}
+
+async function removeJackal() {
+  await openJackalCard();
+  await pressButton(/Remove player/);
+  mockRoster([]);
+  await pressControl('button', 'Remove');
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(SERVER_TIME) });
   mockRoster([JACKAL]);
@@ -123,18 +138,19 @@ describe("the commander's actions", () => {
 
     await pressButton(/^Żubr-1/);
 
-    expect(screen.queryByText(/Lock forces|Move to another unit|Remove player/)).toBeNull();
+    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByText(/Move to another unit|Remove player/)).toBeNull();
   });
 
-  it('should move a player and return to the card', async () => {
-    await openJackalCard();
-    await pressButton(/Move to another unit/);
-    await pressControl('radio', 'BLUE FORCE / Beta');
-    mockRoster([{ ...JACKAL, forceId: 'blue', unitId: 'blue-beta' }]);
-
-    await pressControl('button', 'Move');
+  it('should move a player to the selected unit', async () => {
+    await moveJackal();
 
     expect(getRequestBodies(JACKAL_URL)).toEqual([{ unitId: 'blue-beta' }]);
+  });
+
+  it('should return to the card after a move', async () => {
+    await moveJackal();
+
     expect(screen.getByText('BLUE FORCE / Beta')).toBeOnTheScreen();
   });
 
@@ -147,13 +163,14 @@ describe("the commander's actions", () => {
   });
 
   it('should remove a player after a confirmation', async () => {
-    await openJackalCard();
-    await pressButton(/Remove player/);
-    mockRoster([]);
-
-    await pressControl('button', 'Remove');
+    await removeJackal();
 
     expect(getRequests(JACKAL_URL).map(({ method }) => method)).toEqual(['delete']);
+  });
+
+  it('should no longer show a removed player', async () => {
+    await removeJackal();
+
     expect(screen.queryByText(/Jackal/)).toBeNull();
   });
 

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../../state/sessionStore';
-import { apiMock, getRequests } from '../../../tests/apiMock';
+import { apiMock, getRequestBodies, getRequests } from '../../../tests/apiMock';
 import { enterOperation } from '../../../tests/enterOperation';
 import {
   buildErrorResponse,
@@ -74,10 +74,9 @@ describe('unlocking', () => {
     await submitScoutsPassword(' ruby ');
 
     await screen.findByText('Unlocked');
-    expect(JSON.parse(getRequests(UNLOCKS_URL)[0].data)).toEqual({
-      unitId: 'red-scouts',
-      passwordHash: RUBY_HASH,
-    });
+    expect(getRequestBodies(UNLOCKS_URL)).toEqual([
+      { unitId: 'red-scouts', passwordHash: RUBY_HASH },
+    ]);
   });
 
   it('should add the unit to the session', async () => {
