@@ -1,4 +1,4 @@
-/** Shown between opening an invite and Join: while it is checked, and if something is in the way. */
+/** Shown between opening an invite and Join: while it is checked, and if it cannot be used yet. */
 
 import type { JSX } from 'react';
 

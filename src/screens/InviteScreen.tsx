@@ -40,7 +40,7 @@ export function InviteScreen({
   onBack,
 }: InviteScreenProps): JSX.Element {
   const [isConfirming, setIsConfirming] = useState(false);
-  const headerProps = { title: 'Invite Players', subtitle: operation.name, onBack };
+  const headerProps = { title: 'Invite Players', onBack };
   const isLoading = link === undefined;
 
   function handleConfirmReplace(): void {

@@ -15,7 +15,10 @@
         place-items: center;
         min-height: 100dvh;
         margin: 0;
-        background: #0d2137;
+        background:
+          linear-gradient(#172e48 1px, transparent 0) 0 0 / 39px 39px,
+          linear-gradient(90deg, #172e48 1px, transparent 0) 0 0 / 39px 39px,
+          #0d2137;
         color: #b4c4d9;
         font: 1.0625rem/1.45 system-ui, sans-serif;
         text-align: center;
@@ -51,7 +54,7 @@
   </head>
   <body>
     <main>
-      <svg role="img" aria-label="Squadgrid" xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 96 96" fill="none"><path d="M34 10v76M62 10v76M10 34h76M10 62h76" stroke="#3B6295" stroke-width="2.5"/><path d="M10 26V14a4 4 0 0 1 4-4h12M70 10h12a4 4 0 0 1 4 4v12M86 70v12a4 4 0 0 1-4 4H70M26 86H14a4 4 0 0 1-4-4V70" stroke="#fff" stroke-width="5" stroke-linecap="round"/><path d="M48 22 69 72 48 60 27 72z" fill="#F08A3C" stroke="#0D2137" stroke-width="4" stroke-linejoin="round"/></svg>
+      <svg role="img" aria-label="Squadgrid" xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 96 96" fill="none"><path d="M34 10v76M62 10v76M10 34h76M10 62h22M64 62h22" stroke="#3B6295" stroke-width="2.5"/><path d="M10 26V14a4 4 0 0 1 4-4h12M70 10h12a4 4 0 0 1 4 4v12M86 70v12a4 4 0 0 1-4 4H70M26 86H14a4 4 0 0 1-4-4V70" stroke="#fff" stroke-width="5" stroke-linecap="round"/><path d="M48 22 69 72 48 60 27 72z" fill="#F08A3C" stroke="#0D2137" stroke-width="4" stroke-linejoin="round"/></svg>
       <section id="valid" hidden>
         <h1>You're invited</h1>
         <p>Pick a unit and you are on the map with your team.</p>

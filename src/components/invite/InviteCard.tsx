@@ -21,38 +21,46 @@ export function InviteCard({ operationName, force, link }: InviteCardProps): JSX
   // On a short screen the height decides, so that the whole code shows without scrolling.
   const codeSize = Math.round(Math.min(width * 0.66, height * 0.33));
   return (
-    <Card style={[styles.card, { borderTopColor: force.color }]}>
-      <View style={styles.titles}>
-        <AppText variant="title" align="center">
-          {operationName}
-        </AppText>
-        <AppText variant="label" color={force.color} align="center">
+    <Card>
+      <View style={[styles.header, { backgroundColor: force.color }]}>
+        <AppText role="heading" variant="title" color={colors.textOnDark} align="center">
           {force.name}
         </AppText>
+        <AppText variant="caption" color={colors.textOnDark} align="center">
+          {operationName}
+        </AppText>
       </View>
-      {link === undefined ? (
-        <Skeleton label="Loading the invite code">
-          <View style={[styles.placeholder, { width: codeSize, height: codeSize }]} />
-        </Skeleton>
-      ) : (
-        <View accessible role="img" aria-label={`Invite code for ${force.name}`}>
-          <QRCode
-            value={link}
-            size={codeSize}
-            color={colors.navy}
-            backgroundColor={colors.surface}
-          />
-        </View>
-      )}
-      <AppText color={colors.textSecondary} align="center">
-        Anyone who scans this joins {force.name} without the password.
-      </AppText>
+      <View style={styles.body}>
+        {link === undefined ? (
+          <Skeleton label="Loading the invite code">
+            <View style={[styles.placeholder, { width: codeSize, height: codeSize }]} />
+          </Skeleton>
+        ) : (
+          <View accessible role="img" aria-label={`Invite code for ${force.name}`}>
+            <QRCode
+              value={link}
+              size={codeSize}
+              color={colors.navy}
+              backgroundColor={colors.surface}
+            />
+          </View>
+        )}
+        <AppText variant="caption" color={colors.textSecondary} align="center">
+          Anyone who scans this joins without the password.
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 20, padding: spacing.lg, borderTopWidth: 6 },
-  titles: { alignSelf: 'stretch' },
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  // The space around the code is its quiet zone, which scanners need.
+  body: { alignItems: 'center', gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.xl },
   placeholder: { borderRadius: radius.card, backgroundColor: colors.tint },
 });

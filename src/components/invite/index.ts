@@ -1,2 +1,2 @@
-export { InviteCard, type InviteCardProps } from './InviteCard';
-export { ScanFrame, type ScanFrameProps } from './ScanFrame';
+export { InviteCard } from './InviteCard';
+export { Viewfinder, type ViewfinderProps } from './Viewfinder';
