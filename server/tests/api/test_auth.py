@@ -17,13 +17,13 @@ async def request_token(server, device_id=DEVICE_ID):
 
 
 async def test_same_device_id_yields_same_uid(server):
-    first, second = await request_token(server), await register(server)
+    first, second = await request_token(server), await request_token(server)
 
     assert get_body(first)["uid"] == get_body(second)["uid"]
 
 
 async def test_different_device_ids_yield_different_uids(server):
-    first, second = await request_token(server), await register(server, str(uuid4()))
+    first, second = await request_token(server), await request_token(server, str(uuid4()))
 
     assert get_body(first)["uid"] != get_body(second)["uid"]
 

@@ -23,7 +23,7 @@ def list_actions(machine, random):
     return [
         lambda: machine.join(index=choose_index(), unit=random.choice(UNITS)),
         lambda: machine.leave_and_rejoin(index=choose_index(), unit=random.choice(UNITS)),
-        lambda: machine.move(index=choose_index(), unit=random.choice(UNITS)),
+        lambda: machine.move_player(index=choose_index(), unit=random.choice(UNITS)),
         lambda: machine.unlock(index=choose_index(), unit=random.choice(PROTECTED_UNITS)),
         lambda: machine.change_password(unit=random.choice(PROTECTED_UNITS)),
         lambda: machine.toggle_marshal(index=choose_index()),
@@ -58,6 +58,6 @@ def test_visibility_holds_when_every_action_occurs(machine, random_seed):
     ]
     random.shuffle(actions)
 
-    for action in [*actions, machine.end]:
+    for action in [*actions, machine.end_operation]:
         action()
         machine.check_clients()

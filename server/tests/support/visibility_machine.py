@@ -111,7 +111,7 @@ class VisibilityMachine(RuleBasedStateMachine):
 
     @rule(index=player_indexes, unit=st.sampled_from(UNITS))
     @run_in_loop
-    async def move(self, index, unit):
+    async def move_player(self, index, unit):
         player = self.players[index]
         await self.game.move_player(player.device, unit)
         if player.unit:
@@ -187,7 +187,7 @@ class VisibilityMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.step_index > STEP_COUNT - 10 and not self.is_ended)
     @rule()
     @run_in_loop
-    async def end(self):
+    async def end_operation(self):
         await self.game.end()
         self.is_ended = True
         for player in self.players:
