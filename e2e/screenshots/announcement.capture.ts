@@ -1,4 +1,5 @@
 import { captureScreen, expect, test } from '../support';
+import { KEYBOARD_OPEN_PHONES } from '../support/keyboard';
 
 const LONGEST_MESSAGE =
   'Walkers with dogs on the east track near the quarry. Hold your fire, keep eye protection on and stay where you are until a marshal says go.';
@@ -15,6 +16,7 @@ test('announcement', async ({ openCommanderDevice, simulator }) => {
   await sendButton.click();
   await expect(page.getByText('Use at most 140 characters.')).toBeVisible();
   await captureScreen(page, 'announcement/too-long');
+  await captureScreen(page, 'announcement/keyboard-open', KEYBOARD_OPEN_PHONES);
 
   await setOffline(true);
   await page.getByRole('button', { name: 'Cease fire' }).click();

@@ -1,6 +1,6 @@
-import { FORCE_COLORS } from '../../src/core/operation';
 import { captureScreen, expect, test } from '../support';
 import { openInvites, shareInviteLink } from '../support/invite';
+import { LARGEST_OPERATION, LARGEST_OPERATION_UNITS } from '../support/largestOperation';
 
 test('Invite, and a link opened during a game', async ({ openCommanderDevice, simulator }) => {
   const commander = await openCommanderDevice(await simulator.createOperation());
@@ -30,6 +30,7 @@ test('Invite, and a link opened during a game', async ({ openCommanderDevice, si
 
   await commander.setOffline(true);
   await commander.openLink(redLink);
+  await captureScreen(page, 'invite/link-loading');
   await expect(page.getByText("Couldn't check the invite")).toBeVisible();
   await captureScreen(page, 'invite/link-offline');
 });
@@ -38,16 +39,8 @@ test('Invite with four locked forces and the longest names', async ({
   openCommanderDevice,
   simulator,
 }) => {
-  const forces = ['WESTERN COMMONWEALTH', 'RED FORCE', 'Северная группировка', 'Civilians'].map(
-    (name, index) => ({ name, color: FORCE_COLORS[index].hex, units: [{ name: 'Alpha' }] })
-  );
-  const operation = await simulator.createOperation({
-    name: 'Midsummer Border War at Black Forest XII',
-    forces,
-  });
-  const { page } = await openCommanderDevice(operation, {
-    unit: { force: 'RED FORCE', unit: 'Alpha' },
-  });
+  const operation = await simulator.createOperation(LARGEST_OPERATION);
+  const { page } = await openCommanderDevice(operation, { unit: LARGEST_OPERATION_UNITS[0] });
 
   await page.route('**/invites', (route) => route.abort());
   await openInvites(page);
@@ -61,6 +54,16 @@ test('Invite with four locked forces and the longest names', async ({
   await page.getByRole('button', { name: 'Invite' }).first().click();
   await expect(page.getByRole('img', { name: 'Invite code' })).toBeVisible();
   await captureScreen(page, 'invite/longest-names');
+});
+
+test('web page of a shared link', async ({ page, server }) => {
+  await page.goto(`${server.url}/invite#${'a'.repeat(22)}`);
+  await expect(page.getByRole('link', { name: 'Open in Squadgrid' })).toBeVisible();
+  await captureScreen(page, 'invite/web-page');
+
+  await page.goto(`${server.url}/invite`);
+  await expect(page.getByText('This link is incomplete')).toBeVisible();
+  await captureScreen(page, 'invite/web-page-incomplete');
 });
 
 test('scanner', async ({ openDevice }) => {

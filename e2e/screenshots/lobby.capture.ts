@@ -9,6 +9,7 @@ import {
   saveCallsign,
   test,
 } from '../support';
+import { raiseSos } from '../support/sos';
 
 const LIST_URL = /\/operations\?/;
 
@@ -120,18 +121,31 @@ test('location blocked', async ({ openDevice }) => {
   }
 });
 
-test('operation ended', async ({ openDevice, simulator, server }) => {
-  await simulator.createOperation();
+test('operation ended', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
+  await simulator.createOperation({ name: 'Iron Harvest' });
+  const { page } = await openDevice({ callsign: 'Viper-1' });
+  await joinOperation(page);
+  await expect(page.getByTestId('position-bar')).toContainText('Alpha');
+
+  await simulator.endOperation(operation);
+
+  await expect(page.getByText('Operation ended')).toBeVisible();
+  await expect(getOperationRow(page, 'Iron Harvest')).toBeVisible();
+  await captureScreen(page, 'lobby/operation-ended');
+});
+
+test('operation ended before an SOS was sent', async ({ openDevice, simulator }) => {
+  const operation = await simulator.createOperation();
   const { page, setOffline } = await openDevice({ callsign: 'Viper-1' });
   await joinOperation(page);
   await expect(page.getByTestId('position-bar')).toContainText('Alpha');
 
   await setOffline(true);
-  await server.queryRows("UPDATE operations SET status = 'ended', ended_at = now()");
-  await simulator.createOperation({ name: 'Iron Harvest' });
+  await raiseSos(page);
+  await simulator.endOperation(operation);
   await setOffline(false);
 
-  await expect(page.getByText('Operation ended')).toBeVisible();
-  await expect(getOperationRow(page, 'Iron Harvest')).toBeVisible();
-  await captureScreen(page, 'lobby/operation-ended');
+  await expect(page.getByText('Your SOS was not sent')).toBeVisible();
+  await captureScreen(page, 'lobby/operation-ended-sos-unsent');
 });

@@ -10,9 +10,9 @@ test('moved, then removed', async ({ openDevice, simulator }) => {
 
   await http.patch(playerUrl, { unitId: findUnit(operation, RED_ALPHA).id, isMarshal: true });
   await expect(page.getByText('You are now in')).toBeVisible();
-  await captureScreen(page, 'field-map-moved');
+  await captureScreen(page, 'map/moved-to-another-force');
 
   await http.delete(playerUrl);
   await expect(page.getByText('Removed from the operation')).toBeVisible();
-  await captureScreen(page, 'lobby-removed');
+  await captureScreen(page, 'lobby/removed');
 });

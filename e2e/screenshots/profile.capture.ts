@@ -1,4 +1,6 @@
 import { captureScreen, expect, joinOperation, test } from '../support';
+import { KEYBOARD_OPEN_PHONES } from '../support/keyboard';
+import { captureBothOrientations } from '../support/landscape';
 
 test('Callsign on first launch', async ({ openDevice }) => {
   const { page } = await openDevice();
@@ -14,12 +16,7 @@ test('Callsign on first launch', async ({ openDevice }) => {
   await callsignInput.fill('Viper-1');
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'callsign/valid');
-
-  // The browser shows no keyboard, so these sizes are what one leaves of each screen.
-  await captureScreen(page, 'callsign/keyboard-open', [
-    { width: 320, height: 315, insets: { top: 20, bottom: 0 } },
-    { width: 390, height: 508, insets: { top: 47, bottom: 34 } },
-  ]);
+  await captureScreen(page, 'callsign/keyboard-open', KEYBOARD_OPEN_PHONES);
 });
 
 test('Settings and its pages', async ({ openDevice }) => {
@@ -52,7 +49,7 @@ test('background sharing question, then Settings in an operation', async ({
   const { page } = await openDevice({ callsign: 'Viper-1', isBackgroundSharingEnabled: null });
   await joinOperation(page);
   await expect(page.getByRole('heading', { name: 'Share with screen off?' })).toBeVisible();
-  await captureScreen(page, 'settings/background-sharing-question');
+  await captureBothOrientations(page, 'settings/background-sharing-question');
 
   await page.getByRole('button', { name: 'Share with screen off' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();
