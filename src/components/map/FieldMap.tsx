@@ -1,19 +1,20 @@
-/** Draws the state of a game on the satellite map, and resolves what a tap has hit. */
+/** Draws the state of a game on the satellite map. */
 
-import { useEffect, useRef, type JSX, type ReactNode } from 'react';
+import type { JSX, ReactNode } from 'react';
 import type { EdgePadding } from 'react-native-maps';
 
 import type { Position } from '../../core/geo';
-import { findMarkerAt, projectPosition } from '../../core/markers';
 import type { FieldState } from '../../hooks/useFieldState';
 import { layOutField } from './fieldLayout';
 import { listFieldMarkers, type MarkerSubject } from './fieldMarkers';
 import { FieldOverlay } from './FieldOverlay';
+import { resolveTap } from './resolveTap';
 import { SatelliteMap } from './SatelliteMap';
 import { SymbolMarker } from './SymbolMarker';
 import { TargetLine } from './TargetLine';
 import { TargetMarker } from './TargetMarker';
 import type { FollowingCamera } from './useFollowingCamera';
+import { useZoomToTarget } from './useZoomToTarget';
 
 const CLUSTER_ZOOM_CHANGE = 2;
 
@@ -37,35 +38,25 @@ export function FieldMap({
   onSelect,
 }: FieldMapProps): JSX.Element {
   const { operation, overlayImage, ownFix, target } = field;
-  const { viewport, mapProps, zoomOutTo } = camera;
+  const { viewport, mapProps } = camera;
   const markers = viewport ? layOutField(listFieldMarkers(field), viewport, ownFix) : [];
-
-  const shownTargetRef = useRef(target);
-  useEffect(() => {
-    // A target that was typed or taken from a card, unlike a tapped one, may be off the screen.
-    if (target && target !== shownTargetRef.current) zoomOutTo(target);
-    shownTargetRef.current = target;
-  }, [target, zoomOutTo]);
-
-  const setShownTarget = (position: Position): void => {
-    shownTargetRef.current = position;
-    onSetTarget(position);
-  };
+  const skipZoomTo = useZoomToTarget(target, camera.zoomOutTo);
 
   const handlePress = (position: Position, isMarkerPress: boolean): void => {
     if (!viewport) return;
-    const { zoom } = viewport;
-    const point = projectPosition(position, zoom);
-    const item = findMarkerAt(markers, point)?.item;
-    const isOwnMarker = ownFix && findMarkerAt([{ symbol: projectPosition(ownFix, zoom) }], point);
-    if (item?.subject) {
-      onSelect(item.subject);
-    } else if (item?.memberCount) {
-      camera.centerOn(item, CLUSTER_ZOOM_CHANGE);
-    } else if (item) {
-      setShownTarget({ lat: item.lat, lng: item.lng });
-    } else if (!isMarkerPress && !isOwnMarker) {
-      setShownTarget(position);
+    const action = resolveTap(position, {
+      markers,
+      ownPosition: ownFix,
+      zoom: viewport.zoom,
+      isMarkerPress,
+    });
+    if (action.name === 'select') {
+      onSelect(action.subject);
+    } else if (action.name === 'zoomIn') {
+      camera.centerOn(action.position, CLUSTER_ZOOM_CHANGE);
+    } else if (action.name === 'setTarget') {
+      skipZoomTo(action.position);
+      onSetTarget(action.position);
     }
   };
 

@@ -32,11 +32,12 @@ export function OwnMarker({ position, color, headingDegrees = null }: OwnMarkerP
       zIndex={Z_INDEXES.ownMarker}
       appearanceKey={[color, hasHeading].join()}
     >
+      <View style={[styles.circle, styles.backdrop]} />
       {hasHeading ? (
         <View testID="heading-arrow" style={styles.arrow}>
-          <Icon name="navigate" size={44} color={colors.surface} />
+          <Icon name="navigate" size={40} color={colors.surface} />
           <View style={styles.arrowFill}>
-            <Icon name="navigate" size={28} color={color} />
+            <Icon name="navigate" size={25} color={color} />
           </View>
         </View>
       ) : (
@@ -51,13 +52,15 @@ export function OwnMarker({ position, color, headingDegrees = null }: OwnMarkerP
 const styles = StyleSheet.create({
   // The glyph points north-east.
   arrow: { alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '-45deg' }] },
-  arrowFill: { position: 'absolute', transform: [{ translateX: 1.8 }, { translateY: -1.8 }] },
+  arrowFill: { position: 'absolute', transform: [{ translateX: 1.6 }, { translateY: -1.6 }] },
   circle: {
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
+  // Distinguishes the marker from a dense group of teammates in the same color.
+  backdrop: { position: 'absolute', width: 42, backgroundColor: colors.navyPanel },
   disc: { width: OWN_SYMBOL_SIZE, borderWidth: 4, borderColor: colors.surface },
   center: { width: 6, backgroundColor: colors.surface },
 });

@@ -35,7 +35,6 @@ function buildSosMarkers({ id, lat, lng, senderCallsign }: Alert): FieldMarker[]
   return [
     {
       id,
-
       testID: 'sos-marker',
       lat,
       lng,

@@ -1,10 +1,9 @@
-export { BitmapMarker, type BitmapMarkerProps } from './BitmapMarker';
+export { BitmapMarker } from './BitmapMarker';
 export { convertToLatLng, convertToPosition } from './coordinates';
-export { FieldMap, type FieldMapProps } from './FieldMap';
+export { FieldMap } from './FieldMap';
 export type { MarkerSubject } from './fieldMarkers';
-export { FieldOverlay, type FieldOverlayProps } from './FieldOverlay';
-export { OwnMarker, type OwnMarkerProps } from './OwnMarker';
+export { FieldOverlay } from './FieldOverlay';
+export { OwnMarker } from './OwnMarker';
 export { OwnPosition, type OwnPositionProps } from './OwnPosition';
-export { FIELD_ZOOM, SatelliteMap, type SatelliteMapProps } from './SatelliteMap';
-export { TargetMarker, type TargetMarkerProps } from './TargetMarker';
+export { FIELD_ZOOM, SatelliteMap } from './SatelliteMap';
 export { useFollowingCamera } from './useFollowingCamera';

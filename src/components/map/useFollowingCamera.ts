@@ -1,19 +1,13 @@
-/** Keeps a `SatelliteMap` centered on a moving position until the user takes over the camera. */
+/** Keeps a `SatelliteMap` centered on a moving position until the user moves the camera. */
 
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Camera } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Position } from '../../core/geo';
-import { measureDistance, projectPosition, type Viewport } from '../../core/markers';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import type { MapViewHandle } from '../../services/device/types';
-import { convertToLatLng, convertToPosition } from './coordinates';
+import { calculateZoomToInclude, type Viewport } from '../../core/markers';
 import { FIELD_ZOOM, type SatelliteMapProps } from './SatelliteMap';
-
-const ANIMATION_DURATION_MS = 300;
-/** Points around the map's center that no panel covers on the smallest phone. */
-const UNCOVERED_RADIUS = 120;
+import { useMapCamera } from './useMapCamera';
 
 export interface FollowingCamera {
   /** Connects the camera to its map. */
@@ -33,78 +27,48 @@ export interface FollowingCamera {
   showPositions: (positions: readonly Position[]) => void;
 }
 
-function moveCamera(map: MapViewHandle | null, camera: Partial<Camera>, isAnimated: boolean): void {
-  if (isAnimated) {
-    map?.animateCamera(camera, { duration: ANIMATION_DURATION_MS });
-  } else {
-    map?.setCamera(camera);
-  }
-}
-
 export function useFollowingCamera(position: Position | null): FollowingCamera {
-  const mapRef = useRef<MapViewHandle>(null);
-  const hasFieldZoomRef = useRef(position !== null);
+  const { mapRef, idleCenter, idleZoom, readCamera, setCamera, animateCamera, fitPositions } =
+    useMapCamera();
   const [isFollowing, setIsFollowing] = useState(false);
-  const [zoom, setZoom] = useState(FIELD_ZOOM);
-  const [idleCenter, setIdleCenter] = useState<Position | null>(null);
+  const shouldResetZoomRef = useRef(position === null);
   const { width, height } = useWindowDimensions();
-  const isAnimated = !useReducedMotion();
+  const visibleHeight = height - useSafeAreaInsets().top;
   const { lat, lng } = position ?? {};
 
+  // Also runs when a rotation or the alert bar changes `visibleHeight`, which moves the center.
   useEffect(() => {
     if (!isFollowing || lat === undefined || lng === undefined) return;
-    const center = convertToLatLng({ lat, lng });
-    if (hasFieldZoomRef.current) {
-      moveCamera(mapRef.current, { center }, isAnimated);
-    } else {
+    if (shouldResetZoomRef.current) {
       // Not animated: the next position would interrupt the animation at an arbitrary zoom.
-      mapRef.current?.setCamera({ center, zoom: FIELD_ZOOM });
-      hasFieldZoomRef.current = true;
+      setCamera({ lat, lng }, FIELD_ZOOM);
+      shouldResetZoomRef.current = false;
+    } else {
+      animateCamera({ lat, lng });
     }
-  }, [isFollowing, isAnimated, lat, lng]);
+  }, [isFollowing, lat, lng, visibleHeight, setCamera, animateCamera]);
 
   const startFollowing = (): void => setIsFollowing(true);
   const stopFollowing = (): void => setIsFollowing(false);
 
   const zoomOutTo = (otherPosition: Position): void => {
     if (position === null) return;
-    const distance = measureDistance(
-      projectPosition(position, zoom),
-      projectPosition(otherPosition, zoom)
-    );
-    const levelCount = Math.max(0, Math.log2(distance / UNCOVERED_RADIUS));
-    mapRef.current?.setCamera({ center: convertToLatLng(position), zoom: zoom - levelCount });
+    const viewport = { center: position, zoom: idleZoom, width, height: visibleHeight };
+    setCamera(position, calculateZoomToInclude(viewport, otherPosition));
   };
 
   const centerOn = (center: Position, zoomChange = 0): void => {
     stopFollowing();
-    moveCamera(
-      mapRef.current,
-      { center: convertToLatLng(center), zoom: zoom + zoomChange },
-      isAnimated
-    );
+    animateCamera(center, idleZoom + zoomChange);
   };
 
   const showPositions = (positions: readonly Position[]): void => {
     stopFollowing();
-    hasFieldZoomRef.current = false;
-    mapRef.current?.fitToCoordinates(positions.map(convertToLatLng), {
-      animated: isAnimated,
-    });
+    shouldResetZoomRef.current = true;
+    fitPositions(positions);
   };
 
-  const readCamera = (): void => {
-    mapRef.current?.getCamera().then(
-      (camera) => {
-        setZoom(camera.zoom ?? FIELD_ZOOM);
-        setIdleCenter(convertToPosition(camera.center));
-      },
-      // The request is rejected only if the map has been unmounted since.
-      () => undefined
-    );
-  };
-
-  const viewportCenter = isFollowing ? position : (idleCenter ?? position);
+  const center = isFollowing ? position : (idleCenter ?? position);
   return {
     mapProps: {
       ref: mapRef,
@@ -113,7 +77,7 @@ export function useFollowingCamera(position: Position | null): FollowingCamera {
       onGestureStart: stopFollowing,
       onCameraIdle: readCamera,
     },
-    viewport: viewportCenter && { center: viewportCenter, zoom, width, height },
+    viewport: center && { center, zoom: idleZoom, width, height },
     isFollowing,
     startFollowing,
     zoomOutTo,

@@ -1,5 +1,5 @@
 export { convertToDegrees, convertToRadians, normalizeDegrees, normalizeLongitude } from './angles';
-export { calculateBearingDegrees, formatBearing, formatCompassPoint } from './bearing';
+export { calculateBearingDegrees, formatBearing } from './bearing';
 export { parseSingleAngle } from './degrees';
 export { calculateDistanceMeters, formatDistance } from './distance';
 export { parseGridReference, type GridTarget } from './gridReference';

@@ -5,7 +5,7 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import type { Position } from '../geo';
-import { projectPosition } from './projection';
+import { projectPosition, type Point } from './projection';
 
 const MAX_MARKER_COUNT = 150;
 const MAX_EXEMPT_PRIORITY_COUNT = 75;
@@ -31,16 +31,33 @@ export interface Clustering<TItem> {
   clusters: Cluster<TItem>[];
 }
 
+interface ProjectedItem<TItem> {
+  item: TItem;
+  point: Point;
+}
+
+/** `projectedItems` must share one `clusterKey`. */
 function groupByCell<TItem extends ClusterItem>(
-  items: readonly TItem[],
-  zoom: number,
+  projectedItems: readonly ProjectedItem<TItem>[],
   cellSize: number
 ): Cluster<TItem>[] {
-  const membersById = groupBy(items, (item) => {
-    const { x, y } = projectPosition(item, zoom);
-    return `${Math.floor(x / cellSize)}:${Math.floor(y / cellSize)}:${item.clusterKey}`;
-  });
-  return Object.entries(membersById).map(([id, members]) => ({ id, members }));
+  // Keyed by numbers, which is much faster than building a string key for each item.
+  const groupsByRow = new Map<number, Map<number, Cluster<TItem>>>();
+  const groups: Cluster<TItem>[] = [];
+  for (const { item, point } of projectedItems) {
+    const row = Math.floor(point.y / cellSize);
+    const column = Math.floor(point.x / cellSize);
+    const groupByColumn = groupsByRow.get(row) ?? new Map<number, Cluster<TItem>>();
+    const group = groupByColumn.get(column);
+    if (group) {
+      group.members.push(item);
+    } else {
+      const newGroup = { id: `${column}:${row}:${item.clusterKey}`, members: [item] };
+      groupsByRow.set(row, groupByColumn.set(column, newGroup));
+      groups.push(newGroup);
+    }
+  }
+  return groups;
 }
 
 function chooseClusters<TItem extends ClusterItem>(
@@ -48,9 +65,11 @@ function chooseClusters<TItem extends ClusterItem>(
   zoom: number,
   excessCount: number
 ): Cluster<TItem>[] {
+  const projectedItems = items.map((item) => ({ item, point: projectPosition(item, zoom) }));
+  const itemsPerKey = Object.values(groupBy(projectedItems, ({ item }) => item.clusterKey));
   let clusters: Cluster<TItem>[] = [];
   for (const cellSize of CELL_SIZES) {
-    const groups = groupByCell(items, zoom, cellSize);
+    const groups = itemsPerKey.flatMap((keyItems) => groupByCell(keyItems, cellSize));
     for (const minSize of MIN_CLUSTER_SIZES) {
       clusters = groups.filter(({ members }) => members.length >= minSize);
       if (sumBy(clusters, ({ members }) => members.length - 1) >= excessCount) return clusters;

@@ -8,5 +8,5 @@ export {
 } from './dimensions';
 export { findMarkerAt } from './hitTest';
 export { layOutMarkers, type LabelSide, type MarkerItem, type PlacedMarker } from './markerLayout';
-export { measureDistance, projectPosition } from './projection';
-export { filterOnScreen, type Viewport } from './viewport';
+export { projectPosition } from './projection';
+export { calculateZoomToInclude, filterOnScreen, type Viewport } from './viewport';

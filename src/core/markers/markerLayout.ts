@@ -5,7 +5,8 @@ import partition from 'lodash/partition';
 import type { Position } from '../geo';
 import { estimateLabelWidth, LABEL_GAP, LABEL_HEIGHT, OWN_SYMBOL_SIZE } from './dimensions';
 import { projectPosition } from './projection';
-import { createSquare, filterOverlapping, type Rectangle } from './rectangle';
+import { createSquare, type Rectangle } from './rectangle';
+import { createRectangleIndex } from './rectangleIndex';
 
 /** In order of preference. */
 const LABEL_DIRECTIONS = [
@@ -39,21 +40,6 @@ export interface LayoutContext {
   ownPosition: Position | null;
 }
 
-/** Returns the area that a label of `width` can cover on any side of `symbol`. */
-function calculateLabelReach(symbol: Rectangle, width: number): Rectangle {
-  const frameSize = symbol.width + 2 * LABEL_GAP;
-  return {
-    x: symbol.x,
-    y: symbol.y,
-    width: frameSize + 2 * width,
-    height: frameSize + 2 * LABEL_HEIGHT,
-  };
-}
-
-function hasNoOverlap(area: Rectangle, rectangles: readonly Rectangle[]): boolean {
-  return filterOverlapping(rectangles, area).length === 0;
-}
-
 function listLabelCandidates(symbol: Rectangle, width: number): Label[] {
   const offset = symbol.width / 2 + LABEL_GAP;
   return LABEL_DIRECTIONS.map(({ side, x, y }) => ({
@@ -78,23 +64,21 @@ export function layOutMarkers<TItem extends MarkerItem>(
     symbol: createSquare(projectPosition(item, zoom), item.symbolSize),
   }));
   const [priorityMarkers, otherMarkers] = partition(markers, ({ item }) => item.hasPriority);
-  const otherSymbols = otherMarkers.map(({ symbol }) => symbol);
-  const reservedAreas = priorityMarkers.map(({ symbol }) => symbol);
-  if (ownPosition)
-    reservedAreas.push(createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE));
+  const otherSymbols = createRectangleIndex(otherMarkers.map(({ symbol }) => symbol));
+  const reservedAreas = createRectangleIndex(priorityMarkers.map(({ symbol }) => symbol));
+  if (ownPosition) {
+    reservedAreas.addRectangle(createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE));
+  }
 
   for (const marker of [...priorityMarkers, ...otherMarkers]) {
-    if (marker.item.isLabelHidden) continue;
-    const width = estimateLabelWidth(marker.item.labelText);
-    const reach = calculateLabelReach(marker.symbol, width);
-    const nearbyAreas = filterOverlapping(reservedAreas, reach);
-    const nearbySymbols = filterOverlapping(otherSymbols, reach);
-    const candidates = listLabelCandidates(marker.symbol, width).filter((label) =>
-      hasNoOverlap(label, nearbyAreas)
+    const { item, symbol } = marker;
+    if (item.isLabelHidden) continue;
+    const candidates = listLabelCandidates(symbol, estimateLabelWidth(item.labelText)).filter(
+      (label) => !reservedAreas.hasOverlap(label)
     );
-    const fallback = marker.item.hasPriority ? candidates[0] : undefined;
-    marker.label = candidates.find((label) => hasNoOverlap(label, nearbySymbols)) ?? fallback;
-    if (marker.label) reservedAreas.push(marker.label);
+    const fallback = item.hasPriority ? candidates[0] : undefined;
+    marker.label = candidates.find((label) => !otherSymbols.hasOverlap(label)) ?? fallback;
+    if (marker.label) reservedAreas.addRectangle(marker.label);
   }
   return markers;
 }

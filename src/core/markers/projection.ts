@@ -1,6 +1,6 @@
 /** Web Mercator, the projection of Google Maps. */
 
-import { convertToRadians, type Position } from '../geo';
+import { convertToDegrees, convertToRadians, type Position } from '../geo';
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 
@@ -10,12 +10,25 @@ export interface Point {
   y: number;
 }
 
+function calculatePointsPerRadian(zoom: number): number {
+  return (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom) / (2 * Math.PI);
+}
+
 /** Returns the offset of `position` from 0° N 0° E at `zoom`. */
 export function projectPosition({ lat, lng }: Position, zoom: number): Point {
-  const pointsPerRadian = (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom) / (2 * Math.PI);
+  const pointsPerRadian = calculatePointsPerRadian(zoom);
   return {
     x: pointsPerRadian * convertToRadians(lng),
     y: -pointsPerRadian * Math.asinh(Math.tan(convertToRadians(lat))),
+  };
+}
+
+/** The inverse of `projectPosition`. The longitude is not normalized. */
+export function unprojectPoint({ x, y }: Point, zoom: number): Position {
+  const pointsPerRadian = calculatePointsPerRadian(zoom);
+  return {
+    lat: convertToDegrees(Math.atan(Math.sinh(-y / pointsPerRadian))),
+    lng: convertToDegrees(x / pointsPerRadian),
   };
 }
 

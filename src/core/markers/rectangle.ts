@@ -18,7 +18,3 @@ export function areOverlapping(first: Rectangle, second: Rectangle): boolean {
     2 * Math.abs(first.y - second.y) < first.height + second.height
   );
 }
-
-export function filterOverlapping(rectangles: readonly Rectangle[], area: Rectangle): Rectangle[] {
-  return rectangles.filter((rectangle) => areOverlapping(rectangle, area));
-}

@@ -1,11 +1,14 @@
 /** The part of the map that is on the screen. */
 
-import { normalizeLongitude, type Position } from '../geo';
-import { projectPosition } from './projection';
-import { areOverlapping, createSquare } from './rectangle';
+import type { Position } from '../geo';
+import { measureDistance, projectPosition, unprojectPoint } from './projection';
 
 /** Covers a label that reaches onto the screen, a short pan, and a center shifted by map padding. */
 const MARGIN = 120;
+
+/** Panels cover the map's edges, and leave this radius around its center uncovered. */
+const MAX_UNCOVERED_RADIUS = 120;
+const UNCOVERED_RADIUS_PER_HEIGHT = 1 / 6;
 
 export interface Viewport {
   center: Position;
@@ -18,13 +21,30 @@ export function filterOnScreen<TItem extends Position>(
   items: readonly TItem[],
   { center, zoom, width, height }: Viewport
 ): TItem[] {
-  const screenArea = { ...projectPosition(center, zoom), width, height };
-  return items.filter((item) => {
-    // The copy of the item that is on the center's side of the antimeridian.
-    const lng = center.lng + normalizeLongitude(item.lng - center.lng);
-    return areOverlapping(
-      screenArea,
-      createSquare(projectPosition({ lat: item.lat, lng }, zoom), 2 * MARGIN)
+  // Unprojecting two corners is cheaper than projecting every item.
+  const { x, y } = projectPosition(center, zoom);
+  const halfWidth = width / 2 + MARGIN;
+  const halfHeight = height / 2 + MARGIN;
+  const northEast = unprojectPoint({ x: x + halfWidth, y: y - halfHeight }, zoom);
+  const southEast = unprojectPoint({ x: x + halfWidth, y: y + halfHeight }, zoom);
+  const maxLngOffset = northEast.lng - center.lng;
+  return items.filter(({ lat, lng }) => {
+    const lngOffset = Math.abs(lng - center.lng);
+    // The shorter offset may cross the antimeridian.
+    return (
+      lat < northEast.lat &&
+      lat > southEast.lat &&
+      Math.min(lngOffset, 360 - lngOffset) < maxLngOffset
     );
   });
+}
+
+/** Returns the highest zoom, at most the viewport's, at which no panel covers `position`. */
+export function calculateZoomToInclude(
+  { center, zoom, height }: Viewport,
+  position: Position
+): number {
+  const radius = Math.min(MAX_UNCOVERED_RADIUS, height * UNCOVERED_RADIUS_PER_HEIGHT);
+  const distance = measureDistance(projectPosition(center, zoom), projectPosition(position, zoom));
+  return zoom - Math.max(0, Math.log2(distance / radius));
 }

@@ -1,4 +1,5 @@
 import { layOutMarkers } from '..';
+import { areOverlapping } from '../rectangle';
 import { buildPosition } from './buildPosition';
 
 const CONTEXT = { zoom: 17, ownPosition: null };
@@ -86,5 +87,32 @@ describe('layOutMarkers', () => {
 
   it('should keep the label of a surrounded player with priority', () => {
     expect(getLabelSides([[0, 0, true], ...SURROUNDING_PLAYERS])[0]).toBe('bottom');
+  });
+});
+
+describe('layOutMarkers with 75 players at one spawn', () => {
+  const items = Array.from({ length: 75 }, (_, index) => {
+    const radius = 8 * Math.sqrt(index + 1);
+    return {
+      labelText: `Viper-${index + 1}`,
+      symbolSize: 18,
+      hasPriority: index % 15 === 14,
+      ...buildPosition(radius * Math.cos(2.4 * index), radius * Math.sin(2.4 * index)),
+    };
+  });
+  const listLabelledMarkers = () => layOutMarkers(items, CONTEXT).filter(({ label }) => label);
+
+  it('should keep every label with priority', () => {
+    expect(listLabelledMarkers().filter(({ item }) => item.hasPriority)).toHaveLength(5);
+  });
+
+  it('should overlap no two labels', () => {
+    const labels = listLabelledMarkers().map(({ label }) => label);
+
+    const overlappingLabels = labels.filter((label) =>
+      labels.some((other) => other !== label && areOverlapping(label, other))
+    );
+
+    expect(overlappingLabels).toEqual([]);
   });
 });

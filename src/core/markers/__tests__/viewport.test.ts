@@ -1,4 +1,4 @@
-import { filterOnScreen } from '..';
+import { calculateZoomToInclude, filterOnScreen } from '..';
 import { buildPosition } from './buildPosition';
 
 const VIEWPORT = { center: { lat: 0, lng: 0 }, zoom: 17, width: 400, height: 800 };
@@ -25,5 +25,21 @@ describe('filterOnScreen', () => {
     const viewport = { ...VIEWPORT, center: { lat: -16.8, lng: 179.9999 } };
 
     expect(filterOnScreen([{ lat: -16.8, lng: -179.9999 }], viewport)).toHaveLength(1);
+  });
+});
+
+describe('calculateZoomToInclude', () => {
+  it('should not zoom in on a nearby position', () => {
+    expect(calculateZoomToInclude(VIEWPORT, buildPosition(30, 0))).toBe(17);
+  });
+
+  it('should zoom out until the position is 120 points from the center', () => {
+    expect(calculateZoomToInclude(VIEWPORT, buildPosition(480, 0))).toBeCloseTo(15);
+  });
+
+  it('should zoom out further in a short viewport', () => {
+    expect(calculateZoomToInclude({ ...VIEWPORT, height: 360 }, buildPosition(480, 0))).toBeCloseTo(
+      14
+    );
   });
 });
