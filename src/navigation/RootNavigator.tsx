@@ -34,8 +34,12 @@ const Stack = createNativeStackNavigator<RouteParamsByName>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
+  orientation: 'portrait_up',
   contentStyle: { backgroundColor: colors.background },
 };
+
+/** `default` adds landscape. Unlike `all`, it respects the rotation lock on Android. */
+const FIELD_MAP_OPTIONS: NativeStackNavigationOptions = { orientation: 'default' };
 
 function useAppStage(): 'onboarding' | 'lobby' | 'operation' {
   const hasCallsign = useProfileStore((profile) => profile.callsign !== null);
@@ -75,7 +79,7 @@ export function RootNavigator(): JSX.Element {
       )}
       {stage === 'operation' && (
         <Stack.Group>
-          <Stack.Screen name="FieldMap" component={FieldMapWrapper} />
+          <Stack.Screen name="FieldMap" component={FieldMapWrapper} options={FIELD_MAP_OPTIONS} />
           <Stack.Screen name="EditOperation" component={EditOperationWrapper} />
           <Stack.Screen name="Invite" component={InviteWrapper} />
           <Stack.Screen

@@ -2,7 +2,6 @@
 
 import { useState, type JSX, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/common';
 import {
@@ -14,12 +13,14 @@ import {
   GpsSearchCover,
   PositionBar,
   TargetCard,
+  useMapPadding,
   type ToolbarCallbacks,
 } from '../components/field';
 import { FieldMap, useFollowingCamera, type MarkerSubject } from '../components/map';
 import type { Position } from '../core/geo';
 import { calculateOverlayCorners, getOverlayCenter } from '../core/overlay';
 import type { FieldState } from '../hooks/useFieldState';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { colors } from '../styles';
 
 export interface FieldMapScreenProps extends ToolbarCallbacks {
@@ -50,8 +51,10 @@ export function FieldMapScreen({
   const cameraPosition =
     ownFix ?? (overlay && getOverlayCenter(overlay)) ?? otherPlayers[0] ?? null;
   const camera = useFollowingCamera(cameraPosition);
-  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const [cardHeight, setCardHeight] = useState(0);
+  const mapPadding = useMapPadding(target ? cardHeight : 0);
+  const toolbar = <FieldToolbar operation={operation} {...toolbarCallbacks} />;
 
   return (
     <View style={styles.screen}>
@@ -60,26 +63,24 @@ export function FieldMapScreen({
           field={field}
           camera={camera}
           ownMarker={ownMarker}
-          // Padding both edges lifts Google's logo above the card without shifting the map.
-          padding={{ top: insets.top + cardHeight, bottom: cardHeight, left: 0, right: 0 }}
+          padding={mapPadding}
           onSetTarget={onTargetChange}
           onLongPress={onMarkPosition}
           onSelect={onSelect}
         />
         {cameraPosition === null && <GpsSearchCover />}
         <FieldPanels
-          header={
-            <>
-              <PositionBar
-                operation={operation}
-                player={field.ownPlayer}
-                fix={ownFix}
-                isFixCurrent={field.isFixCurrent}
-                linkStatus={linkStatus}
-              />
-              <FieldWarning field={field} />
-            </>
+          positionBar={
+            <PositionBar
+              operation={operation}
+              player={field.ownPlayer}
+              fix={ownFix}
+              isFixCurrent={field.isFixCurrent}
+              linkStatus={linkStatus}
+            />
           }
+          toolbar={isLandscape && toolbar}
+          warning={<FieldWarning field={field} />}
           hint={<FieldHint field={field} />}
           sosButton={sosButton}
           buttons={
@@ -118,7 +119,7 @@ export function FieldMapScreen({
           onCardHeightChange={setCardHeight}
         />
       </View>
-      <FieldToolbar operation={operation} {...toolbarCallbacks} />
+      {!isLandscape && toolbar}
     </View>
   );
 }

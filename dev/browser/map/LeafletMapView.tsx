@@ -15,8 +15,9 @@ import type { MapViewProps } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/services/device/types';
 import site from '../../fixtures/site.json';
-import { toLeafletPosition, toPressEvent, toRegion } from './conversions';
+import { convertToLeafletPosition, convertToPressEvent, convertToRegion } from './conversions';
 import { createCameraHandle } from './createCameraHandle';
+import { LogoArea } from './LogoArea';
 
 type LeafletMapViewProps = MapViewProps & RefAttributes<MapViewHandle>;
 
@@ -33,7 +34,7 @@ export function LeafletMapView({
   return (
     <View style={style} testID={testID}>
       <MapContainer
-        center={initialCamera ? toLeafletPosition(initialCamera.center) : site.aerial.center}
+        center={initialCamera ? convertToLeafletPosition(initialCamera.center) : site.aerial.center}
         zoom={initialCamera?.zoom ?? 16}
         maxZoom={21}
         zoomSnap={0}
@@ -54,6 +55,7 @@ export function LeafletMapView({
         />
         <MapBindings {...bindingProps} />
         {children}
+        <LogoArea padding={bindingProps.mapPadding} />
       </MapContainer>
     </View>
   );
@@ -71,12 +73,14 @@ function MapBindings({
 }: LeafletMapViewProps): null {
   const isGestureRef = useRef(true);
   const map = useMapEvents({
-    click: (event) => onPress?.(toPressEvent(event)),
-    contextmenu: (event) => onLongPress?.(toPressEvent(event)),
+    click: (event) => onPress?.(convertToPressEvent(event)),
+    contextmenu: (event) => onLongPress?.(convertToPressEvent(event)),
     movestart: () =>
-      onRegionChangeStart?.(toRegion(map.getBounds()), { isGesture: isGestureRef.current }),
+      onRegionChangeStart?.(convertToRegion(map.getBounds()), { isGesture: isGestureRef.current }),
     moveend: () =>
-      onRegionChangeComplete?.(toRegion(map.getBounds()), { isGesture: isGestureRef.current }),
+      onRegionChangeComplete?.(convertToRegion(map.getBounds()), {
+        isGesture: isGestureRef.current,
+      }),
   });
 
   /** Moves without animation fire their events synchronously; all other moves are gestures. */

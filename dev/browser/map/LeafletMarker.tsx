@@ -5,7 +5,7 @@ import { Marker } from 'react-leaflet';
 import type { MapMarkerProps } from 'react-native-maps';
 
 import type { MarkerHandle } from '../../../src/services/device/types';
-import { toLeafletPosition, toPressEvent } from './conversions';
+import { convertToLeafletPosition, convertToPressEvent } from './conversions';
 
 // Leaflet adds a marker's y pixel to its offset, so one zIndex step must exceed any screen height.
 const Z_INDEX_STEP = 10_000;
@@ -34,13 +34,13 @@ export function LeafletMarker({
 
   return (
     <Marker
-      position={toLeafletPosition(coordinate)}
+      position={convertToLeafletPosition(coordinate)}
       icon={icon}
       opacity={opacity}
       zIndexOffset={zIndex * Z_INDEX_STEP}
       keyboard={false}
       bubblingMouseEvents
-      eventHandlers={{ click: (event) => onPress?.(toPressEvent(event)) }}
+      eventHandlers={{ click: (event) => onPress?.(convertToPressEvent(event)) }}
     >
       {createPortal(<div style={contentStyle}>{children}</div>, contentElement)}
     </Marker>

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { Circle, Polyline } from 'react-leaflet';
 import type { MapCircleProps, MapPolylineProps } from 'react-native-maps';
 
-import { toLeafletPosition } from './conversions';
+import { convertToLeafletPosition } from './conversions';
 
 export function LeafletPolyline({
   coordinates,
@@ -12,7 +12,7 @@ export function LeafletPolyline({
   return (
     <Polyline
       className="map-polyline"
-      positions={coordinates.map(toLeafletPosition)}
+      positions={coordinates.map(convertToLeafletPosition)}
       pathOptions={{ color: strokeColor, weight: strokeWidth }}
       interactive={false}
     />
@@ -29,7 +29,7 @@ export function LeafletCircle({
   return (
     <Circle
       className="map-circle"
-      center={toLeafletPosition(center)}
+      center={convertToLeafletPosition(center)}
       radius={radius}
       pathOptions={{ color: strokeColor, weight: strokeWidth, fillColor, fillOpacity: 1 }}
       interactive={false}

@@ -2,7 +2,7 @@ import { latLngBounds, point, type Map as LeafletMap } from 'leaflet';
 import type { EdgePadding } from 'react-native-maps';
 
 import type { MapViewHandle } from '../../../src/services/device/types';
-import { toCoordinate, toLeafletPosition } from './conversions';
+import { convertToCoordinate, convertToLeafletPosition } from './conversions';
 
 const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -18,16 +18,16 @@ export function createCameraHandle(
   const getCenter = () => map.containerPointToLatLng(map.getSize().divideBy(2).add(centerOffset));
 
   const setCamera: MapViewHandle['setCamera'] = ({
-    center = toCoordinate(getCenter()),
+    center = convertToCoordinate(getCenter()),
     zoom = map.getZoom(),
   }) => {
-    const centerPixel = map.project(toLeafletPosition(center), zoom).subtract(centerOffset);
+    const centerPixel = map.project(convertToLeafletPosition(center), zoom).subtract(centerOffset);
     runCameraMove(() => map.setView(map.unproject(centerPixel, zoom), zoom, { animate: false }));
   };
 
   return {
     getCamera: async () => ({
-      center: toCoordinate(getCenter()),
+      center: convertToCoordinate(getCenter()),
       zoom: map.getZoom(),
       heading: 0,
       pitch: 0,
@@ -36,7 +36,7 @@ export function createCameraHandle(
     animateCamera: setCamera,
     fitToCoordinates: (coordinates = [], { edgePadding = NO_PADDING } = {}) => {
       runCameraMove(() =>
-        map.fitBounds(latLngBounds(coordinates.map(toLeafletPosition)), {
+        map.fitBounds(latLngBounds(coordinates.map(convertToLeafletPosition)), {
           paddingTopLeft: [padding.left + edgePadding.left, padding.top + edgePadding.top],
           paddingBottomRight: [
             padding.right + edgePadding.right,

@@ -3,8 +3,10 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { colors, radius, spacing, touchTarget } from '../../styles';
-import { AppText, Icon, IconButton, type IconName } from '../common';
+import { Icon, IconButton, type IconName } from '../common';
+import { PanelText } from '../field';
 
 export interface CollapseProps {
   isCollapsed: boolean;
@@ -34,18 +36,20 @@ export function AlertBanner({
   onToggle,
   children,
 }: AlertBannerProps): JSX.Element {
+  const isLandscape = useIsLandscape();
+  const details = isCollapsed ? null : children;
+  const hasInlineDetails = isLandscape && Boolean(details);
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor: color }]}>
       <View style={styles.header}>
         <Icon name={icon} size={24} color={colors.textOnDark} />
-        <View style={styles.texts}>
-          <AppText role="alert" aria-live="assertive" variant="heading" color={colors.textOnDark}>
+        <View style={[styles.texts, hasInlineDetails ? styles.narrowTexts : styles.wideTexts]}>
+          <PanelText role="alert" variant="heading">
             {title}
-          </AppText>
-          <AppText variant="caption" color={colors.textOnDark}>
-            {summary}
-          </AppText>
+          </PanelText>
+          <PanelText variant="caption">{summary}</PanelText>
         </View>
+        {hasInlineDetails && details}
         {onDismiss && (
           <IconButton
             icon="close"
@@ -63,7 +67,7 @@ export function AlertBanner({
           />
         )}
       </View>
-      {children && !isCollapsed ? <View style={styles.details}>{children}</View> : null}
+      {!hasInlineDetails && details}
     </View>
   );
 }
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.md,
   },
-  texts: { flex: 1, marginLeft: spacing.sm, paddingVertical: 6 },
-  details: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  texts: { marginLeft: spacing.sm, paddingVertical: 6 },
+  wideTexts: { flex: 1 },
+  narrowTexts: { maxWidth: '32%' },
 });

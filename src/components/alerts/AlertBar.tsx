@@ -1,10 +1,12 @@
 /** The navy strip at the top of the screen that holds the banners of open alerts. */
 
-import type { JSX, ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { colors, spacing } from '../../styles';
+import { PanelText } from '../field';
 
 export interface AlertBarProps {
   /** The device's insets; those in the context already include this bar. */
@@ -14,33 +16,39 @@ export interface AlertBarProps {
 }
 
 export function AlertBar({ insets, onHeightChange, children }: AlertBarProps): JSX.Element {
+  const maxHeight = useIsLandscape() ? '36%' : '48%';
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasHiddenContent = contentHeight - styles.content.padding > visibleHeight;
+
   return (
     <View
       testID="alert-bar"
-      style={[styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[styles.bar, { maxHeight, paddingLeft: insets.left, paddingRight: insets.right }]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <ScrollView
+        testID="alert-list"
         bounces={false}
-        persistentScrollbar
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </ScrollView>
+      {/* iOS has no persistent scrollbar, so an alert that does not fit would go unnoticed. */}
+      {hasHiddenContent && (
+        <PanelText variant="captionStrong" color={colors.target} align="center">
+          Scroll for more
+        </PanelText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    maxHeight: '48%',
-    backgroundColor: colors.navy,
-  },
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.navy },
   content: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs },
 });

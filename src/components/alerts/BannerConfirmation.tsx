@@ -1,8 +1,9 @@
+/** Asks inside the banner: the bar may be in a modal, over which iOS would not present a dialog. */
+
 import type { JSX } from 'react';
 
-import { ButtonRow } from '../common';
 import { BannerButton } from './BannerButton';
-import { BannerText } from './BannerText';
+import { BannerDetails } from './BannerDetails';
 
 export interface BannerConfirmationProps {
   question: string;
@@ -12,7 +13,6 @@ export interface BannerConfirmationProps {
   onCancel: () => void;
 }
 
-/** Asks in place: the bar may be inside a modal, over which iOS would not present a dialog. */
 export function BannerConfirmation({
   question,
   confirmLabel,
@@ -21,17 +21,14 @@ export function BannerConfirmation({
   onCancel,
 }: BannerConfirmationProps): JSX.Element {
   return (
-    <>
-      <BannerText>{question}</BannerText>
-      <ButtonRow>
-        <BannerButton
-          label={confirmLabel}
-          variant="dangerOutline"
-          isBusy={isBusy}
-          onPress={onConfirm}
-        />
-        <BannerButton label="Keep SOS" isDisabled={isBusy} onPress={onCancel} />
-      </ButtonRow>
-    </>
+    <BannerDetails message={question}>
+      <BannerButton
+        label={confirmLabel}
+        variant="dangerOutline"
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <BannerButton label="Keep SOS" isDisabled={isBusy} onPress={onCancel} />
+    </BannerDetails>
   );
 }

@@ -2,55 +2,19 @@
 
 import { useState, type JSX } from 'react';
 
-import { formatAcknowledgements } from '../../core/alerts';
 import type { OwnSos } from '../../hooks/useOwnSos';
-import { colors } from '../../styles';
-import { ButtonRow } from '../common';
-import { AlertBanner, type AlertBannerProps, type CollapseProps } from './AlertBanner';
+import { AlertBanner, type CollapseProps } from './AlertBanner';
+import { describeOwnSos } from './alertTitles';
 import { BannerButton } from './BannerButton';
 import { BannerConfirmation } from './BannerConfirmation';
-import { BannerText } from './BannerText';
+import { BannerDetails } from './BannerDetails';
+
+const DELIVERY_LIMITS =
+  'It reaches only phones that are connected or sharing, and does not call emergency services.';
 
 export interface OwnSosBannerProps extends CollapseProps {
   ownSos: OwnSos;
   onCancelSos: () => void;
-}
-
-function describeStatus(
-  ownSos: OwnSos
-): Pick<AlertBannerProps, 'color' | 'icon' | 'title' | 'summary'> {
-  switch (ownSos.status) {
-    case 'sending':
-      return {
-        color: colors.warningText,
-        icon: 'hourglass',
-        title: 'Sending your SOS…',
-        summary: 'Not delivered yet. Keep Squadgrid open.',
-      };
-    case 'cancelling':
-      return {
-        color: colors.primaryRaised,
-        icon: 'hourglass',
-        title: 'Cancelling your SOS…',
-        summary: 'Others may see it until you have signal.',
-      };
-    case 'received': {
-      const acknowledgements = formatAcknowledgements(ownSos.alert);
-      return acknowledgements === null
-        ? {
-            color: colors.danger,
-            icon: 'medkit',
-            title: 'SOS received by the server',
-            summary: 'Nobody has acknowledged it yet.',
-          }
-        : {
-            color: colors.success,
-            icon: 'checkmark-circle',
-            title: 'Your SOS has been seen',
-            summary: acknowledgements,
-          };
-    }
-  }
 }
 
 export function OwnSosBanner({
@@ -59,10 +23,13 @@ export function OwnSosBanner({
   ...collapseProps
 }: OwnSosBannerProps): JSX.Element {
   const [isConfirming, setIsConfirming] = useState(false);
-  const bannerProps = { testID: 'own-sos-banner', ...describeStatus(ownSos) };
+  const bannerProps = { testID: 'own-sos-banner', ...describeOwnSos(ownSos) };
   if (ownSos.status === 'cancelling') return <AlertBanner {...bannerProps} />;
 
   const isPositionMissing = ownSos.status === 'received' && ownSos.alert.lat === null;
+  const positionNote = isPositionMissing
+    ? 'Your position follows when GPS finds it.'
+    : 'It reveals your position to everyone.';
 
   function handleConfirm(): void {
     setIsConfirming(false);
@@ -79,18 +46,9 @@ export function OwnSosBanner({
           onCancel={() => setIsConfirming(false)}
         />
       ) : (
-        <>
-          <BannerText>
-            {isPositionMissing
-              ? 'Your position follows when GPS finds it.'
-              : 'It reveals your position to everyone.'}{' '}
-            It reaches only phones that are connected or sharing, and does not call emergency
-            services.
-          </BannerText>
-          <ButtonRow>
-            <BannerButton label="Cancel SOS" onPress={() => setIsConfirming(true)} />
-          </ButtonRow>
-        </>
+        <BannerDetails message={`${positionNote} ${DELIVERY_LIMITS}`}>
+          <BannerButton label="Cancel SOS" onPress={() => setIsConfirming(true)} />
+        </BannerDetails>
       )}
     </AlertBanner>
   );

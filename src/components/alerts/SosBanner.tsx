@@ -7,11 +7,12 @@ import { formatMgrs, formatRelativePosition, type Position } from '../../core/ge
 import type { Command } from '../../hooks/useCommand';
 import type { Alert } from '../../services/api/schema.generated';
 import { colors } from '../../styles';
-import { AppText, ButtonRow } from '../common';
+import { PanelText } from '../field';
 import { AlertBanner, type CollapseProps } from './AlertBanner';
+import { formatSosTitle } from './alertTitles';
 import { BannerButton } from './BannerButton';
 import { BannerConfirmation } from './BannerConfirmation';
-import { BannerText } from './BannerText';
+import { BannerDetails } from './BannerDetails';
 
 export interface SosBannerProps extends CollapseProps {
   alert: Alert;
@@ -47,12 +48,10 @@ export function SosBanner({
       testID="sos-banner"
       color={colors.danger}
       icon="medkit"
-      title={`SOS from ${senderCallsign}`}
+      title={formatSosTitle(alert)}
       summary={
         position ? (
-          <AppText variant="coordinates" color={colors.textOnDark}>
-            {formatMgrs(position)}
-          </AppText>
+          <PanelText variant="coordinates">{formatMgrs(position)}</PanelText>
         ) : (
           'No position yet. Their phone has no GPS fix.'
         )
@@ -68,29 +67,24 @@ export function SosBanner({
           onCancel={() => setIsConfirming(false)}
         />
       ) : (
-        <>
-          <BannerText>{details.filter(Boolean).join(' · ')}</BannerText>
-          <ButtonRow>
-            {position && (
-              <BannerButton label="Set as target" onPress={() => onSetTarget(position)} />
-            )}
-            {acknowledgeCommand && (
-              <BannerButton
-                label="Acknowledge"
-                isBusy={acknowledgeCommand.isPending}
-                onPress={acknowledgeCommand.send}
-              />
-            )}
-            {clearCommand && (
-              <BannerButton
-                label="Clear"
-                aria-label="Clear SOS"
-                variant="dangerOutline"
-                onPress={() => setIsConfirming(true)}
-              />
-            )}
-          </ButtonRow>
-        </>
+        <BannerDetails message={details.filter(Boolean).join(' · ')}>
+          {position && <BannerButton label="Set as target" onPress={() => onSetTarget(position)} />}
+          {acknowledgeCommand && (
+            <BannerButton
+              label="Acknowledge"
+              isBusy={acknowledgeCommand.isPending}
+              onPress={acknowledgeCommand.send}
+            />
+          )}
+          {clearCommand && (
+            <BannerButton
+              label="Clear"
+              aria-label="Clear SOS"
+              variant="dangerOutline"
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
+        </BannerDetails>
       )}
     </AlertBanner>
   );

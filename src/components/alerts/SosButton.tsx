@@ -1,4 +1,4 @@
-/** Raises an SOS when it is held, and fills up meanwhile. A brush against a vest does nothing. */
+/** Raises an SOS when it is held, and fills up meanwhile. An accidental touch does nothing. */
 
 import { useEffect, useEffectEvent, useRef, useState, type JSX } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.danger,
   },
-  wide: { flex: 1, borderRadius: radius.card },
+  wide: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm, borderRadius: radius.card },
   progress: {
     pointerEvents: 'none',
     position: 'absolute',

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 
 import { colors } from '../../styles';
 import { AlertBanner } from './AlertBanner';
+import { SOS_CLEARED_TITLE } from './alertTitles';
 
 export interface SosClearedBannerProps {
   onDismiss: () => void;
@@ -13,7 +14,7 @@ export function SosClearedBanner({ onDismiss }: SosClearedBannerProps): JSX.Elem
       testID="sos-cleared-banner"
       color={colors.primaryRaised}
       icon="medkit"
-      title="Game staff cleared your SOS"
+      title={SOS_CLEARED_TITLE}
       summary="Still need help? Hold SOS again."
       dismissLabel="Dismiss notice"
       onDismiss={onDismiss}

@@ -1,8 +1,10 @@
 /** Explains what an SOS does and does not do. It opens when the SOS button is only tapped. */
 
 import type { JSX } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ActionButton, BottomSheet, Notice } from '../common';
+import { touchTarget } from '../../styles';
+import { ActionButton, BottomSheet, ButtonRow, Notice } from '../common';
 import { SosButton } from './SosButton';
 
 export interface SosSheetProps {
@@ -13,7 +15,22 @@ export interface SosSheetProps {
 
 export function SosSheet({ isVisible, onRaise, onClose }: SosSheetProps): JSX.Element {
   return (
-    <BottomSheet isVisible={isVisible} title="SOS is for a real injury" onDismiss={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title="SOS is for a real injury"
+      onDismiss={onClose}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Close"
+            variant="secondary"
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+          <SosButton isWide onRaise={onRaise} />
+        </ButtonRow>
+      }
+    >
       <Notice icon="location" message="It reveals your position to everyone, in every force." />
       <Notice
         icon="cellular"
@@ -24,8 +41,10 @@ export function SosSheet({ isVisible, onRaise, onClose }: SosSheetProps): JSX.El
         tone="danger"
         message="It does not call emergency services. If it is serious, call them too."
       />
-      <SosButton isWide onRaise={onRaise} />
-      <ActionButton label="Close" variant="secondary" onPress={onClose} />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { minHeight: touchTarget.map },
+});

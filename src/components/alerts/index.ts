@@ -1,7 +1,8 @@
-export { AlertBar, type AlertBarProps } from './AlertBar';
-export { AnnouncementBanner, type AnnouncementBannerProps } from './AnnouncementBanner';
-export { OwnSosBanner, type OwnSosBannerProps } from './OwnSosBanner';
+export { AlertBarHost } from './AlertBarHost';
+export { listAlertTitles } from './alertTitles';
+export { AnnouncementBanner } from './AnnouncementBanner';
+export { OwnSosBanner } from './OwnSosBanner';
 export { SosBanner, type SosBannerProps } from './SosBanner';
-export { SosButton, type SosButtonProps } from './SosButton';
-export { SosClearedBanner, type SosClearedBannerProps } from './SosClearedBanner';
-export { SosSheet, type SosSheetProps } from './SosSheet';
+export { SosButton } from './SosButton';
+export { SosClearedBanner } from './SosClearedBanner';
+export { SosSheet } from './SosSheet';

@@ -27,11 +27,11 @@ export function FieldWarning({
 }
 
 export function FieldHint({ field }: FieldNoticeProps): JSX.Element | null {
-  const { linkStatus, overlayImage, ownPlayer, otherPlayers } = field;
+  const { linkStatus, overlayImage, ownPlayer, otherPlayers, sosAlerts } = field;
   if (isLinkInterrupted(linkStatus)) return null;
   if (overlayImage.status === 'loading') return <OverlayImageNotice {...overlayImage} />;
   if (ownPlayer?.isHit) return <MapHint icon="skull" message="Your team sees you as hit" />;
-  if (linkStatus === 'live' && otherPlayers.length === 0) {
+  if (linkStatus === 'live' && otherPlayers.length === 0 && sosAlerts.length === 0) {
     return <MapHint icon="people-outline" message="No teammates on the map yet" />;
   }
   return null;

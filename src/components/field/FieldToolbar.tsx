@@ -1,12 +1,14 @@
-/** The Field Map's bar of labelled actions. */
+/** The Field Map's labelled actions: a bar below the map, or a panel over it in landscape. */
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { Operation } from '../../services/api/schema.generated';
-import { colors, spacing, touchTarget } from '../../styles';
-import { AppText, Icon, Touchable, type IconName } from '../common';
+import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
+import { Icon, Touchable, type IconName } from '../common';
+import { PanelText } from './PanelText';
 
 export interface ToolbarCallbacks {
   onOpenUnlock: () => void;
@@ -30,11 +32,10 @@ export function FieldToolbar({
   onLeave,
 }: FieldToolbarProps): JSX.Element {
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const dockedStyle = [styles.docked, { paddingBottom: Math.max(insets.bottom, spacing.xs) }];
   return (
-    <View
-      role="toolbar"
-      style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
-    >
+    <View role="toolbar" style={[styles.toolbar, isLandscape ? styles.floating : dockedStyle]}>
       <ToolbarButton
         icon="lock-open-outline"
         label="Unlock"
@@ -67,22 +68,27 @@ function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarButtonProps)
   return (
     <Touchable aria-label={label} disabled={isDisabled} style={styles.button} onPress={onPress}>
       <Icon name={icon} size={24} color={colors.textOnDark} />
-      <AppText
-        variant="captionStrong"
-        color={colors.textOnDark}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <PanelText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
         {label}
-      </AppText>
+      </PanelText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', paddingTop: spacing.xs, backgroundColor: colors.navy },
+  toolbar: { flexDirection: 'row' },
+  docked: { paddingTop: spacing.xs, backgroundColor: colors.navy },
+  floating: {
+    ...shadows.floating,
+    maxWidth: '53%',
+    padding: spacing.xs,
+    borderRadius: radius.panel,
+    backgroundColor: colors.navyPanel,
+  },
   button: {
-    flex: 1,
+    width: touchTarget.map + spacing.sm,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: touchTarget.map,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,16 +2,22 @@
 
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '../../styles';
 import { AppText, Icon } from '../common';
+import { useIsMapShort } from './useIsMapShort';
 
 export function GpsSearchCover(): JSX.Element {
+  const insets = useSafeAreaInsets();
+  const isMapShort = useIsMapShort();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover]}>
-      <View style={styles.halo}>
-        <Icon name="navigate" size={32} color={colors.textOnDark} />
-      </View>
+    <View style={[StyleSheet.absoluteFill, styles.cover, { paddingTop: insets.top }]}>
+      {!isMapShort && (
+        <View style={styles.halo}>
+          <Icon name="navigate" size={32} color={colors.textOnDark} />
+        </View>
+      )}
       <AppText role="heading" variant="title" color={colors.textOnDark} align="center">
         Finding your position
       </AppText>
@@ -27,7 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     backgroundColor: colors.scrim,
   },
   halo: {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LinkStatus } from '../../core/location';
 import { colors, radius } from '../../styles';
-import { AppText } from '../common';
+import { PanelText } from './PanelText';
 
 const LABEL_BY_STATUS: Record<LinkStatus, string> = {
   connecting: 'CONNECTING',
@@ -24,9 +24,9 @@ export function LinkStatusLabel({ status }: LinkStatusLabelProps): JSX.Element {
   return (
     <View style={styles.row}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText variant="captionStrong" color={color}>
+      <PanelText variant="captionStrong" color={color}>
         {LABEL_BY_STATUS[status]}
-      </AppText>
+      </PanelText>
     </View>
   );
 }

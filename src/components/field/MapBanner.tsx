@@ -3,8 +3,10 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
-import { AppText, Icon, Touchable, type IconName } from '../common';
+import { Icon, Touchable, type IconName } from '../common';
+import { PanelText } from './PanelText';
 
 export interface MapBannerProps {
   icon: IconName;
@@ -13,23 +15,18 @@ export interface MapBannerProps {
 }
 
 export function MapBanner({ icon, message, onRetry }: MapBannerProps): JSX.Element {
+  useScreenReaderMessage(message);
   return (
     <View style={styles.banner}>
       <Icon name={icon} color={colors.navy} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="bodyStrong"
-        color={colors.navy}
-        style={styles.message}
-      >
+      <PanelText role="alert" variant="bodyStrong" color={colors.navy} style={styles.message}>
         {message}
-      </AppText>
+      </PanelText>
       {onRetry && (
         <Touchable style={styles.retry} onPress={onRetry}>
-          <AppText variant="heading" color={colors.navy} style={styles.retryLabel}>
+          <PanelText variant="heading" color={colors.navy} style={styles.retryLabel}>
             Retry
-          </AppText>
+          </PanelText>
         </Touchable>
       )}
     </View>
@@ -44,11 +41,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-
     borderRadius: radius.card,
     backgroundColor: colors.target,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   retry: {
     minWidth: touchTarget.map,
     minHeight: touchTarget.map,

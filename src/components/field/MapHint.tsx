@@ -4,7 +4,8 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '../../styles';
-import { AppText, Icon, type IconName } from '../common';
+import { Icon, type IconName } from '../common';
+import { PanelText } from './PanelText';
 
 export interface MapHintProps {
   icon: IconName;
@@ -15,9 +16,9 @@ export function MapHint({ icon, message }: MapHintProps): JSX.Element {
   return (
     <View style={styles.hint}>
       <Icon name={icon} size={16} color={colors.textSecondaryOnDark} />
-      <AppText variant="caption" color={colors.textOnDark} style={styles.message}>
+      <PanelText variant="caption" style={styles.message}>
         {message}
-      </AppText>
+      </PanelText>
     </View>
   );
 }

@@ -6,12 +6,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatDistance, formatMgrs } from '../../core/geo';
 import type { LinkStatus, LocationFix } from '../../core/location';
 import { findAssignment } from '../../core/roster';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Operation, Player } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
-import { AppText } from '../common';
 import { LinkStatusLabel } from './LinkStatusLabel';
 import { MapPanel } from './MapPanel';
+import { PanelText } from './PanelText';
+import { useIsMapShort } from './useIsMapShort';
 
 export interface PositionBarProps {
   operation: Operation | null;
@@ -29,6 +31,9 @@ export function PositionBar({
   linkStatus,
 }: PositionBarProps): JSX.Element {
   const isNarrow = useIsNarrowScreen();
+  const isMapShort = useIsMapShort();
+  // In landscape, the toolbar beside this bar is two rows high anyway.
+  const hasIdentityRow = useIsLandscape() || !isMapShort;
   const assignment = findAssignment(operation?.forces ?? [], player?.unitId);
   const role = player?.isMarshal ? 'Marshal · ' : '';
   const identity =
@@ -37,20 +42,22 @@ export function PositionBar({
       : 'Your position';
   return (
     <MapPanel testID="position-bar" style={styles.bar}>
-      <View style={styles.row}>
-        <AppText
-          variant="label"
-          color={colors.textSecondaryOnDark}
-          numberOfLines={1}
-          style={styles.mainText}
-        >
-          {identity}
-        </AppText>
-        <LinkStatusLabel status={linkStatus} />
-      </View>
+      {hasIdentityRow && (
+        <View style={[styles.row, styles.identityRow]}>
+          <PanelText
+            variant="label"
+            color={colors.textSecondaryOnDark}
+            numberOfLines={1}
+            style={styles.mainText}
+          >
+            {identity}
+          </PanelText>
+          <LinkStatusLabel status={linkStatus} />
+        </View>
+      )}
       {fix ? (
         <View style={styles.row}>
-          <AppText
+          <PanelText
             variant="coordinates"
             color={isFixCurrent ? colors.textOnDark : colors.textSecondaryOnDark}
             numberOfLines={1}
@@ -58,20 +65,16 @@ export function PositionBar({
             style={[styles.mainText, styles.reading, { fontSize: isNarrow ? 18 : 22 }]}
           >
             {formatMgrs(fix)}
-          </AppText>
-          <AppText color={colors.textSecondaryOnDark}>
+          </PanelText>
+          <PanelText color={colors.textSecondaryOnDark}>
             {isFixCurrent ? `±${formatDistance(fix.accuracyM)}` : 'Last fix'}
-          </AppText>
+          </PanelText>
         </View>
       ) : (
         <View style={styles.row}>
-          <AppText
-            variant="heading"
-            color={colors.textOnDark}
-            style={[styles.mainText, styles.reading]}
-          >
+          <PanelText variant="heading" style={[styles.mainText, styles.reading]}>
             Waiting for GPS…
-          </AppText>
+          </PanelText>
           <ActivityIndicator aria-hidden color={colors.textSecondaryOnDark} />
         </View>
       )}
@@ -80,7 +83,8 @@ export function PositionBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingBottom: spacing.sm },
+  bar: { paddingVertical: 6 },
+  identityRow: { marginTop: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   mainText: { flex: 1 },
   reading: { lineHeight: 30 },

@@ -4,8 +4,9 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sharedMarkerFormSchema } from '../../core/sharedMarker';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { SharedMarkerKind } from '../../services/api/schema.generated';
-import { colors, radius, spacing } from '../../styles';
+import { colors, radius, spacing, touchTarget } from '../../styles';
 import { AppText, Icon, Touchable } from '../common';
 import { APPEARANCE_BY_KIND } from './appearance';
 
@@ -15,6 +16,7 @@ export interface KindPickerProps {
 }
 
 export function KindPicker({ selectedKind, onSelect }: KindPickerProps): JSX.Element {
+  const isLandscape = useIsLandscape();
   return (
     <View role="radiogroup" aria-label="Kind of marker" style={styles.row}>
       {sharedMarkerFormSchema.shape.kind.options.map((kind) => {
@@ -26,7 +28,11 @@ export function KindPicker({ selectedKind, onSelect }: KindPickerProps): JSX.Ele
             role="radio"
             aria-label={name}
             aria-checked={isSelected}
-            style={[styles.option, isSelected && { borderColor: color, backgroundColor: color }]}
+            style={[
+              styles.option,
+              isLandscape && styles.landscapeOption,
+              isSelected && { borderColor: color, backgroundColor: color },
+            ]}
             onPress={() => onSelect(kind)}
           >
             <Icon name={icon} size={26} color={isSelected ? colors.textOnDark : color} />
@@ -57,4 +63,5 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.card,
   },
+  landscapeOption: { minHeight: touchTarget.map, flexDirection: 'row', gap: spacing.sm },
 });

@@ -3,7 +3,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { calculateDistanceMeters, formatDistance, formatMgrs, type Position } from '../../core/geo';
 import {
@@ -50,11 +50,27 @@ export function NewMarkerSheet({
       isVisible
       title={`Mark for ${forceName}`}
       onDismiss={hasNote ? Keyboard.dismiss : onCancel}
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label={isSharing ? 'Hide' : 'Cancel'}
+            variant="secondary"
+            onPress={onCancel}
+          />
+          <ActionButton label="Share marker" isBusy={isSharing} onPress={submitForm} />
+        </ButtonRow>
+      }
     >
-      <AppText variant="coordinates" color={colors.textSecondary} style={styles.position}>
-        {formatMgrs(position)}
-        {ownPosition && ` · ${formatDistance(calculateDistanceMeters(ownPosition, position))}`}
-      </AppText>
+      <View style={styles.position}>
+        <AppText variant="coordinates" color={colors.textSecondary}>
+          {formatMgrs(position)}
+        </AppText>
+        {ownPosition && (
+          <AppText variant="bodyStrong" color={colors.textSecondary}>
+            {formatDistance(calculateDistanceMeters(ownPosition, position))}
+          </AppText>
+        )}
+      </View>
       <KindPicker selectedKind={kind} onSelect={setKind} />
       <FormField
         control={control}
@@ -69,18 +85,16 @@ export function NewMarkerSheet({
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      <ButtonRow>
-        <ActionButton
-          label={isSharing ? 'Hide' : 'Cancel'}
-          variant="secondary"
-          onPress={onCancel}
-        />
-        <ActionButton label="Share marker" isBusy={isSharing} onPress={submitForm} />
-      </ButtonRow>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { marginTop: -spacing.sm },
+  position: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+  },
 });

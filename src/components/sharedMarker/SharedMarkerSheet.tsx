@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Position } from '../../core/geo';
 import { formatAge } from '../../core/time';
 import type { Command } from '../../hooks/useCommand';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { SharedMarker } from '../../services/api/schema.generated';
 import { colors, spacing } from '../../styles';
 import { ActionButton, AppText, BottomSheet, ButtonRow } from '../common';
@@ -31,30 +32,40 @@ export function SharedMarkerSheet({
   onClose,
 }: SharedMarkerSheetProps): JSX.Element {
   const { lat, lng, note } = marker;
+  const isLandscape = useIsLandscape();
+  const deleteButton = deleteCommand && (
+    <ActionButton
+      label="Delete marker"
+      icon="trash-outline"
+      variant="dangerOutline"
+      isBusy={deleteCommand.isPending}
+      onPress={deleteCommand.send}
+    />
+  );
+
   return (
-    <BottomSheet isVisible title={APPEARANCE_BY_KIND[marker.kind].name} onDismiss={onClose}>
+    <BottomSheet
+      isVisible
+      title={APPEARANCE_BY_KIND[marker.kind].name}
+      onDismiss={onClose}
+      footer={
+        <ButtonRow>
+          {isLandscape && deleteButton}
+          <ActionButton label="Close" variant="secondary" onPress={onClose} />
+          <ActionButton
+            label="Set as target"
+            icon="locate"
+            onPress={() => onSetTarget({ lat, lng })}
+          />
+        </ButtonRow>
+      }
+    >
       <AppText color={colors.textSecondary} style={styles.author}>
         Marked by {marker.authorCallsign} · {formatAge(marker.createdAt, nowMs)}
       </AppText>
       {note !== null && <AppText variant="heading">{note}</AppText>}
       <PositionDetails label="Position" position={marker} ownPosition={ownPosition} />
-      {deleteCommand && (
-        <ActionButton
-          label="Delete marker"
-          icon="trash-outline"
-          variant="dangerOutline"
-          isBusy={deleteCommand.isPending}
-          onPress={deleteCommand.send}
-        />
-      )}
-      <ButtonRow>
-        <ActionButton label="Close" variant="secondary" onPress={onClose} />
-        <ActionButton
-          label="Set as target"
-          icon="locate"
-          onPress={() => onSetTarget({ lat, lng })}
-        />
-      </ButtonRow>
+      {!isLandscape && deleteButton}
     </BottomSheet>
   );
 }

@@ -60,12 +60,13 @@ export function GridReferenceSheet({
         }
         error={isErrorShown ? error : undefined}
         value={text}
-
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         // Both keyboards open with digits in view and still offer letters.
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password'}
+        // In landscape, Android would replace the sheet and its preview with a full-screen editor.
+        disableFullscreenUI
         returnKeyType="done"
         submitBehavior="submit"
         style={styles.input}

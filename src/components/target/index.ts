@@ -1,1 +1,1 @@
-export { GridReferenceSheet, type GridReferenceSheetProps } from './GridReferenceSheet';
+export { GridReferenceSheet } from './GridReferenceSheet';

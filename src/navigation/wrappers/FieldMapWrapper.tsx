@@ -1,4 +1,4 @@
-/** Connects the Field Map to the live game, and opens its sheets and dialogs one at a time. */
+/** Connects the Field Map to the live game and to the navigator. */
 
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -6,39 +6,25 @@ import { useEffect, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/common';
-import { LeaveDialog } from '../../components/field';
 import { isLocationBlocked, LocationAccessSheet } from '../../components/location';
-import type { MarkerSubject } from '../../components/map';
-import { GridReferenceSheet } from '../../components/target';
 import type { Position } from '../../core/geo';
 import { useFieldState } from '../../hooks/useFieldState';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useLeaveOperation } from '../../hooks/useLeaveOperation';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
-import { useOwnSos } from '../../hooks/useOwnSos';
 import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { FieldMapScreen } from '../../screens/FieldMapScreen';
 import { playSelectionHaptic } from '../../services/haptics';
-import { useLiveOperationStore } from '../../state/liveOperationStore';
 import { useSessionStore } from '../../state/sessionStore';
 import { useSettingsStore } from '../../state/settingsStore';
 import type { RouteProps } from '../types';
 import { BackgroundSharingPrompt } from './BackgroundSharingPrompt';
+import { FieldModalsWrapper, type FieldModal } from './FieldModalsWrapper';
 import { HitButtonWrapper } from './HitButtonWrapper';
-import { NewMarkerSheetWrapper } from './NewMarkerSheetWrapper';
 import { OwnPositionWrapper } from './OwnPositionWrapper';
-import { PlayerSheetWrapper } from './PlayerSheetWrapper';
-import { SharedMarkerSheetWrapper } from './SharedMarkerSheetWrapper';
 import { SosButtonWrapper } from './SosButtonWrapper';
 
 /** Closing one of these would discard unsaved changes. */
 const EDITOR_ROUTE_NAMES = ['OverlayCalibration', 'EditOperation'];
-
-type FieldModal =
-  | { name: 'leave' }
-  | { name: 'gridReference' }
-  | { name: 'newMarker'; position: Position }
-  | MarkerSubject;
 
 /** Keeps the screen on for as long as it is mounted. */
 function KeepAwake(): null {
@@ -49,12 +35,9 @@ function KeepAwake(): null {
 export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Element {
   const field = useFieldState();
   const { operation } = field;
-  const players = useLiveOperationStore((state) => state.players);
   const isFocused = useIsFocused();
   const isKeepAwakeEnabled = useSettingsStore((settings) => settings.isKeepAwakeEnabled);
   const setTarget = useSessionStore((state) => state.setTarget);
-  const { ownSos } = useOwnSos();
-  const leaveOperation = useLeaveOperation();
   const { access, requestAccess, openSettings } = useLocationAccess();
   const [modal, setModal] = useState<FieldModal | null>(null);
 
@@ -114,42 +97,7 @@ export function FieldMapWrapper({ navigation }: RouteProps<'FieldMap'>): JSX.Ele
         <ActionButton label="Leave Operation" variant="secondary" onPress={handleLeaveRequest} />
       </LocationAccessSheet>
       {!isBlocked && modal === null && <BackgroundSharingPrompt />}
-      <GridReferenceSheet
-        isVisible={modal?.name === 'gridReference'}
-        ownPosition={field.ownFix}
-        onSubmit={handleTargetChange}
-        onClose={closeModal}
-      />
-      {modal?.name === 'player' && operation && (
-        <PlayerSheetWrapper
-          operation={operation}
-          player={players.get(modal.playerNumber)}
-          onSetTarget={handleTargetChange}
-          onClose={closeModal}
-        />
-      )}
-      {modal?.name === 'newMarker' && operation && (
-        <NewMarkerSheetWrapper
-          operation={operation}
-          position={modal.position}
-          onClose={closeModal}
-        />
-      )}
-      {modal?.name === 'sharedMarker' && operation && (
-        <SharedMarkerSheetWrapper
-          operationId={operation.id}
-          markerId={modal.markerId}
-          onSetTarget={handleTargetChange}
-          onClose={closeModal}
-        />
-      )}
-      <LeaveDialog
-        isVisible={modal?.name === 'leave'}
-        operationName={operation?.name}
-        sosStatus={ownSos?.status}
-        onConfirm={leaveOperation}
-        onCancel={closeModal}
-      />
+      <FieldModalsWrapper modal={modal} onSetTarget={handleTargetChange} onClose={closeModal} />
     </>
   );
 }

@@ -132,14 +132,13 @@ describe('camera', () => {
     });
   });
 
-  it('should not move for a tapped target', async () => {
-    const { animateCamera, onTargetChange, updateField } = await renderScreen();
-    animateCamera.mockClear();
+  it('should not zoom out to a tapped target', async () => {
+    const { setCamera, onTargetChange, updateField } = await renderScreen();
 
     pressMap(TARGET);
     updateField({ target: onTargetChange.mock.lastCall[0] });
 
-    expect(animateCamera).not.toHaveBeenCalled();
+    expect(setCamera).not.toHaveBeenCalled();
   });
 
   it('should center on the target when its distance is pressed', async () => {

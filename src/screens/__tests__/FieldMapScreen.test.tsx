@@ -156,11 +156,11 @@ describe('target', () => {
     expect(screen.getByText('Distance needs a GPS fix')).toBeOnTheScreen();
   });
 
-  it('should pad the top and bottom of the map by the height of the card', async () => {
+  it('should pad the top and bottom of the map by the card and its margin', async () => {
     await renderScreen({ target: TARGET });
 
     fireEvent(screen.getByTestId('card-slot'), 'layout', {
-      nativeEvent: { layout: { height: 118 } },
+      nativeEvent: { layout: { height: 106 } },
     });
 
     expect(screen.getByTestId('field-map').props.mapPadding).toEqual({

@@ -16,7 +16,6 @@ export async function renderScreen({ headingDegrees = null, ...overrides } = {})
     ownPlayer: buildPlayer(),
     ownFix: buildFix(),
     isFixCurrent: true,
-
     otherPlayers: [TEAMMATE],
     sharedMarkers: [],
     sosAlerts: [],

@@ -155,6 +155,22 @@ describe("another player's SOS", () => {
   });
 });
 
+describe('the bar', () => {
+  it.each([
+    [140, 0],
+    [200, 1],
+  ])('should show content of height %i with %i scroll hints', async (contentHeight, hintCount) => {
+    await renderOperation();
+    receiveAlert();
+    const list = screen.getByTestId('alert-list');
+
+    fireEvent(list, 'layout', { nativeEvent: { layout: { height: 140 } } });
+    fireEvent(list, 'contentSizeChange', 390, contentHeight);
+
+    expect(screen.queryAllByText('Scroll for more')).toHaveLength(hintCount);
+  });
+});
+
 describe('the own SOS', () => {
   it('should explain its limits when the button is only tapped', async () => {
     await renderOperation();
@@ -186,6 +202,16 @@ describe('the own SOS', () => {
     receiveAlert(alert);
 
     expect(within(screen.getByTestId('own-sos-banner')).getByText(status)).toBeOnTheScreen();
+  });
+
+  it('should announce its delivery to a screen reader', async () => {
+    await renderOperation();
+
+    receiveAlert(OWN_SOS);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'SOS received by the server'
+    );
   });
 
   it('should tell the sender when someone else clears it', async () => {
