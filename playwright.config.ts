@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './dev/setup/prerequisites';
+import type { TestOptions } from './e2e/support/fixtures';
 
 // Workers load this file again and inherit the variable. It keeps concurrent runs apart.
 process.env.E2E_RUN_ID ??= String(process.pid);
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   forbidOnly: Boolean(process.env.CI),
@@ -28,7 +29,12 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'acceptance', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'acceptance',
+      testDir: 'e2e',
+      testMatch: '*.spec.ts',
+      use: { isAerialImageDrawn: false },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

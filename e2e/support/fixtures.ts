@@ -6,14 +6,19 @@ import type { UnitPath } from '../../dev/simulator/operationPlan';
 import type { Operation } from '../../src/services/api/schema.generated';
 import { launchDevice, type Device, type LaunchOptions } from './Device';
 import { joinAsCommander } from './flows';
+import { hideAerialImage } from './hideAerialImage';
 import { Simulator } from './Simulator';
 import { generateDatabaseName, TestServer } from './TestServer';
 
-interface Fixtures {
+export interface TestOptions {
+  isAerialImageDrawn: boolean;
   /** A program in the server's virtual environment, and its arguments. */
   serverCommand: string[];
   /** Environment variables for the server; set them with `test.use`. */
   serverSettings: Record<string, string>;
+}
+
+interface Fixtures {
   server: TestServer;
   simulator: Simulator;
   openDevice: (options?: LaunchOptions) => Promise<Device>;
@@ -24,7 +29,8 @@ interface Fixtures {
   ) => Promise<Device>;
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<TestOptions & Fixtures>({
+  isAerialImageDrawn: [true, { option: true }],
   serverCommand: [['squadgrid-server'], { option: true }],
   serverSettings: [{}, { option: true }],
 
@@ -50,7 +56,7 @@ export const test = baseTest.extend<Fixtures>({
     simulator.closeSockets();
   },
 
-  openDevice: async ({ browser, server }, use) => {
+  openDevice: async ({ browser, server, isAerialImageDrawn }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
@@ -58,6 +64,9 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext({ baseURL: process.env.E2E_APP_URL });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      if (!isAerialImageDrawn) {
+        await hideAerialImage(context);
+      }
       return launchDevice(context, {
         ...launchOptions,
         config: { apiUrl: server.url, ...config },
