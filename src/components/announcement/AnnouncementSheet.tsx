@@ -5,7 +5,7 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ANNOUNCEMENT_LENGTH, announcementSchema } from '../../core/announcement';
-import { ActionButton, BottomSheet, ButtonRow } from '../common';
+import { ActionButton, BottomSheet, ButtonRow, FieldError } from '../common';
 import { FormField } from '../form';
 
 const PRESETS = [
@@ -41,20 +41,23 @@ export function AnnouncementSheet({
       isVisible={isVisible}
       title="Announce to everyone"
       footer={
-        <ButtonRow>
-          <ActionButton
-            label="Close"
-            variant="secondary"
-            isDisabled={isSending}
-            onPress={onClose}
-          />
-          <ActionButton
-            label="Send"
-            icon="megaphone-outline"
-            isBusy={isSending}
-            onPress={submitForm}
-          />
-        </ButtonRow>
+        <>
+          {sendError !== undefined && <FieldError message={sendError} />}
+          <ButtonRow>
+            <ActionButton
+              label="Close"
+              variant="secondary"
+              isDisabled={isSending}
+              onPress={onClose}
+            />
+            <ActionButton
+              label="Send"
+              icon="megaphone-outline"
+              isBusy={isSending}
+              onPress={submitForm}
+            />
+          </ButtonRow>
+        </>
       }
       onDismiss={isSending ? undefined : onClose}
     >
@@ -74,7 +77,6 @@ export function AnnouncementSheet({
         label="Message"
         placeholder="For example, Lunch at 13:00"
         hint="Reaches only phones that have signal, with the app open or sharing."
-        error={sendError}
         counterLimit={ANNOUNCEMENT_LENGTH.max}
         multiline
         readOnly={isSending}

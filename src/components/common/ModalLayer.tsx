@@ -15,6 +15,7 @@ export interface ModalLayerProps {
   onDismiss?: () => void;
   /** Focus an input here: Android opens no keyboard for `autoFocus` in a window not yet shown. */
   onShow?: () => void;
+  keyboardVerticalOffset?: number;
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function ModalLayer({
   justifyContent,
   onDismiss,
   onShow,
+  keyboardVerticalOffset,
   children,
 }: ModalLayerProps): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -39,6 +41,7 @@ export function ModalLayer({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={keyboardVerticalOffset}
         style={[
           styles.scrim,
           {

@@ -46,7 +46,7 @@ export function InviteCard({ operationName, force, link }: InviteCardProps): JSX
           </View>
         )}
         <AppText variant="caption" color={colors.textSecondary} align="center">
-          Anyone who scans this joins without the password.
+          Admits anyone, without the password.
         </AppText>
       </View>
     </Card>

@@ -8,6 +8,8 @@ import type { ExitNotice } from '../../state/sessionStore';
 import { colors, radius, spacing } from '../../styles';
 import { AppText, Icon, IconButton, type IconName } from '../common';
 
+const UNSENT_SOS_WARNING = 'Your SOS was not sent. If you need help, call emergency services.';
+
 interface NoticeContent {
   icon: IconName;
   title: string;
@@ -44,7 +46,7 @@ export interface ExitNoticeCardProps {
 
 export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.Element {
   const { icon, title, message } = describeExit(notice);
-  useScreenReaderMessage(title);
+  useScreenReaderMessage(notice.hasUnsentSos ? `${title}. ${UNSENT_SOS_WARNING}` : title);
   return (
     <View style={styles.card}>
       <Icon name={icon} size={24} color={colors.target} />
@@ -56,8 +58,8 @@ export function ExitNoticeCard({ notice, onDismiss }: ExitNoticeCardProps): JSX.
           {message} Your position is no longer shared.
         </AppText>
         {notice.hasUnsentSos && (
-          <AppText variant="bodyStrong" color={colors.target}>
-            Your SOS was not sent. If you need help, call emergency services.
+          <AppText variant="bodyStrong" color={colors.target} style={styles.warning}>
+            {UNSENT_SOS_WARNING}
           </AppText>
         )}
       </View>
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   texts: { flex: 1, marginLeft: spacing.md },
+  warning: { marginTop: spacing.sm },
 });
