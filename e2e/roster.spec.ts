@@ -49,7 +49,10 @@ test('should return a removed player to the Lobby', async () => {
 
 test('should refuse a new player once the forces are locked', async ({ openDevice }) => {
   await commander.page.getByRole('button', { name: 'Close' }).click();
-  await commander.page.getByRole('switch', { name: 'Lock forces' }).click();
+  await Promise.all([
+    commander.page.waitForResponse((response) => response.request().method() === 'PATCH'),
+    commander.page.getByRole('switch', { name: 'Lock forces' }).click(),
+  ]);
   const { page } = await openDevice({ callsign: 'Rook' });
 
   await getOperationRow(page).click();
