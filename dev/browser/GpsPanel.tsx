@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 
 import { DEFAULT_GPS_STATE, readGpsState, type GpsState } from './gpsState';
-import { toCoordinate, toLeafletPosition } from './map/conversions';
+import { convertToCoordinate, convertToLeafletPosition } from './map/conversions';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { useStoredState } from './useStoredState';
@@ -38,14 +38,14 @@ export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
       <LeafletMapView
         style={{ height: 260 }}
         initialCamera={{
-          center: toCoordinate(DEFAULT_GPS_STATE),
+          center: convertToCoordinate(DEFAULT_GPS_STATE),
           zoom: 15.5,
           heading: 0,
           pitch: 0,
         }}
-        onPress={({ nativeEvent }) => onChange(toLeafletPosition(nativeEvent.coordinate))}
+        onPress={({ nativeEvent }) => onChange(convertToLeafletPosition(nativeEvent.coordinate))}
       >
-        <LeafletMarker coordinate={toCoordinate(gpsState)} anchor={{ x: 0.5, y: 0.5 }}>
+        <LeafletMarker coordinate={convertToCoordinate(gpsState)} anchor={{ x: 0.5, y: 0.5 }}>
           <div className="gps-position" />
         </LeafletMarker>
       </LeafletMapView>
