@@ -24,6 +24,9 @@ jest.mock('zustand', () => ({
   create: require('./storeRegistry').createRegisteredStore,
 }));
 
+// React records a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 15;
+
 beforeEach(async () => {
   resetStores();
   resetApiMock();

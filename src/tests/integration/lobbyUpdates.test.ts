@@ -49,7 +49,7 @@ describe('the operation list', () => {
       ]);
     const { result, getNames } = await renderLobby();
 
-    act(() => result.current.loadMore());
+    act(() => result.current.loadNextPage());
 
     await waitFor(() => expect(getNames()).toEqual(['Pine Ridge', 'Iron Harvest']));
   });
@@ -82,7 +82,7 @@ describe('the operation list', () => {
       .reply(
         () => new Promise((resolve) => setTimeout(resolve, 1_000, [200, buildOperationPage()]))
       );
-    act(() => result.current.refresh());
+    act(() => result.current.refreshList());
 
     act(() => socket.deliverEvent('count', { operationId: 'operation-1', activeCount: 16 }));
     await advanceTime(2_000);
@@ -156,7 +156,7 @@ describe('the operation list', () => {
     it('should recover on refresh', async () => {
       replyWithPage();
 
-      act(() => lobby.result.current.refresh());
+      act(() => lobby.result.current.refreshList());
 
       await waitFor(() => expect(lobby.result.current.isOffline).toBe(false));
     });
