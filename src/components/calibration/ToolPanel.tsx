@@ -55,6 +55,7 @@ export function ToolPanel({
             <AppText
               variant="captionStrong"
               align="center"
+              maxFontSizeMultiplier={1.2}
               color={isSelected ? colors.primary : colors.textSecondary}
             >
               {label}

@@ -33,6 +33,7 @@ export function SegmentedTabs<Label extends string>({
               <AppText
                 variant="bodyStrong"
                 align="center"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? colors.primary : colors.textSecondary}
               >
                 {label}
