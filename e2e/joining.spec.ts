@@ -10,6 +10,8 @@ import {
   submitJoinForm,
   test,
 } from './support';
+import { emulatePhoneScreen } from './support/captureScreen';
+import { KEYBOARD_OPEN_PHONES } from './support/keyboard';
 
 test('check 4: should show "Wrong password" and write no player record', async ({
   openDevice,
@@ -24,6 +26,19 @@ test('check 4: should show "Wrong password" and write no player record', async (
   await expect(page.getByText('Wrong password')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Join', exact: true })).toBeVisible();
   expect(await server.queryRows('SELECT * FROM players')).toEqual([]);
+});
+
+test('should scroll "Wrong password" clear of the keyboard', async ({ openDevice, simulator }) => {
+  await simulator.createOperation();
+  const { page } = await openDevice({ callsign: 'Ghost' });
+  await getOperationRow(page).click();
+  await page.getByLabel('Operation password').fill('incorrect');
+  await emulatePhoneScreen(page, KEYBOARD_OPEN_PHONES[0]);
+
+  await page.getByRole('button', { name: 'Join', exact: true }).click();
+
+  await expect(page.getByText('Wrong password')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Operation password')).toBeInViewport({ ratio: 1 });
 });
 
 test('check 5: should show two teammates to each other and count both in the Lobby', async ({
@@ -43,7 +58,7 @@ test('check 5: should show two teammates to each other and count both in the Lob
 
   await expect(getPlayerMarkers(ghost.page)).toHaveText(['Viper-1']);
   await expect(getPlayerMarkers(viper.page)).toHaveText(['Ghost']);
-  await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 2 players,/);
+  await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 2\splayers,/);
 });
 
 test('check 6: should show no BLUE marker to a RED player', async ({ openDevice, simulator }) => {

@@ -4,9 +4,11 @@ import {
   EAST_JUNCTION,
   markPoint,
   openCalibration,
+  selectTab,
   tapImage,
   WEST_JUNCTION,
 } from '../support/calibration';
+import { KEYBOARD_OPEN_PHONES } from '../support/keyboard';
 
 test('Overlay upload', async ({ openCommanderDevice, simulator }) => {
   const { page } = await openCommanderDevice(await simulator.createOperation());
@@ -40,10 +42,13 @@ test('Overlay Calibration', async ({ openCommanderDevice, simulator }) => {
   await expect(getOverlay(page)).toBeVisible();
   await captureScreen(page, 'calibration/editing');
 
+  await selectTab(page, 'Image');
+  await captureScreen(page, 'calibration/image');
   await page.getByRole('button', { name: 'Remove' }).click();
   await captureScreen(page, 'calibration/remove-confirmation');
   await page.getByRole('button', { name: 'Keep' }).click();
 
+  await selectTab(page, 'Align');
   await page.getByRole('button', { name: 'Match 2 points' }).click();
   await captureScreen(page, 'calibration/match-1-image');
   await tapImage(page, WEST_JUNCTION.pixel);
@@ -62,13 +67,15 @@ test('Overlay Calibration', async ({ openCommanderDevice, simulator }) => {
   await captureScreen(page, 'calibration/match-4-map');
   await markPoint(page);
 
-  await page.getByRole('tab', { name: 'Size and angle' }).click();
+  await selectTab(page, 'Size and angle');
   await captureScreen(page, 'calibration/size-and-angle');
   await page.getByRole('textbox', { name: 'Width' }).fill('20001');
+  await captureScreen(page, 'calibration/keyboard', KEYBOARD_OPEN_PHONES);
   await captureScreen(page, 'calibration/invalid-value');
 
-  await page.getByRole('tab', { name: 'Position' }).click();
-  await page.getByRole('textbox', { name: 'Latitude' }).fill('50');
+  await selectTab(page, 'Position');
+  await captureScreen(page, 'calibration/position');
+  await page.getByRole('textbox', { name: 'Longitude' }).fill('-157.858300');
   await captureScreen(page, 'calibration/image-out-of-view');
 
   await page.getByRole('button', { name: 'Back' }).click();

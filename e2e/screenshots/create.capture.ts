@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { addDays, format, nextSaturday } from 'date-fns';
 
 import { captureScreen, expect, getOperationRow, test } from '../support';
+import { KEYBOARD_OPEN_PHONES } from '../support/keyboard';
 import { clickButton, fillOperationDetails, openEditOperation } from '../support/operationForms';
 
 async function openStructureEditor(page: Page): Promise<void> {
@@ -25,6 +26,7 @@ test('Create Operation', async ({ openDevice }) => {
   await fillOperationDetails(page, 'Pine Ridge', 'pinecone');
   await clickButton(page, 'Game day, Not set');
   await page.getByLabel('Date').fill(format(nextSaturday(addDays(Date.now(), 2)), 'yyyy-MM-dd'));
+  await captureScreen(page, 'create/game-day');
   await clickButton(page, 'Done');
   await captureScreen(page, 'create/valid');
 
@@ -46,6 +48,7 @@ test("Structure Editor and the commander's unit pick", async ({ openDevice }) =>
   await clickButton(page, 'Add unit to RED FORCE');
   await clickButton(page, 'Add password for Beta in BLUE FORCE');
   await page.getByLabel('Unit password').fill('bravo');
+  await captureScreen(page, 'structure/keyboard', KEYBOARD_OPEN_PHONES);
   await captureScreen(page, 'structure/unit-password');
   await clickButton(page, 'Done');
   await captureScreen(page, 'structure/with-units');
@@ -93,7 +96,13 @@ test('Structure Editor at 4 forces of 8 units', async ({ openDevice }) => {
   await page.getByLabel('Unit name').fill('Разведывательный 2-й');
   await page.getByLabel('Unit password').fill('recon');
   await clickButton(page, 'Done');
+  await clickButton(page, 'Rename Beta in BLUE FORCE');
+  await page.getByLabel('Unit name').fill('第二偵察小隊');
+  await clickButton(page, 'Done');
   await clickButton(page, 'Edit BLUE FORCE');
+  await page.getByLabel('Force name').fill('red force');
+  await clickButton(page, 'Done');
+  await captureScreen(page, 'structure/duplicate-name');
   await page.getByLabel('Force name').fill('WESTERN COMMONWEALTH');
   await clickButton(page, 'Done');
   await page.getByText('only with its password').scrollIntoViewIfNeeded();
@@ -113,4 +122,13 @@ test('Edit Operation', async ({ openCommanderDevice, simulator }) => {
 
   await clickButton(page, 'Add unit to RED FORCE');
   await captureScreen(page, 'edit/structure');
+
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'edit/discard-confirmation');
+  await clickButton(page, 'Keep editing');
+
+  await page.route(`**/operations/${operation.id}`, (route) => route.abort());
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'edit/save-failed');
 });

@@ -1,4 +1,3 @@
-import { FORCE_COLORS } from '../../src/core/operation';
 import {
   captureScreen,
   expect,
@@ -8,6 +7,7 @@ import {
   test,
   waitForFieldMap,
 } from '../support';
+import { LARGEST_OPERATION } from '../support/largestOperation';
 import { clickButton } from '../support/operationForms';
 
 test('Join', async ({ openDevice, simulator }) => {
@@ -49,16 +49,8 @@ test('Join', async ({ openDevice, simulator }) => {
 
 test('Join with four forces and the longest names', async ({ openDevice, simulator }) => {
   const operation = await simulator.createOperation({
-    name: 'Operation Northern Thunder Weekend Games',
+    ...LARGEST_OPERATION,
     commanderCallsign: 'Полковник Волков',
-    forces: FORCE_COLORS.slice(0, 4).map(({ hex, defaultForceName }, forceIndex) => ({
-      name: forceIndex === 0 ? 'WESTERN COMMONWEALTH' : defaultForceName,
-      color: hex,
-      units: Array.from({ length: 8 }, (_, unitIndex) => ({
-        name: `Mechanized Platoon ${unitIndex + 1}`,
-        password: 'armor',
-      })),
-    })),
   });
   const { page } = await openDevice({ callsign: 'Viper-1' });
 

@@ -12,6 +12,7 @@ test('Jump to place', async ({ openCommanderDevice, simulator }) => {
     ['colonia ec', 'Colonia Ecológica', 'longest-names'],
     ['33U VQ 42192 94465', 'Go to position', 'coordinates'],
     ['Mirkwood', 'No place found', 'no-result'],
+    ['https://maps.example/abc', "Links don't work here", 'link'],
     ['91, 14', 'Not a position yet', 'invalid-coordinates'],
   ]) {
     await page.getByRole('searchbox', { name: 'Jump to place' }).fill(query);
