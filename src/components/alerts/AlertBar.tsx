@@ -31,7 +31,7 @@ export function AlertBar({ insets, onHeightChange, children }: AlertBarProps): J
         testID="alert-list"
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        style={{ marginTop: insets.top }}
+        style={[styles.list, { marginTop: insets.top }]}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
@@ -50,5 +50,6 @@ export function AlertBar({ insets, onHeightChange, children }: AlertBarProps): J
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.navy },
+  list: { flexGrow: 0 },
   content: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs },
 });

@@ -20,9 +20,11 @@ export function BannerDetails({ message, children }: BannerDetailsProps): JSX.El
       <PanelText variant="caption" style={isLandscape ? styles.rowMessage : styles.columnMessage}>
         {message}
       </PanelText>
-      <View style={styles.buttons}>
+      {isLandscape ? (
+        <View style={styles.rowButtons}>{children}</View>
+      ) : (
         <ButtonRow>{children}</ButtonRow>
-      </View>
+      )}
     </View>
   );
 }
@@ -40,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   rowMessage: { flexGrow: 1, flexBasis: 100 },
-  buttons: { flexShrink: 1 },
+  rowButtons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -58,7 +58,7 @@ export function SosButton({ isWide = false, onRaise, onTap }: SosButtonProps): J
   );
 
   return (
-    <View style={styles.row}>
+    <View style={styles.container}>
       <Touchable
         aria-label={label}
         accessibilityHint="For a real injury. Hold for 2 seconds, or choose the action Send SOS now."
@@ -97,7 +97,7 @@ export function SosButton({ isWide = false, onRaise, onTap }: SosButtonProps): J
 }
 
 const styles = StyleSheet.create({
-  row: { pointerEvents: 'box-none', flexDirection: 'row', zIndex: 1 },
+  container: { pointerEvents: 'box-none', zIndex: 1 },
   button: {
     minWidth: touchTarget.map,
     minHeight: touchTarget.map,
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.danger,
   },
-  wide: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm, borderRadius: radius.card },
+  wide: { paddingHorizontal: spacing.sm, borderRadius: radius.card },
   progress: {
     pointerEvents: 'none',
     position: 'absolute',

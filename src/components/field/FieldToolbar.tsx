@@ -65,8 +65,15 @@ interface ToolbarButtonProps {
 }
 
 function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarButtonProps): JSX.Element {
+  // Unlike a browser, Yoga would let growing buttons stretch the floating panel to its maximum.
+  const flexGrow = useIsLandscape() ? 0 : 1;
   return (
-    <Touchable aria-label={label} disabled={isDisabled} style={styles.button} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[styles.button, { flexGrow }]}
+      onPress={onPress}
+    >
       <Icon name={icon} size={24} color={colors.textOnDark} />
       <PanelText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -87,7 +94,6 @@ const styles = StyleSheet.create({
   },
   button: {
     width: touchTarget.map + spacing.sm,
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: touchTarget.map,
     alignItems: 'center',

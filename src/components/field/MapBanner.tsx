@@ -44,8 +44,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.target,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  message: { flexShrink: 1, paddingVertical: spacing.xs },
   retry: {
+    marginLeft: 'auto',
     minWidth: touchTarget.map,
     minHeight: touchTarget.map,
     alignItems: 'center',

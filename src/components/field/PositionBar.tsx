@@ -66,7 +66,7 @@ export function PositionBar({
           >
             {formatMgrs(fix)}
           </PanelText>
-          <PanelText color={colors.textSecondaryOnDark}>
+          <PanelText variant={isNarrow ? 'caption' : 'body'} color={colors.textSecondaryOnDark}>
             {isFixCurrent ? `±${formatDistance(fix.accuracyM)}` : 'Last fix'}
           </PanelText>
         </View>

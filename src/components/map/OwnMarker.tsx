@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   // Distinguishes the marker from a dense group of teammates in the same color.
-  backdrop: { position: 'absolute', width: 42, backgroundColor: colors.navyPanel },
-  disc: { width: OWN_SYMBOL_SIZE, borderWidth: 4, borderColor: colors.surface },
+  backdrop: { position: 'absolute', width: OWN_SYMBOL_SIZE, backgroundColor: colors.navyPanel },
+  disc: { width: 30, borderWidth: 4, borderColor: colors.surface },
   center: { width: 6, backgroundColor: colors.surface },
 });

@@ -1,4 +1,4 @@
-export { convertToDegrees, convertToRadians, normalizeDegrees, normalizeLongitude } from './angles';
+export { convertToDegrees, convertToRadians, normalizeDegrees } from './angles';
 export { calculateBearingDegrees, formatBearing } from './bearing';
 export { parseSingleAngle } from './degrees';
 export { calculateDistanceMeters, formatDistance } from './distance';

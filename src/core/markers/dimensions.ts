@@ -1,7 +1,7 @@
 /** Marker sizes in points. A marker's size must be known before its text is laid out. */
 
 export const LABEL_GAP = 3;
-export const OWN_SYMBOL_SIZE = 30;
+export const OWN_SYMBOL_SIZE = 42;
 export const LABEL_HEIGHT = 21;
 export const LABEL_PADDING = 6;
 
