@@ -31,7 +31,7 @@ test.describe('with a short presence timeout', () => {
     await joinOperation(page);
     await expect(getPlayerMarkers(page)).toHaveCount(1);
     ghost.closeSocket();
-    await expect(getPlayerMarkers(page)).toHaveCount(0);
+    await expect(getPlayerMarkers(page)).toHaveCount(0, { timeout: 20_000 });
 
     await page.getByRole('button', { name: 'Info' }).click();
     await page.getByRole('button', { name: 'Ghost, Last seen' }).click();

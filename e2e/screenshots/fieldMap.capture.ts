@@ -1,7 +1,6 @@
 import {
   BLUE_ALPHA,
   BLUE_BETA,
-  captureScreen,
   expect,
   getOverlay,
   getPlayerMarkers,
@@ -11,6 +10,7 @@ import {
   test,
   zoomMapOut,
 } from '../support';
+import { captureFieldMap, captureMapSheet } from '../support/captureFieldMap';
 
 const TEAMMATES = [
   { callsign: 'Juno', position: offsetPosition(150, 10) },
@@ -34,38 +34,38 @@ test('Field Map during a game', async ({ openDevice, simulator }) => {
   });
   await joinOperation(page);
   await expect(page.getByText('NO FIX')).toBeVisible();
-  await captureScreen(page, 'map/waiting-for-gps');
+  await captureFieldMap(page, 'map/waiting-for-gps');
 
   await setGps({ signal: 'available' });
   await expect(page.getByText('No teammates on the map yet')).toBeVisible();
-  await captureScreen(page, 'map/alone');
+  await captureFieldMap(page, 'map/alone');
 
   for (const teammate of TEAMMATES) await simulator.addPlayer(operation, teammate);
   await expect(getPlayerMarkers(page)).toHaveCount(TEAMMATES.length);
-  await captureScreen(page, 'map/team');
+  await captureFieldMap(page, 'map/team');
 
   await page.getByText('Talon').click();
-  await captureScreen(page, 'map/player-card');
+  await captureMapSheet(page, 'map/player-card');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await tapMap(page, offsetPosition(110, 90));
   await expect(page.getByTestId('target-card')).toBeVisible();
-  await captureScreen(page, 'map/target-meters');
+  await captureFieldMap(page, 'map/target-meters');
 
   await page.getByRole('button', { name: 'Leave' }).click();
-  await captureScreen(page, 'map/leave-confirmation');
+  await captureMapSheet(page, 'map/leave-confirmation');
   await page.getByRole('button', { name: 'Stay' }).click();
 
   await setOffline(true);
   await expect(page.getByText('OFFLINE')).toBeVisible();
-  await captureScreen(page, 'map/offline');
+  await captureFieldMap(page, 'map/offline');
   await setOffline(false);
   await expect(page.getByText('LIVE')).toBeVisible();
 
   await setGps({ access: 'denied' });
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
-  await captureScreen(page, 'map/permission-revoked');
+  await captureMapSheet(page, 'map/permission-revoked');
 });
 
 test('Field Map with an overlay', async ({ openDevice, simulator }) => {
@@ -76,18 +76,18 @@ test('Field Map with an overlay', async ({ openDevice, simulator }) => {
   await page.route('**/overlay/images/*', (route) => route.abort());
   await joinOperation(page);
   await expect(page.getByText('Loading the field map')).toBeVisible();
-  await captureScreen(page, 'map/overlay-loading');
+  await captureFieldMap(page, 'map/overlay-loading');
 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'map/overlay-failed');
+  await captureFieldMap(page, 'map/overlay-failed');
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(getOverlay(page)).toBeVisible();
-  await captureScreen(page, 'map/overlay-shown');
+  await captureFieldMap(page, 'map/overlay-shown');
 
   await page.getByRole('button', { name: 'Show whole field' }).click();
-  await captureScreen(page, 'map/overlay-whole-field');
+  await captureFieldMap(page, 'map/overlay-whole-field');
 });
 
 test('Field Map with a distant target', async ({ openDevice, simulator }) => {
@@ -102,7 +102,7 @@ test('Field Map with a distant target', async ({ openDevice, simulator }) => {
   await zoomMapOut(page, 3);
   await tapMap(page, offsetPosition(800, 750));
   await expect(page.getByTestId('target-card')).toContainText('km');
-  await captureScreen(page, 'map/target-kilometers');
+  await captureFieldMap(page, 'map/target-kilometers');
 });
 
 test('Field Map after GPS is lost', async ({ openDevice, simulator }) => {
@@ -113,7 +113,7 @@ test('Field Map after GPS is lost', async ({ openDevice, simulator }) => {
 
   await setGps({ signal: 'failed' });
   await expect(page.getByText('GPS LOST')).toBeVisible();
-  await captureScreen(page, 'map/gps-lost');
+  await captureFieldMap(page, 'map/gps-lost');
 });
 
 test('Field Map with 75 teammates at one spawn', async ({ openDevice, simulator }) => {
@@ -129,7 +129,7 @@ test('Field Map with 75 teammates at one spawn', async ({ openDevice, simulator 
   await joinOperation(page);
 
   await expect(getPlayerMarkers(page)).toHaveCount(75);
-  await captureScreen(page, 'map/spawn');
+  await captureFieldMap(page, 'map/spawn');
 });
 
 test('Field Map with 220 teammates', async ({ openDevice, simulator }) => {
@@ -146,7 +146,7 @@ test('Field Map with 220 teammates', async ({ openDevice, simulator }) => {
   await joinOperation(page);
 
   await expect(page.getByTestId('cluster-marker').first()).toBeVisible();
-  await captureScreen(page, 'map/clusters');
+  await captureFieldMap(page, 'map/clusters');
 });
 
 test('Field Map with the longest names', async ({ openDevice, simulator }) => {
@@ -172,5 +172,5 @@ test('Field Map with the longest names', async ({ openDevice, simulator }) => {
   await joinOperation(page, { unit });
 
   await expect(getPlayerMarkers(page)).toHaveCount(callsigns.length);
-  await captureScreen(page, 'map/longest-names');
+  await captureFieldMap(page, 'map/longest-names');
 });

@@ -1,4 +1,5 @@
-import { captureScreen, joinOperation, test } from '../support';
+import { joinOperation, test } from '../support';
+import { captureMapSheet } from '../support/captureFieldMap';
 
 test('Target by grid reference', async ({ openDevice, simulator }) => {
   await simulator.createOperation();
@@ -6,13 +7,13 @@ test('Target by grid reference', async ({ openDevice, simulator }) => {
   await joinOperation(page);
 
   await page.getByRole('button', { name: 'Enter grid reference' }).click();
-  await captureScreen(page, 'grid-reference/empty');
+  await captureMapSheet(page, 'grid-reference/empty');
 
   const field = page.getByRole('textbox', { name: 'MGRS reference' });
   await field.fill('423 946');
-  await captureScreen(page, 'grid-reference/digits-only');
+  await captureMapSheet(page, 'grid-reference/digits-only');
 
   await field.fill('423 94');
   await field.press('Enter');
-  await captureScreen(page, 'grid-reference/invalid');
+  await captureMapSheet(page, 'grid-reference/invalid');
 });

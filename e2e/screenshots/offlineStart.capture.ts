@@ -1,4 +1,5 @@
 import { captureScreen, expect, getOverlay, joinOperation, test } from '../support';
+import { captureFieldMap } from '../support/captureFieldMap';
 
 test('Offline start', async ({ openDevice, server, simulator }) => {
   const operation = await simulator.createOperation();
@@ -11,7 +12,7 @@ test('Offline start', async ({ openDevice, server, simulator }) => {
   await server.stopProcess();
   await page.reload();
   await expect(page.getByText('Position not sent')).toBeVisible();
-  await captureScreen(page, 'offline-start/field-map');
+  await captureFieldMap(page, 'offline-start/field-map');
 
   await page.getByRole('button', { name: 'Info' }).click();
   await captureScreen(page, 'offline-start/operation-info');

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  BLUE_ALPHA,
   captureScreen,
+  DEMO_OPERATION,
   expect,
   joinOperation,
   offsetPosition,
@@ -9,6 +11,7 @@ import {
   STANDARD_PHONE,
   test,
 } from '../support';
+import { captureFieldMap, captureMapSheet } from '../support/captureFieldMap';
 import { clickButton } from '../support/operationForms';
 
 test('Sending an SOS', async ({ openDevice, simulator }) => {
@@ -19,7 +22,7 @@ test('Sending an SOS', async ({ openDevice, simulator }) => {
   await joinOperation(page);
 
   await clickButton(page, 'SOS');
-  await captureScreen(page, 'sos/explanation');
+  await captureMapSheet(page, 'sos/explanation');
   await clickButton(page, 'Close');
   await expect(page.getByText('SOS is for a real injury')).toBeHidden();
 
@@ -31,17 +34,23 @@ test('Sending an SOS', async ({ openDevice, simulator }) => {
   await captureScreen(page, 'sos/holding', [STANDARD_PHONE]);
   await expect(page.getByText('Sending your SOS')).toBeVisible();
   await page.mouse.up();
-  await captureScreen(page, 'sos/sending');
+  await captureFieldMap(page, 'sos/sending');
 
   await setOffline(false);
   await expect(page.getByText('SOS received by the server')).toBeVisible({ timeout: 20_000 });
-  await captureScreen(page, 'sos/sent');
+  await captureFieldMap(page, 'sos/sent');
 
   const { data } = await ghost.http.get(alertsUrl);
   await ghost.http.post(`${alertsUrl}/${data.alerts[0].id}/acknowledgements`);
   await expect(page.getByText('Acknowledged by Ghost')).toBeVisible();
   await clickButton(page, 'Cancel SOS');
-  await captureScreen(page, 'sos/acknowledged-and-cancel-confirmation');
+  await captureFieldMap(page, 'sos/acknowledged-and-cancel-confirmation');
+
+  const commander = simulator.getCommander(operation);
+  await commander.joinOperation(operation, BLUE_ALPHA, DEMO_OPERATION.password);
+  await commander.http.delete(`${alertsUrl}/${data.alerts[0].id}`);
+  await expect(page.getByText('Game staff cleared your SOS')).toBeVisible();
+  await captureFieldMap(page, 'sos/cleared');
 });
 
 test('Receiving an SOS', async ({ openCommanderDevice, simulator }) => {
@@ -55,19 +64,21 @@ test('Receiving an SOS', async ({ openCommanderDevice, simulator }) => {
   };
 
   await raiseRemoteSos('Juno', offsetPosition(-70, 60));
-  await captureScreen(page, 'sos/received');
+  await captureFieldMap(page, 'sos/received');
 
   await clickButton(page, 'Set as target');
-  await captureScreen(page, 'sos/received-as-target');
+  await captureFieldMap(page, 'sos/received-as-target');
 
   await clickButton(page, 'Enter grid reference');
-  await captureScreen(page, 'sos/received-over-sheet');
+  await captureMapSheet(page, 'sos/received-over-sheet');
   await clickButton(page, 'Cancel');
 
-  await clickButton(page, 'Info');
   await raiseRemoteSos('Полковник Волков', offsetPosition(900, 800));
   const announcement = { id: randomUUID(), kind: 'announcement', message: 'Cease fire' };
   await simulator.getCommander(operation).http.post(alertsUrl, announcement);
   await expect(page.getByTestId('announcement-banner')).toBeVisible();
-  await captureScreen(page, 'sos/received-several');
+  await captureFieldMap(page, 'sos/received-several');
+
+  await clickButton(page, 'Info');
+  await captureScreen(page, 'sos/received-over-operation-info');
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { captureScreen, expect, offsetPosition, tapMap, test } from '../support';
+import { captureFieldMap, captureMapSheet } from '../support/captureFieldMap';
 
 const SHARED_MARKERS = [
   { kind: 'enemy', ...offsetPosition(45, 75) },
@@ -25,26 +26,26 @@ test('shared markers and hit status', async ({ openCommanderDevice, simulator })
   const { page, setOffline } = await openCommanderDevice(operation);
   await expect(page.getByTestId('shared-marker')).toHaveCount(SHARED_MARKERS.length);
   await tapMap(page, offsetPosition(115, 95));
-  await captureScreen(page, 'map/shared-markers');
+  await captureFieldMap(page, 'map/shared-markers');
 
   await page.getByRole('button', { name: 'Mark for your force' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('3 on the quarry rim');
-  await captureScreen(page, 'map/new-marker');
+  await captureMapSheet(page, 'map/new-marker');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByText('Radio in the').click();
-  await captureScreen(page, 'map/marker-card');
+  await captureMapSheet(page, 'map/marker-card');
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: "I'm hit" }).click();
   await expect(page.getByText('Your team sees you as hit')).toBeVisible();
-  await captureScreen(page, 'map/hit');
+  await captureFieldMap(page, 'map/hit');
 
   await rook.http.post(`${operationUrl}/alerts`, { id: randomUUID(), kind: 'sos' });
   await expect(page.getByTestId('sos-marker')).toBeVisible();
   await setOffline(true);
   await expect(page.getByText('OFFLINE')).toBeVisible();
-  await captureScreen(page, 'map/sos-offline');
+  await captureFieldMap(page, 'map/sos-offline');
 
   await page.getByRole('button', { name: 'Info' }).click();
   await page.getByRole('button', { name: 'End Operation' }).click();
