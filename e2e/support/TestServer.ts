@@ -9,9 +9,6 @@ import { waitForUrl } from '../../dev/setup/prerequisites';
 import { buildServerEnvironment } from '../../dev/setup/serverEnvironment';
 import { SERVER_DIRECTORY } from '../../dev/setup/settings';
 
-// The system can hand an ephemeral port to another process before the server has bound it.
-const WORKER_PORT = 20_000 + (process.pid % 10_000);
-
 export function generateDatabaseName(): string {
   return `squadgrid_e2e_${randomBytes(6).toString('hex')}`;
 }
@@ -38,7 +35,7 @@ export class TestServer {
     return new TestServer(command, databaseName, {
       ...buildServerEnvironment(databaseName),
       HOST: '127.0.0.1',
-      PORT: String(await getPort({ port: WORKER_PORT })),
+      PORT: String(await getPort()),
       // Empty values override those in the developer's `.env`.
       SENTRY_DSN: '',
       REDIS_URL: '',
@@ -55,7 +52,10 @@ export class TestServer {
       stdio: 'inherit',
     });
     this.exitPromise = once(this.childProcess, 'exit');
-    await waitForUrl(`${this.url}/health`);
+    await Promise.race([waitForUrl(`${this.url}/health`), this.exitPromise]);
+    if (this.childProcess.exitCode !== null) {
+      throw new Error(`${program} exited with code ${this.childProcess.exitCode} during startup`);
+    }
     return this.childProcess.pid!;
   }
 

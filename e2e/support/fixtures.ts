@@ -1,5 +1,6 @@
 /** Gives each test its own server and database, and fails it on an uncaught error in the app. */
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import getPort from 'get-port';
 
 import { createDatabase, dropDatabase } from '../../dev/setup/database';
 import type { UnitPath } from '../../dev/simulator/operationPlan';
@@ -29,15 +30,24 @@ interface Fixtures {
   ) => Promise<Device>;
 }
 
-export const test = baseTest.extend<TestOptions & Fixtures>({
+// Below the ephemeral range, where the system could assign the port while the server is stopped.
+const PREFERRED_SERVER_PORT = 20_000 + (process.pid % 10_000);
+
+export const test = baseTest.extend<TestOptions & Fixtures, { serverPort: number }>({
   isAerialImageDrawn: [true, { option: true }],
   serverCommand: [['squadgrid-server'], { option: true }],
   serverSettings: [{}, { option: true }],
 
-  server: async ({ serverCommand, serverSettings }, use, testInfo) => {
+  serverPort: [
+    async ({}, use) => use(await getPort({ port: PREFERRED_SERVER_PORT })),
+    { scope: 'worker' },
+  ],
+
+  server: async ({ serverCommand, serverSettings, serverPort }, use, testInfo) => {
     const databaseName = generateDatabaseName();
     await createDatabase(databaseName, process.env.E2E_TEMPLATE_DATABASE);
     const server = await TestServer.createOnFreePort(serverCommand, databaseName, {
+      PORT: String(serverPort),
       UPLOAD_DIRECTORY: testInfo.outputPath('uploads'),
       ...serverSettings,
     });

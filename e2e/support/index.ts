@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { DEMO_OPERATION } from '../../dev/simulator/demoOperation';
-export { captureScreen, SMALL_PHONE, STANDARD_PHONE } from './captureScreen';
+export { captureScreen, STANDARD_PHONE } from './captureScreen';
 export type { Device } from './Device';
 export { test } from './fixtures';
 export {
