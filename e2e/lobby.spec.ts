@@ -46,6 +46,6 @@ test('check 3: should list a new operation on a second device with a count of 1'
   await waitForFieldMap(commanderPage);
 
   await expect(getOperationRow(secondPage, 'Night Raid')).toHaveAccessibleName(
-    /^Night Raid, 1 player, commander Viper-1/
+    /^Night Raid, 1\splayer, commander Viper-1/
   );
 });

@@ -32,12 +32,12 @@ test.describe('with a presence timeout of 10 s', () => {
     openDevice,
   }) => {
     const observer = await openDevice({ callsign: 'Rook' });
-    await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 2 players,/);
+    await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 2\splayers,/);
 
     await ghost.page.close();
 
     await expect(getPlayerMarkers(viper.page)).toHaveCount(0, { timeout: 20_000 });
-    await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 1 player,/);
+    await expect(getOperationRow(observer.page)).toHaveAccessibleName(/, 1\splayer,/);
   });
 });
 
