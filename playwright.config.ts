@@ -11,7 +11,8 @@ export default defineConfig<TestOptions>({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // A test uses about two thirds of a core, so three workers fill a runner with two cores.
+  workers: 3,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },
@@ -25,7 +26,7 @@ export default defineConfig<TestOptions>({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: ['--disable-background-networking', '--disable-gpu'],
+      args: ['--disable-background-networking', '--disable-gpu', '--font-render-hinting=none'],
     },
   },
   projects: [

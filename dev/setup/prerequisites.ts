@@ -5,8 +5,15 @@ import which from 'which';
 import { settings } from './settings';
 import { SetupError } from './SetupError';
 
+/** Chromium without its toolbar, which costs about one CPU second in every browser context. */
+const HEADLESS_SHELL = 'chromium-headless-shell';
+
+function hasCommand(command: string): boolean {
+  return which.sync(command, { nothrow: true }) !== null;
+}
+
 export function requireUv(): void {
-  if (which.sync('uv', { nothrow: true }) === null) {
+  if (!hasCommand('uv')) {
     throw new SetupError(
       'uv is not on PATH: install it (https://docs.astral.sh/uv/), then run "uv sync --project server".'
     );
@@ -14,13 +21,14 @@ export function requireUv(): void {
 }
 
 export function findChromiumPath(): string {
-  const chromiumPath = which.sync(settings.chromiumCommand, { nothrow: true });
-  if (chromiumPath === null) {
+  const command =
+    settings.chromiumPath || (hasCommand(HEADLESS_SHELL) ? HEADLESS_SHELL : 'chromium');
+  if (!hasCommand(command)) {
     throw new SetupError(
-      `"${settings.chromiumCommand}" was not found: install Chromium, or set CHROMIUM_PATH in .env to a Chromium or Chrome executable.`
+      `"${command}" was not found: install Chromium, or set CHROMIUM_PATH in .env to a Chromium or Chrome executable.`
     );
   }
-  return chromiumPath;
+  return which.sync(command);
 }
 
 export async function requireFreePort(port: number, settingName: string): Promise<void> {

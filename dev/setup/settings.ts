@@ -25,5 +25,5 @@ export const settings = {
   apiPort: Number(process.env.PORT || 8000),
   metroPort: Number(process.env.METRO_PORT || 8081),
   previewPort: Number(process.env.PREVIEW_PORT || 8082),
-  chromiumCommand: process.env.CHROMIUM_PATH || 'chromium',
+  chromiumPath: process.env.CHROMIUM_PATH,
 };
