@@ -26,7 +26,7 @@ const CHOICE_GROUPS = [
       servicesOff: 'Switched off',
     },
   },
-  { field: 'screen', title: 'Screen', labels: { on: 'On', off: 'Off, in a pocket' } },
+  { field: 'screen', title: 'Screen', labels: { on: 'On', off: 'Off' } },
 ] as const;
 
 export function GpsPanel({ onChange }: GpsPanelProps): JSX.Element {
