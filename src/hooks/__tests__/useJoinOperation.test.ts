@@ -16,6 +16,8 @@ async function joinWithPassword(password) {
   await waitFor(() => expect(result.current.status).toMatch(/success|error/));
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('useJoinOperation', () => {
   it('should send the salted hash instead of the password', async () => {
     apiMock.onPost(PLAYERS_URL).reply(200, buildPlayer());

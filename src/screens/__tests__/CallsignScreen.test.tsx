@@ -14,6 +14,8 @@ async function saveCallsign(text) {
   await pressButton('Save');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('CallsignScreen', () => {
   it.each([
     [' Viper-1 ', 'Viper-1'],

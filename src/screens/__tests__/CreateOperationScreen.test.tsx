@@ -17,6 +17,8 @@ async function fillForm(name: string, password: string, repeatedPassword: string
   await fillField('Repeat password', repeatedPassword);
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('CreateOperationScreen', () => {
   it('should submit the normalized name and password', async () => {
     const onNext = renderScreen();

@@ -40,6 +40,8 @@ function getOperationRow() {
   return screen.getByRole('button', { name: /^Pine Ridge/ });
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('LobbyScreen', () => {
   it.each([
     ['name', 'Pine Ridge'],

@@ -23,6 +23,8 @@ function renderScreen(forces: StructureDraft = [BLUE, RED], isSaving = false) {
   return onChangeForces;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('StructureEditorScreen forces', () => {
   it('should say that Save adds Alpha to a force without units', () => {
     renderScreen();

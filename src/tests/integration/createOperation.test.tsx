@@ -48,6 +48,8 @@ function calculateSha256(text: string) {
   return createHash('sha256').update(text).digest('hex');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('saving a new operation', () => {
   beforeEach(async () => {
     await openCreateOperation();

@@ -32,6 +32,8 @@ async function openCallsignEditor() {
   await pressButton('Callsign');
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('first launch', () => {
   it('should open the Lobby with the saved callsign', async () => {
     renderNavigator();

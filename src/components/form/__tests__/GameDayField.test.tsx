@@ -15,6 +15,8 @@ function renderField(value: string | null = null) {
   return onChange;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('GameDayField', () => {
   it('should limit the calendar to today and the next 60 days', async () => {
     renderField();

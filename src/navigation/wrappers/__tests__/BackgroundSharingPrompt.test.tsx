@@ -7,6 +7,8 @@ import { BackgroundSharingPrompt } from '../BackgroundSharingPrompt';
 
 const QUESTION = 'Share with screen off?';
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('BackgroundSharingPrompt', () => {
   it.each([
     ['Share with screen off', true],

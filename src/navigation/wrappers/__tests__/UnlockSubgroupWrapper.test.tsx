@@ -41,6 +41,7 @@ function mockLockout() {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   apiMock.onPost(UNLOCKS_URL).reply(200, { unlockedUnitIds: ['red-scouts'] });
 });
 
