@@ -1,4 +1,4 @@
-import { expect, joinOperation, RED_ALPHA, test } from './support';
+import { expect, joinOperation, RED_ALPHA, test, waitForLivePosition } from './support';
 
 test("should deliver the commander's cease fire to another force and to a phone in the background", async ({
   openCommanderDevice,
@@ -10,7 +10,7 @@ test("should deliver the commander's cease fire to another force and to a phone 
   await joinOperation(opponent.page, { unit: RED_ALPHA });
   const teammate = await openDevice({ callsign: 'Ghost', isBackgroundSharingEnabled: true });
   await joinOperation(teammate.page);
-  await expect(teammate.page.getByTestId('position-bar')).toContainText(/live/i);
+  await waitForLivePosition(teammate.page);
   await teammate.setGps({ screen: 'off' });
 
   await page.getByRole('button', { name: 'Info' }).click();

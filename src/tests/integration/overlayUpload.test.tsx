@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { encodeOverlayImage, pickImage } from '../../services/imagePicking';
+import { advanceTime } from '../advanceTime';
 import { apiMock, getRequests } from '../apiMock';
 import { buildErrorResponse } from '../factories';
 import { fillField, pressButton } from '../userActions';
@@ -47,7 +48,6 @@ beforeEach(() => {
     .mockResolvedValue({ uri: 'file:///encoded.png', name: 'overlay.png', type: 'image/png' });
   apiMock.onPost(UPLOAD_URL).reply(200, STAGED_IMAGE);
 });
-afterEach(() => jest.useRealTimers());
 
 describe('uploading an overlay image', () => {
   it('should place the first image at the center of the map', async () => {
@@ -94,9 +94,10 @@ describe('uploading an overlay image', () => {
     const request = await startPendingUpload();
 
     await pressButton('Cancel upload');
-    await screen.findByText('Add your field map');
+    await advanceTime(100);
 
     expect(request.signal.aborted).toBe(true);
+    expect(screen.getByText('Add your field map')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
