@@ -22,7 +22,7 @@ import type { OperationCommands } from '../hooks/useOperationCommands';
 import type { RosterState } from '../hooks/useRoster';
 
 export interface OperationInfoScreenProps
-  extends Omit<RosterProps, 'players' | 'header' | 'footer'>, OperationCommands {
+  extends Omit<RosterProps, 'players' | 'notices' | 'controls'>, OperationCommands {
   roster: RosterState;
   marshalCallsigns: readonly string[];
   hasOpenSos: boolean;
@@ -62,7 +62,6 @@ export function OperationInfoScreen({
       />
       <ListRow
         title="Edit Operation"
-        description="Forces, units, passwords and game day."
         leading={<Icon name="create-outline" />}
         onPress={onOpenEditor}
       />
@@ -102,7 +101,7 @@ export function OperationInfoScreen({
     >
       <Roster
         players={roster.players}
-        header={
+        notices={
           <RosterNotices
             isOffline={isOffline}
             hasLoadFailed={roster.hasFailed}
@@ -110,7 +109,7 @@ export function OperationInfoScreen({
             onRetry={roster.refetchRoster}
           />
         }
-        footer={isCommander ? commanderControls : null}
+        controls={isCommander && commanderControls}
         {...rosterProps}
       />
       <EndOperationDialog

@@ -1,7 +1,7 @@
 /** The searchable list of forces, units and players. */
 
 import sortBy from 'lodash/sortBy';
-import { useState, type JSX, type ReactElement, type ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 
 import type { Position } from '../../core/geo';
 import {
@@ -25,8 +25,9 @@ export interface RosterProps {
   ownPlayer: Player;
   ownPosition: Position | null;
   nowMs: number;
-  header: ReactNode;
-  footer: ReactElement | null;
+  notices: ReactNode;
+  /** Rendered above the first force, and hidden during a search. */
+  controls: ReactNode;
   onSelectPlayer: (playerNumber: number) => void;
 }
 
@@ -36,8 +37,8 @@ export function Roster({
   ownPlayer,
   ownPosition,
   nowMs,
-  header,
-  footer,
+  notices,
+  controls,
   onSelectPlayer,
 }: RosterProps): JSX.Element {
   const [search, setSearch] = useState('');
@@ -71,13 +72,13 @@ export function Roster({
           {(players.length >= MIN_SEARCHABLE_PLAYER_COUNT || search !== '') && (
             <RosterSearchField search={search} onSearchChange={setSearch} />
           )}
-          {header}
+          {notices}
+          {!isSearching && controls}
           {sortedPlayers.length === 0 && (
             <Notice icon="search" message="No player has that callsign." />
           )}
         </>
       }
-      footer={isSearching ? null : footer}
       renderPlayer={(player) => (
         <PlayerRow
           callsign={player.displayCallsign}

@@ -25,7 +25,6 @@ export interface RosterListProps {
   /** Expands the units that contain any of `players`, and hides the others. */
   isFiltered: boolean;
   header: ReactElement;
-  footer: ReactElement | null;
   renderPlayer: (player: ListedPlayer) => ReactElement;
 }
 
@@ -35,7 +34,6 @@ export function RosterList({
   ownUnitId,
   isFiltered,
   header,
-  footer,
   renderPlayer,
 }: RosterListProps): JSX.Element {
   const insets = useSafeAreaInsets();
@@ -72,7 +70,6 @@ export function RosterList({
           <View />
         </View>
       }
-      ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       renderSectionHeader={({ section: { force } }) => (

@@ -174,6 +174,20 @@ describe("the commander's actions", () => {
     expect(screen.queryByText(/Jackal/)).toBeNull();
   });
 
+  it('should show Lock forces and Edit Operation above the first force', async () => {
+    await renderRoster();
+
+    expect(screen.root).toHaveTextContent(/Lock forces.*Edit Operation.*BLUE FORCE/);
+  });
+
+  it('should hide Lock forces during a search', async () => {
+    await renderRoster();
+
+    await fillField('Search players', 'jack');
+
+    expect(screen.queryByRole('switch', { name: 'Lock forces' })).toBeNull();
+  });
+
   it('should lock the forces', async () => {
     await renderRoster();
 
