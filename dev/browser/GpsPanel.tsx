@@ -13,7 +13,7 @@ export interface GpsPanelProps {
 const CHOICE_GROUPS = [
   {
     field: 'signal',
-    title: 'Signal',
+    title: 'GPS',
     labels: { available: 'Available', lost: 'Lost', failed: 'Receiver error' },
   },
   {

@@ -6,12 +6,18 @@ export interface InvitePanelProps {
   onOpenLink: (link: string) => void;
 }
 
+/** Share link copies a sentence that contains the link. Returns `text` if it contains none. */
+function extractLink(text: string): string {
+  return text.match(/\w+:\/\/\S+/)?.[0] ?? text;
+}
+
 export function InvitePanel({ onOpenLink }: InvitePanelProps): JSX.Element {
   const [link, setLink] = useState(() => readCameraState().visibleText ?? '');
 
   function handleChange(text: string): void {
-    setLink(text);
-    writeCameraState({ visibleText: text });
+    const pastedLink = extractLink(text);
+    setLink(pastedLink);
+    writeCameraState({ visibleText: pastedLink });
   }
 
   return (
