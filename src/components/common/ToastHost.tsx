@@ -10,6 +10,7 @@ import { colors, radius, shadows, spacing, touchTarget } from '../../styles';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 type ToastParams = ToastConfigParams<{ onRetry?: () => void }>;
 
@@ -38,7 +39,17 @@ function ToastCard({
       <AppText role="alert" variant="bodyStrong" color={colors.textOnDark} style={styles.message}>
         {text1}
       </AppText>
-      {props.onRetry && <ActionButton label="Retry" variant="raised" onPress={handleRetry} />}
+      {props.onRetry ? (
+        <ActionButton label="Retry" variant="raised" onPress={handleRetry} />
+      ) : (
+        <IconButton
+          icon="close"
+          label="Hide notice"
+          color={colors.textOnDark}
+          style={styles.closeButton}
+          onPress={() => hide()}
+        />
+      )}
     </View>
   );
 }
@@ -76,11 +87,12 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.map,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.sm,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     borderRadius: radius.panel,
     backgroundColor: colors.primary,
   },
   message: { flex: 1 },
+  closeButton: { marginHorizontal: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { showNoticeToast } from '../../../services/toasts';
 import { advanceTime } from '../../../tests/advanceTime';
+import { pressButton } from '../../../tests/userActions';
 import { BottomSheet } from '../BottomSheet';
 import { ToastHost } from '../ToastHost';
 
@@ -33,6 +34,12 @@ describe('a notice shown over a sheet', () => {
     screen.rerender(<ScreenWithSheet isSheetVisible={false} />);
 
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('should hide when its close button is pressed', async () => {
+    await pressButton('Hide notice');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
   });
 
   it('should not return after it has timed out', async () => {
