@@ -16,6 +16,7 @@ export interface CollapseProps {
 export interface AlertBannerProps extends Partial<CollapseProps> {
   testID: string;
   color: string;
+  hasOutline?: boolean;
   icon: IconName;
   title: string;
   summary: ReactNode;
@@ -27,6 +28,7 @@ export interface AlertBannerProps extends Partial<CollapseProps> {
 export function AlertBanner({
   testID,
   color,
+  hasOutline = false,
   icon,
   title,
   summary,
@@ -40,7 +42,10 @@ export function AlertBanner({
   const details = isCollapsed ? null : children;
   const hasInlineDetails = isLandscape && Boolean(details);
   return (
-    <View testID={testID} style={[styles.banner, { backgroundColor: color }]}>
+    <View
+      testID={testID}
+      style={[styles.banner, hasOutline && styles.outline, { backgroundColor: color }]}
+    >
       <View style={styles.header}>
         <Icon name={icon} size={24} color={colors.textOnDark} />
         <View style={[styles.texts, hasInlineDetails ? styles.narrowTexts : styles.wideTexts]}>
@@ -74,6 +79,7 @@ export function AlertBanner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.card },
+  outline: { borderWidth: 3, borderColor: colors.target },
   header: {
     minHeight: touchTarget.map,
     flexDirection: 'row',

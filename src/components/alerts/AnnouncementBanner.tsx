@@ -23,6 +23,7 @@ export function AnnouncementBanner({
     <AlertBanner
       testID="announcement-banner"
       color={colors.primaryRaised}
+      hasOutline
       icon="megaphone"
       title={message ?? ''}
       summary={`${senderCallsign} · ${formatAge(createdAt, nowMs)}`}

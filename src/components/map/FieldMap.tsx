@@ -80,6 +80,7 @@ export function FieldMap({
         <SymbolMarker
           key={`${id}:${markerProps.zIndex}`}
           labelSide={label?.side}
+          labelGap={label?.gap}
           {...markerProps}
         />
       ))}

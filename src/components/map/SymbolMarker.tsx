@@ -23,6 +23,7 @@ export interface SymbolMarkerProps {
   labelText: string;
   labelColor: string;
   labelSide?: LabelSide;
+  labelGap?: number;
 }
 
 // React Compiler does not memoize the items of a list; `memo` keeps unmoved markers from rendering.
@@ -39,6 +40,7 @@ export const SymbolMarker = memo(function SymbolMarker({
   labelText,
   labelColor,
   labelSide,
+  labelGap = LABEL_GAP,
 }: SymbolMarkerProps): JSX.Element {
   return (
     <LabelledMarker
@@ -46,11 +48,11 @@ export const SymbolMarker = memo(function SymbolMarker({
       aria-label={labelText}
       position={{ lat, lng }}
       zIndex={zIndex}
-      symbolSize={symbolSize + 2 * LABEL_GAP}
+      symbolSize={symbolSize + 2 * labelGap}
       label={labelText}
       labelColor={labelColor}
       labelSide={labelSide}
-      appearanceKey={[shape, color, icon, memberCount].join()}
+      appearanceKey={[shape, color, icon, memberCount, labelGap].join()}
     >
       <View
         testID={`${shape}-symbol`}

@@ -1,7 +1,7 @@
 /** What a player is told before leaving, whether by the Leave button or for an invite. */
 
 const CONSEQUENCES =
-  'Your team will stop seeing you. Your unlocked subgroups and target will be cleared.';
+  'Your team will stop seeing you. Your unlocked units and target will be cleared.';
 
 const WARNING_BY_SOS_STATUS = {
   sending: "Your SOS hasn't been sent yet. Leaving cancels it.",

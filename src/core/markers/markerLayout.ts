@@ -1,11 +1,12 @@
 /** Chooses a side of each symbol for its label, or drops a label that would overlap. */
 
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 
 import type { Position } from '../geo';
 import { estimateLabelWidth, LABEL_GAP, LABEL_HEIGHT, OWN_SYMBOL_SIZE } from './dimensions';
 import { projectPosition } from './projection';
-import { createSquare, type Rectangle } from './rectangle';
+import { areOverlapping, createSquare, type Rectangle } from './rectangle';
 import { createRectangleIndex } from './rectangleIndex';
 
 /** In order of preference. */
@@ -20,6 +21,8 @@ export type LabelSide = (typeof LABEL_DIRECTIONS)[number]['side'];
 
 interface Label extends Rectangle {
   side: LabelSide;
+  /** The distance from the symbol's edge. */
+  gap: number;
 }
 
 export interface MarkerItem extends Position {
@@ -40,15 +43,28 @@ export interface LayoutContext {
   ownPosition: Position | null;
 }
 
-function listLabelCandidates(symbol: Rectangle, width: number): Label[] {
-  const offset = symbol.width / 2 + LABEL_GAP;
-  return LABEL_DIRECTIONS.map(({ side, x, y }) => ({
-    side,
-    x: symbol.x + x * (offset + width / 2),
-    y: symbol.y + y * (offset + LABEL_HEIGHT / 2),
-    width,
-    height: LABEL_HEIGHT,
-  }));
+/** If `ownSymbol` covers `symbol`, the gap grows until the label is outside `ownSymbol`. */
+function listLabelCandidates(
+  symbol: Rectangle,
+  width: number,
+  ownSymbol: Rectangle | null
+): Label[] {
+  const cover = ownSymbol && areOverlapping(symbol, ownSymbol) ? ownSymbol : symbol;
+  const labels = LABEL_DIRECTIONS.map(({ side, x, y }) => {
+    const overhang =
+      x * (cover.x - symbol.x) + y * (cover.y - symbol.y) + (cover.width - symbol.width) / 2;
+    const gap = LABEL_GAP + Math.max(0, Math.round(overhang));
+    const offset = symbol.width / 2 + gap;
+    return {
+      side,
+      gap,
+      x: symbol.x + x * (offset + width / 2),
+      y: symbol.y + y * (offset + LABEL_HEIGHT / 2),
+      width,
+      height: LABEL_HEIGHT,
+    };
+  });
+  return cover === symbol ? labels : sortBy(labels, 'gap');
 }
 
 /**
@@ -66,16 +82,18 @@ export function layOutMarkers<TItem extends MarkerItem>(
   const [priorityMarkers, otherMarkers] = partition(markers, ({ item }) => item.hasPriority);
   const otherSymbols = createRectangleIndex(otherMarkers.map(({ symbol }) => symbol));
   const reservedAreas = createRectangleIndex(priorityMarkers.map(({ symbol }) => symbol));
-  if (ownPosition) {
-    reservedAreas.addRectangle(createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE));
-  }
+  const ownSymbol =
+    ownPosition && createSquare(projectPosition(ownPosition, zoom), OWN_SYMBOL_SIZE);
+  if (ownSymbol) reservedAreas.addRectangle(ownSymbol);
 
   for (const marker of [...priorityMarkers, ...otherMarkers]) {
     const { item, symbol } = marker;
     if (item.isLabelHidden) continue;
-    const candidates = listLabelCandidates(symbol, estimateLabelWidth(item.labelText)).filter(
-      (label) => !reservedAreas.hasOverlap(label)
-    );
+    const candidates = listLabelCandidates(
+      symbol,
+      estimateLabelWidth(item.labelText),
+      ownSymbol
+    ).filter((label) => !reservedAreas.hasOverlap(label));
     const fallback = item.hasPriority ? candidates[0] : undefined;
     marker.label = candidates.find((label) => !otherSymbols.hasOverlap(label)) ?? fallback;
     if (marker.label) reservedAreas.addRectangle(marker.label);

@@ -9,6 +9,8 @@ function renderSheet() {
   return props;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('GridReferenceSheet', () => {
   it('should preview the full reference, the distance and the assumed square', async () => {
     renderSheet();

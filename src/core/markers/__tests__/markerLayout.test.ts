@@ -54,6 +54,14 @@ describe('layOutMarkers', () => {
     expect(getLabelSides([[0, 0]], { ownPosition: buildPosition(0, 20) })).toEqual(['top']);
   });
 
+  it('should label a player whom the own marker covers, outside that marker', () => {
+    const item = { labelText: 'Rook', symbolSize: 18, hasPriority: false, ...buildPosition(0, 0) };
+
+    const [{ label }] = layOutMarkers([item], { ...CONTEXT, ownPosition: buildPosition(0, 0) });
+
+    expect(label).toMatchObject({ side: 'bottom', gap: 15 });
+  });
+
   it('should separate the same players at a higher zoom', () => {
     expect(
       getLabelSides(
