@@ -1,6 +1,6 @@
 import { captureScreen, expect, joinOperation, test } from '../support';
 import { KEYBOARD_OPEN_PHONES } from '../support/keyboard';
-import { captureBothOrientations } from '../support/landscape';
+import { captureMapSheet } from '../support/captureFieldMap';
 
 test('Callsign on first launch', async ({ openDevice }) => {
   const { page } = await openDevice();
@@ -49,7 +49,7 @@ test('background sharing question, then Settings in an operation', async ({
   const { page } = await openDevice({ callsign: 'Viper-1', isBackgroundSharingEnabled: null });
   await joinOperation(page);
   await expect(page.getByRole('heading', { name: 'Share with screen off?' })).toBeVisible();
-  await captureBothOrientations(page, 'settings/background-sharing-question');
+  await captureMapSheet(page, 'settings/background-sharing-question');
 
   await page.getByRole('button', { name: 'Share with screen off' }).click();
   await page.getByRole('button', { name: 'Settings' }).click();

@@ -7,6 +7,9 @@ export async function installNetworkSwitch(
   const openSockets: WebSocketRoute[] = [];
   let isNetworkDown = false;
 
+  // Without this API, which the headless shell never updates, NetInfo follows "online" events.
+  await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
+
   await context.routeWebSocket(/socket\.io/, async (socket) => {
     if (isNetworkDown) {
       await socket.close();
