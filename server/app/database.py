@@ -19,7 +19,7 @@ _OUTAGE_ERRORS = (
 def create_engine(settings: DatabaseSettings, *, has_query_timeout: bool = True) -> AsyncEngine:
     timeout_seconds = settings.database_timeout_seconds
 
-    async def connect() -> "asyncpg.Connection[asyncpg.Record]":
+    async def open_connection() -> "asyncpg.Connection[asyncpg.Record]":
         try:
             # asyncpg parses the URL itself, so that libpq options such as sslmode work.
             return await asyncpg.connect(
@@ -32,7 +32,7 @@ def create_engine(settings: DatabaseSettings, *, has_query_timeout: bool = True)
 
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=connect,
+        async_creator=open_connection,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=timeout_seconds,

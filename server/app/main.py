@@ -27,7 +27,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> PositionIn
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        cluster_connection = hub.cluster.run() if hub.cluster else nullcontext()
+        cluster_connection = hub.cluster.run_listener() if hub.cluster else nullcontext()
         async with cluster_connection, run_tasks(list_tasks(context, hub)):
             yield
         await run_logging_failure("save_positions", partial(save_buffered_positions, context, hub))

@@ -57,7 +57,7 @@ class ClusterManager(AsyncRedisManager, BroadcastManager):
             super().initialize()
 
     @asynccontextmanager
-    async def run(self) -> AsyncIterator[None]:
+    async def run_listener(self) -> AsyncIterator[None]:
         self.initialize()
         try:
             yield
