@@ -33,8 +33,14 @@ class BroadcastManager(AsyncManager):
     async def emit(
         self, event: str, data: Any, namespace: str, room: Any = None, *_: Any, **__: Any
     ) -> None:
-        arguments = data if isinstance(data, tuple) else () if data is None else (data,)
-        text = JsonPacket(EVENT, [event, *arguments], namespace).encode()
+        text = JsonPacket(EVENT, [event, *_list_arguments(data)], namespace).encode()
         message = engineio.packet.Packet(engineio.packet.MESSAGE, text)
         for _sid, engine_sid in self.get_participants(namespace, room):
             await self.server.eio.send_packet(engine_sid, message)
+
+
+def _list_arguments(data: Any) -> list[Any]:
+    """Follow python-socketio's convention: None is no argument, and a tuple is expanded."""
+    if data is None:
+        return []
+    return list(data) if isinstance(data, tuple) else [data]
