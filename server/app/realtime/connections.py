@@ -34,7 +34,7 @@ class ConnectionRegistry:
         self._connections_by_sid: dict[str, Connection] = {}
         self._sync_numbers = itertools.count(1)
 
-    async def add(self, sid: str, uid: UUID) -> None:
+    async def add_connection(self, sid: str, uid: UUID) -> None:
         settings = self._context.settings
         flood_detector = FloodDetector(
             settings.max_socket_messages_per_second, settings.max_socket_flood_seconds
@@ -42,10 +42,10 @@ class ConnectionRegistry:
         self._connections_by_sid[sid] = Connection(sid, uid, flood_detector)
         await self._server.enter_room(sid, LOBBY_ROOM)
 
-    def remove(self, sid: str) -> None:
+    def remove_connection(self, sid: str) -> None:
         self._connections_by_sid.pop(sid, None)
 
-    def get(self, sid: str) -> Connection:
+    def get_connection(self, sid: str) -> Connection:
         return self._connections_by_sid[sid]
 
     def list_joined(self) -> list[Connection]:

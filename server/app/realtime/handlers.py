@@ -54,15 +54,15 @@ class EventHandlers(AsyncNamespace):
         except ServiceError as error:
             response = error.response.model_dump(mode="json")
             raise exceptions.ConnectionRefusedError(response["code"], response) from error
-        await self._hub.connections.add(sid, uid)
+        await self._hub.connections.add_connection(sid, uid)
         set_position_handler(environ, partial(self._handle_intercepted_position, sid))
 
     def on_disconnect(self, sid: str, _reason: str) -> None:
-        self._hub.connections.remove(sid)
+        self._hub.connections.remove_connection(sid)
 
     def on_pos(self, sid: str, *arguments: object) -> None:
         """Buffer a member's position. `pos` has no acknowledgement, so anything else is dropped."""
-        membership = self._hub.connections.get(sid).membership
+        membership = self._hub.connections.get_connection(sid).membership
         if membership:
             with suppress(ServiceError):
                 report = _parse_payload(PositionReport, arguments)
@@ -85,7 +85,7 @@ class EventHandlers(AsyncNamespace):
 
     async def _close_if_flooding(self, sid: str) -> bool:
         """Count a message from `sid`, and return whether the socket was closed for it."""
-        flood_detector = self._hub.connections.get(sid).flood_detector
+        flood_detector = self._hub.connections.get_connection(sid).flood_detector
         if not flood_detector.record_message(self._context.get_time().timestamp()):
             return False
         # A Socket.IO disconnect alone would leave the WebSocket open to further messages.
@@ -105,7 +105,7 @@ class EventHandlers(AsyncNamespace):
         """Run `handler` on the validated payload, and return its result or its refusal."""
         try:
             payload = _parse_payload(payload_class, arguments)
-            return await handler(self._hub.connections.get(sid), payload)
+            return await handler(self._hub.connections.get_connection(sid), payload)
         except ServiceError as error:
             return error.response.model_dump(mode="json")
 

@@ -33,7 +33,7 @@ class OperationFeed:
     def queue_operation_resync(self, operation_id: UUID) -> None:
         self._outdated_rooms.add(get_operation_room(operation_id))
 
-    async def flush(self) -> None:
+    async def flush_events(self) -> None:
         outdated_rooms, self._outdated_rooms = self._outdated_rooms, set()
         for room in outdated_rooms:
             await self._server.emit("resync", to=room)

@@ -27,7 +27,7 @@ class PlayerFeed:
         self._removals_by_room: defaultdict[str, set[int]] = defaultdict(set)
 
     def queue_position(self, sender: Membership, report: PositionReport) -> None:
-        self._positions.add(
+        self._positions.add_position(
             ReceivedPosition(
                 sender, report.lat, report.lng, round(report.accuracy_m), self._context.get_time()
             )
@@ -53,7 +53,7 @@ class PlayerFeed:
             self._removals_by_room[room].add(player.player_number)
         self.queue_update(player)
 
-    async def flush(self) -> None:
+    async def flush_events(self) -> None:
         removals_by_room, self._removals_by_room = self._removals_by_room, defaultdict(set)
         updates_by_room, self._updates_by_room = self._updates_by_room, defaultdict(dict)
         rows_by_room = _group_rows_by_room(self._positions.pop_unsent())

@@ -17,7 +17,7 @@ class PositionBuffer:
         # Held during a save: two concurrent bulk UPDATEs of the same rows could deadlock.
         self.save_lock = asyncio.Lock()
 
-    def add(self, position: ReceivedPosition) -> None:
+    def add_position(self, position: ReceivedPosition) -> None:
         player_id = position.sender.player_id
         self._unsent[player_id] = self._unsaved[player_id] = position
 

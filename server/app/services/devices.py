@@ -32,7 +32,7 @@ async def register_device(
     uid_query = select(DeviceRecord.uid).where(DeviceRecord.device_id_digest == digest)
     uid = (await session.exec(uid_query)).first()
     if uid is None:
-        await context.rate_limits.new_devices.consume(client_address)
+        await context.rate_limits.new_devices.consume_capacity(client_address)
         await session.exec(
             insert(DeviceRecord)
             .values(uid=uuid4(), device_id_digest=digest, created_at=context.get_time())

@@ -50,7 +50,7 @@ async def create_operation(
         await session.flush()
 
     await _require_operation_capacity(context, session, device.uid)
-    await context.rate_limits.new_operations.consume(device.client_address)
+    await context.rate_limits.new_operations.consume_capacity(device.client_address)
     operation = OperationRecord(
         id=request.id,
         name=request.name,

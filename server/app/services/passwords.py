@@ -49,7 +49,7 @@ async def verify_password(
     _count_failed_attempt(context.settings, failure, now)
     session.add(failure)
     if is_address_limited:
-        await address_limit.consume(*address_keys)
+        await address_limit.consume_capacity(*address_keys)
     await session.commit()
     _require_no_lockout(failure, now)
     raise ServiceError(ErrorCode.WRONG_PASSWORD, "password does not match")

@@ -25,7 +25,7 @@ class RateLimit:
         """Raise `rate_limited` if the limit for `keys` is exhausted, without counting an event."""
         await self._enforce_limit(FixedWindowRateLimiter.test, keys)
 
-    async def consume(self, *keys: str) -> None:
+    async def consume_capacity(self, *keys: str) -> None:
         """Count one event for `keys`, and raise `rate_limited` if it exceeds the limit."""
         await self._enforce_limit(FixedWindowRateLimiter.hit, keys)
 

@@ -40,8 +40,12 @@ def list_tasks(context: AppContext, hub: RealtimeHub) -> list[PeriodicTask]:
             "run_cleanup", settings.cleanup_interval_seconds, partial(run_cleanup, context, hub)
         ),
         # Counts need the database and positions must not wait for it, hence two tasks.
-        PeriodicTask("flush_players", settings.batch_interval_seconds, hub.player_feed.flush),
-        PeriodicTask("flush_operations", settings.batch_interval_seconds, hub.operation_feed.flush),
+        PeriodicTask(
+            "flush_players", settings.batch_interval_seconds, hub.player_feed.flush_events
+        ),
+        PeriodicTask(
+            "flush_operations", settings.batch_interval_seconds, hub.operation_feed.flush_events
+        ),
     ]
 
 

@@ -79,8 +79,8 @@ class InProcessServer:
 
     async def flush_events(self):
         """End the batch interval, and wait until every socket has received its events."""
-        await self.hub.player_feed.flush()
-        await self.hub.operation_feed.flush()
+        await self.hub.player_feed.flush_events()
+        await self.hub.operation_feed.flush_events()
         for client in self._sockets:
             if client.is_connected:
                 await client.complete_round_trip()
